@@ -1,0 +1,27 @@
+import express from 'express';
+import { createApp } from '../src/app.js';
+import { readConfig } from '../src/config.js';
+import { createDependencies } from '../src/dependencies.js';
+import { startServer } from '../src/server.js';
+import { createDevRouter } from './devRouter.js';
+import { startStandIns } from './standIns.js';
+
+/** Starts the production app and adapters against the stand-in services. */
+export async function startDevServer({ settings, logger }) {
+  const standIns = await startStandIns({ publicUrl: settings.PUBLIC_URL });
+  const config = readConfig({ ...settings, ...standIns.settings });
+  const dependencies = createDependencies({ config, logger });
+
+  const app = express().use(createDevRouter(standIns), createApp(dependencies));
+  const server = await startServer(dependencies, app);
+
+  return {
+    ...standIns,
+    dependencies,
+    baseUrl: `http://127.0.0.1:${config.port}`,
+    async stop() {
+      await server.stop();
+      await standIns.stop();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+export const API_KEYS = {
+  tilleul: 'palier_dev_tilleul',
+  quaiNord: 'palier_dev_quai_nord',
+};
+
+export const LOGINS = {
+  camille: {
+    email: 'camille@example.com',
+    fullName: 'Camille Martin',
+    description: 'tenant with 16 months of history and 750.00 € due',
+  },
+  lukasz: {
+    email: 'lukasz@example.com',
+    fullName: 'Łukasz Nguyễn',
+    description: 'co-tenant of Inès, with an overdue amount',
+  },
+  ines: {
+    email: 'ines@example.com',
+    fullName: 'Inès Benali',
+    description: 'co-tenant of Łukasz',
+  },
+  hugo: {
+    email: 'hugo@example.com',
+    fullName: 'Hugo Lefèvre',
+    description: 'tenant of the second landlord, with online payment off',
+  },
+  nora: {
+    email: 'nora@example.com',
+    fullName: 'Nora Haddad',
+    description: 'applicant with documents still to send',
+  },
+};

@@ -1,0 +1,47 @@
+import { queryRow, sql } from '../../src/db/queries.js';
+import { createApiClient } from '../apiClient.js';
+import { LOGINS } from './logins.js';
+import { seedConversations } from './seedConversations.js';
+import { seedDocuments } from './seedDocuments.js';
+import { seedLandlords } from './seedLandlords.js';
+import { seedLeases } from './seedLeases.js';
+import { seedLedgers } from './seedLedgers.js';
+import { seedResidenceNews } from './seedResidenceNews.js';
+import { startSeedServer } from './seedServer.js';
+
+function inviteApplicant(admin, { email, fullName }) {
+  return admin.post('/admin/invites', { email, fullName, role: 'applicant' });
+}
+
+async function signIn({ baseUrl, inbox }, { email }) {
+  const anonymousClient = createApiClient({ baseUrl });
+  await anonymousClient.post('/auth/code', { email });
+  const { signInCode: code } = inbox.listMessages(email).find((message) => message.signInCode);
+  const { token, userId } = await anonymousClient.post('/auth/verify', { email, code });
+  return { ...createApiClient({ baseUrl, token }), userId };
+}
+
+/** Signing in also activates each account, so the logins outlive their invites. */
+async function signInAllUsers(server) {
+  const users = {};
+  for (const [name, login] of Object.entries(LOGINS)) {
+    users[name] = await signIn(server, login);
+  }
+  return users;
+}
+
+export async function seedDatabaseIfEmpty(devServer) {
+  if (await queryRow(devServer.dependencies.db, sql`SELECT id FROM landlords LIMIT 1`)) return;
+
+  const server = await startSeedServer(devServer);
+  const admins = await seedLandlords(server);
+  const leases = await seedLeases(admins);
+  await inviteApplicant(admins.quaiNord, LOGINS.nora);
+  const users = await signInAllUsers(server);
+
+  for (const seedSubject of [seedLedgers, seedDocuments, seedResidenceNews, seedConversations]) {
+    server.clock.setTime(new Date());
+    await seedSubject({ clock: server.clock, admins, leases, users });
+  }
+  await server.stop();
+}

@@ -1,0 +1,31 @@
+import { mkdir, open, rm } from 'node:fs/promises';
+import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+
+const SHARD_NAME_LENGTH = 2;
+
+/** Stores each object at `<rootDirectory>/<first two characters of its key>/<key>`. */
+export function createDiskFileStore(rootDirectory) {
+  function getObjectPath(objectKey) {
+    return path.join(rootDirectory, objectKey.slice(0, SHARD_NAME_LENGTH), objectKey);
+  }
+
+  return {
+    async writeObject(objectKey, content) {
+      const objectPath = getObjectPath(objectKey);
+      await mkdir(path.dirname(objectPath), { recursive: true, mode: 0o700 });
+      await writeFileAtomic(objectPath, content, { mode: 0o600 });
+    },
+
+    /** Resolves to a readable stream, and rejects when the object is missing. */
+    async openObject(objectKey) {
+      const fileHandle = await open(getObjectPath(objectKey));
+      return fileHandle.createReadStream();
+    },
+
+    /** Also resolves when the object is missing. */
+    async deleteObject(objectKey) {
+      await rm(getObjectPath(objectKey), { force: true });
+    },
+  };
+}

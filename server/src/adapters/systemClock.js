@@ -1,0 +1,3 @@
+export const systemClock = {
+  getCurrentTime: () => new Date(),
+};

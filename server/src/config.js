@@ -1,0 +1,73 @@
+import { pickBy } from 'es-toolkit';
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const PAYMENT_SETTING_NAMES = ['PAYMENT_PROVIDER_URL', 'PAYMENT_API_KEY', 'PAYMENT_WEBHOOK_SECRET'];
+
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+const databaseSettingsSchema = z.object({ DATABASE_URL: z.string() });
+
+const serverSettingsSchema = databaseSettingsSchema
+  .extend({
+    HMAC_SECRET_KEY: z.string().min(MIN_SECRET_LENGTH),
+    PUBLIC_URL: baseUrlSchema,
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    STORAGE_DIRECTORY: z.string().default('storage'),
+    PAYMENT_PROVIDER_URL: baseUrlSchema.optional(),
+    PAYMENT_API_KEY: z.string().optional(),
+    PAYMENT_WEBHOOK_SECRET: z.string().optional(),
+  })
+  .superRefine(checkPaymentSettings);
+
+export class ConfigError extends Error {}
+
+function checkPaymentSettings(settings, context) {
+  const missingNames = PAYMENT_SETTING_NAMES.filter((name) => !settings[name]);
+  if (missingNames.length === PAYMENT_SETTING_NAMES.length) return;
+
+  for (const name of missingNames) {
+    context.addIssue({ path: [name], message: 'required with the other PAYMENT_ settings' });
+  }
+}
+
+function parseSettings(schema, environment) {
+  const nonEmptySettings = pickBy(environment, (value) => value !== '');
+  const result = schema.safeParse(nonEmptySettings, {
+    error: (issue) => (issue.input === undefined ? 'required' : undefined),
+  });
+  if (!result.success) {
+    const descriptions = result.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);
+    throw new ConfigError(`Invalid settings:\n${descriptions.join('\n')}`);
+  }
+  return result.data;
+}
+
+export function readDatabaseUrl(environment) {
+  return parseSettings(databaseSettingsSchema, environment).DATABASE_URL;
+}
+
+export function readConfig(environment) {
+  const settings = parseSettings(serverSettingsSchema, environment);
+  const payment = {
+    providerUrl: settings.PAYMENT_PROVIDER_URL,
+    apiKey: settings.PAYMENT_API_KEY,
+    webhookSecret: settings.PAYMENT_WEBHOOK_SECRET,
+  };
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    hmacSecretKey: settings.HMAC_SECRET_KEY,
+    publicUrl: settings.PUBLIC_URL,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    host: settings.HOST,
+    port: settings.PORT,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    storageDirectory: settings.STORAGE_DIRECTORY,
+    payment: payment.providerUrl ? payment : null,
+  };
+}

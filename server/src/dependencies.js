@@ -1,0 +1,20 @@
+import { createDiskFileStore } from './adapters/diskFileStore.js';
+import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { createSocketPushGateway } from './adapters/socketPushGateway.js';
+import { systemClock } from './adapters/systemClock.js';
+import { createPool } from './db/pool.js';
+
+/** Builds the production adapters that `config` describes. */
+export function createDependencies({ config, logger }) {
+  const db = createPool({ databaseUrl: config.databaseUrl, logger });
+  return {
+    config,
+    db,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    fileStore: createDiskFileStore(config.storageDirectory),
+    paymentProvider: null,
+    pushGateway: createSocketPushGateway(db),
+  };
+}

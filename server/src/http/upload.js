@@ -1,0 +1,46 @@
+import { rm } from 'node:fs/promises';
+import multer from 'multer';
+import { ContentTooLargeError, ValidationError } from '../errors.js';
+
+const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
+const MAX_TEXT_FIELD_COUNT = 10;
+const MAX_TEXT_FIELD_BYTES = 1024;
+
+// Uploads are spooled to the temporary directory, so that concurrent ones do not fill the memory.
+const parseMultipartBody = multer({
+  storage: multer.diskStorage({}),
+  defParamCharset: 'utf8',
+  limits: {
+    fileSize: MAX_UPLOAD_BYTES,
+    files: 1,
+    fields: MAX_TEXT_FIELD_COUNT,
+    fieldSize: MAX_TEXT_FIELD_BYTES,
+  },
+}).single('file');
+
+function convertUploadError(error) {
+  if (error.code === 'LIMIT_FILE_SIZE') {
+    return new ContentTooLargeError('file_too_large', `file exceeds ${MAX_UPLOAD_BYTES} bytes`);
+  }
+  // A failed system call is the server's fault. Any other error describes a malformed body.
+  if (error.syscall) return error;
+  return new ValidationError([{ field: 'file', message: error.message }]);
+}
+
+/** Returns the middleware that exposes the multipart field `file` until the response closes. */
+export function createUploadParser({ logger }) {
+  function deleteTemporaryFile(path) {
+    rm(path).catch((error) => logger.error({ err: error }, 'temporary upload was not deleted'));
+  }
+
+  return (request, response, next) => {
+    parseMultipartBody(request, response, (error) => {
+      if (error) return next(convertUploadError(error));
+      if (!request.file)
+        return next(new ValidationError([{ field: 'file', message: 'is required' }]));
+
+      response.on('close', () => deleteTemporaryFile(request.file.path));
+      return next();
+    });
+  };
+}

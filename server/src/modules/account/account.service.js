@@ -1,0 +1,39 @@
+import { partition } from 'es-toolkit';
+import { runInTransaction } from '../../db/transaction.js';
+import { requireRecord } from '../../errors.js';
+import { presentLandlord } from '../landlords/landlords.service.js';
+import { updateUser } from '../users/users.service.js';
+import { savePreferences, selectAccounts } from './account.repository.js';
+
+export async function getAccount(dependencies, { userId, email }) {
+  const { db, clock } = dependencies;
+  const accounts = await selectAccounts(db, { email, currentTime: clock.getCurrentTime() });
+  const [[account], otherAccounts] = partition(accounts, ({ id }) => id === userId);
+  requireRecord(account, 'account');
+
+  return {
+    ...account,
+    landlord: presentLandlord(dependencies, account.landlord),
+    otherAccounts: otherAccounts.map(({ id, role, landlord, leases }) => ({
+      userId: id,
+      role,
+      landlord: presentLandlord(dependencies, landlord),
+      leases,
+    })),
+  };
+}
+
+export async function updateAccount(dependencies, { landlordId, userId, email, changes }) {
+  const { locale, notificationPreferences, ...profileChanges } = changes;
+
+  await runInTransaction(dependencies.db, async (transaction) => {
+    await savePreferences(transaction, { userId, locale, notificationPreferences });
+    if (Object.keys(profileChanges).length > 0) {
+      await updateUser(
+        { ...dependencies, db: transaction },
+        { landlordId, userId, changes: profileChanges },
+      );
+    }
+  });
+  return getAccount(dependencies, { userId, email });
+}

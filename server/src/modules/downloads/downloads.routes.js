@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { IMAGE_CONTENT_TYPES, STORED_CONTENT_TYPES } from '../files/contentTypes.js';
+import { FILE_VARIANTS } from '../files/fileContent.js';
+import { fileParamsSchema } from '../files/files.schemas.js';
+import { openLogoDownload, openSignedDownload } from './downloads.service.js';
+
+const signedUrlQuerySchema = z.object({
+  expires: z.coerce.number().int(),
+  signature: z.string(),
+  variant: z.enum(FILE_VARIANTS).default('original'),
+});
+
+export const downloadRoutes = [
+  {
+    method: 'get',
+    path: '/files/:key/content',
+    operationId: 'downloadFile',
+    summary: 'Download a file through its signed URL',
+    access: 'public',
+    params: fileParamsSchema,
+    query: signedUrlQuerySchema,
+    response: { status: 200, contentTypes: STORED_CONTENT_TYPES },
+    errors: {
+      403: ['url_signature_invalid', 'url_expired'],
+      404: ['not_found'],
+      503: ['file_store_unavailable'],
+    },
+    handle: (dependencies, { params, query }) =>
+      openSignedDownload(dependencies, { ...query, fileKey: params.key }),
+  },
+  {
+    method: 'get',
+    path: '/logos/:key',
+    operationId: 'downloadLogo',
+    summary: "Download a landlord's logo, which e-mails and the app's cache refer to",
+    access: 'public',
+    params: fileParamsSchema,
+    response: { status: 200, contentTypes: IMAGE_CONTENT_TYPES },
+    errors: { 404: ['not_found'], 503: ['file_store_unavailable'] },
+    handle: (dependencies, { params }) => openLogoDownload(dependencies, { fileKey: params.key }),
+  },
+];

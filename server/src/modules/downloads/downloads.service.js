@@ -1,0 +1,26 @@
+import { NotFoundError, requireRecord } from '../../errors.js';
+import { IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
+import { openFileContent } from '../files/fileContent.js';
+import { findFile, findLogoFile } from '../files/files.repository.js';
+import { verifySignedUrl } from '../files/signedUrls.js';
+
+async function openThumbnail(dependencies, { fileKey, name, contentType }) {
+  if (!IMAGE_CONTENT_TYPES.includes(contentType)) {
+    throw new NotFoundError(`a file of type ${contentType} has no thumbnail`);
+  }
+  const stream = await openFileContent(dependencies, { fileKey, variant: 'thumbnail' });
+  return { stream, name, contentType };
+}
+
+export async function openSignedDownload(dependencies, { fileKey, variant, expires, signature }) {
+  verifySignedUrl(dependencies, { fileKey, expires, signature });
+  const file = requireRecord(await findFile(dependencies.db, { fileKey }), 'file');
+
+  if (variant === 'thumbnail') return openThumbnail(dependencies, file);
+  return { ...file, stream: await openFileContent(dependencies, { fileKey }) };
+}
+
+export async function openLogoDownload(dependencies, { fileKey }) {
+  const file = requireRecord(await findLogoFile(dependencies.db, { fileKey }), 'logo');
+  return { ...(await openThumbnail(dependencies, file)), isPublic: true };
+}

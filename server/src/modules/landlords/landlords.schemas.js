@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { addressSchema, idSchema, labelSchema, localeSchema } from '../../http/fieldSchemas.js';
+
+const colorSchema = z
+  .string()
+  .trim()
+  .regex(/^#[0-9A-Fa-f]{6}$/, 'must be a color such as #0F6E56')
+  .toUpperCase();
+
+export const brandingSchema = z
+  .object({
+    name: z.string(),
+    logoUrl: z.url().nullable(),
+    primaryColor: colorSchema,
+    accentColor: colorSchema,
+  })
+  .meta({ id: 'Branding' });
+
+export const landlordSchema = z
+  .object({
+    id: idSchema,
+    ...brandingSchema.shape,
+    address: z.string().nullable(),
+    onlinePaymentEnabled: z.boolean(),
+    currency: z.literal('EUR'),
+    timeZone: z.string(),
+    locale: localeSchema,
+  })
+  .meta({ id: 'Landlord' });
+
+export const landlordChangesSchema = z
+  .strictObject({
+    name: labelSchema,
+    logoFileKey: idSchema.nullable().meta({ description: 'An image from `POST /admin/files`.' }),
+    primaryColor: colorSchema,
+    accentColor: colorSchema,
+    address: addressSchema.nullable(),
+    onlinePaymentEnabled: z.boolean(),
+    timeZone: labelSchema.meta({ description: 'An IANA name, such as `Europe/Paris`.' }),
+    locale: localeSchema,
+  })
+  .partial();

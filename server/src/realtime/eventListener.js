@@ -1,0 +1,58 @@
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+import { EVENT_CHANNEL } from './events.js';
+
+const RECONNECT_DELAY_MS = 1000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** Holds the LISTEN connection. Emits 'event' for each notification and 'disconnect' on loss. */
+export class EventListener extends EventEmitter {
+  isConnected = false;
+  #databaseUrl;
+  #logger;
+  #client;
+  #reconnectTimer;
+
+  constructor({ config, logger }) {
+    super();
+    this.#databaseUrl = config.databaseUrl;
+    this.#logger = logger;
+  }
+
+  async connect() {
+    this.#client = new pg.Client({
+      connectionString: this.#databaseUrl,
+      application_name: 'palier-events',
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
+    this.#client.on('notification', ({ payload }) => this.emit('event', JSON.parse(payload)));
+    this.#client.on('error', this.#logError);
+    // pg emits 'end' after a lost connection and after a failed attempt alike.
+    this.#client.once('end', this.#scheduleReconnect);
+
+    await this.#client.connect();
+    await this.#client.query(`LISTEN ${EVENT_CHANNEL}`);
+    this.isConnected = true;
+  }
+
+  async close() {
+    this.isConnected = false;
+    clearTimeout(this.#reconnectTimer);
+    this.#client.off('end', this.#scheduleReconnect);
+    await this.#client.end();
+  }
+
+  #logError = (error) => {
+    this.#logger.warn(`event listener connection failed: ${error.message}`);
+  };
+
+  #scheduleReconnect = () => {
+    this.isConnected = false;
+    this.emit('disconnect');
+    this.#reconnectTimer = setTimeout(
+      () => this.connect().catch(this.#logError),
+      RECONNECT_DELAY_MS,
+    );
+  };
+}

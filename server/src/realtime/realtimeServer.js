@@ -1,0 +1,68 @@
+import { EventEmitter } from 'node:events';
+import { WebSocketServer } from 'ws';
+import { redeemRealtimeToken } from '../modules/sessions/sessions.service.js';
+import { EventListener } from './eventListener.js';
+import { SESSION_ENDED_EVENT } from './events.js';
+import { startHeartbeat } from './heartbeat.js';
+
+const CLOSE_CODE_SERVICE_RESTART = 1012;
+const CLOSE_CODE_SESSION_ENDED = 4401;
+const MAX_INCOMING_FRAME_BYTES = 1024;
+
+/** Serves `/ws` on `httpServer` and forwards the events that any replica publishes. */
+export async function startRealtimeServer(dependencies, httpServer) {
+  const { logger } = dependencies;
+  const eventListener = new EventListener(dependencies);
+  // Event names are user ids and session ids.
+  const subscriptions = new EventEmitter().setMaxListeners(0);
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: MAX_INCOMING_FRAME_BYTES,
+  });
+
+  function subscribeSocket(socket, { userId, sessionId }) {
+    function sendFrame(frame) {
+      if (frame.type === SESSION_ENDED_EVENT) socket.close(CLOSE_CODE_SESSION_ENDED);
+      else socket.send(JSON.stringify(frame));
+    }
+
+    subscriptions.on(userId, sendFrame).on(sessionId, sendFrame);
+    socket.on('close', () => subscriptions.off(userId, sendFrame).off(sessionId, sendFrame));
+    socket.on('error', (error) => logger.warn(`socket failed: ${error.message}`));
+    startHeartbeat(socket);
+  }
+
+  async function upgradeConnection(request, connection, head) {
+    const token = new URLSearchParams(request.url.split('?')[1]).get('token');
+    const subscriber = token && (await redeemRealtimeToken(dependencies, { token }));
+
+    if (!subscriber) connection.end('HTTP/1.1 401 Unauthorized\r\n\r\n');
+    else if (!eventListener.isConnected) connection.end('HTTP/1.1 503 Service Unavailable\r\n\r\n');
+    else {
+      socketServer.handleUpgrade(request, connection, head, (socket) => {
+        subscribeSocket(socket, subscriber);
+      });
+    }
+  }
+
+  function closeAllSockets() {
+    socketServer.clients.forEach((socket) => socket.close(CLOSE_CODE_SERVICE_RESTART));
+  }
+
+  httpServer.on('upgrade', (request, connection, head) => {
+    connection.on('error', (error) => logger.warn(`upgrade failed: ${error.message}`));
+    upgradeConnection(request, connection, head).catch((error) => connection.destroy(error));
+  });
+  eventListener.on('event', ({ recipientId, frame }) => subscriptions.emit(recipientId, frame));
+  // Events are lost while the listener is down. Clients refetch when they reconnect.
+  eventListener.on('disconnect', closeAllSockets);
+  await eventListener.connect();
+
+  return {
+    async stop() {
+      await eventListener.close();
+      closeAllSockets();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { omit } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+import { createLandlord } from './support/accounts.js';
+import { createClient, getBody } from './support/client.js';
+import { server } from './support/testServer.js';
+
+async function runScript(scriptPath, scriptArguments = [], env = server.settings) {
+  const { stdout } = await promisify(execFile)(process.execPath, [scriptPath, ...scriptArguments], {
+    env,
+  });
+  return stdout;
+}
+
+describe('operator commands', () => {
+  it('create-landlord prints a working API key', async () => {
+    const output = await runScript('src/cli/createLandlord.js', ['--name', 'Quai Nord']);
+
+    const { landlordId, apiKey } = JSON.parse(output);
+    expect(await getBody(createClient(apiKey), '/admin/landlord')).toMatchObject({
+      id: landlordId,
+      name: 'Quai Nord',
+    });
+  });
+
+  it('update-landlord replaces the API key', async () => {
+    const landlord = await createLandlord();
+
+    const output = await runScript('src/cli/updateLandlord.js', [
+      '--landlord-id',
+      landlord.id,
+      '--rotate-api-key',
+    ]);
+
+    const newApi = createClient(JSON.parse(output).apiKey);
+    expect(await newApi.get('/admin/landlord')).toMatchObject({ status: 200 });
+    expect(await landlord.api.get('/admin/landlord')).toMatchObject({ status: 401 });
+  });
+
+  it('migrate applies nothing to a current database', async () => {
+    expect(await runScript('src/cli/migrate.js')).toBe('The database schema is current.\n');
+  });
+
+  it('start names each missing setting and exits', async () => {
+    const settings = omit(server.settings, ['SMTP_URL', 'MAIL_FROM']);
+
+    await expect(runScript('src/index.js', [], settings)).rejects.toMatchObject({
+      code: 1,
+      stderr: 'Invalid settings:\nSMTP_URL: required\nMAIL_FROM: required\n',
+    });
+  });
+});

@@ -1,0 +1,57 @@
+import { readdir } from 'node:fs/promises';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
+import { extractText } from 'unpdf';
+import { anonymousApi, getBody } from './client.js';
+import { server } from './testServer.js';
+
+export function buildImage({ width = 640, height = 480, format = 'jpeg' } = {}) {
+  return sharp({ create: { width, height, channels: 3, background: '#3B82F6' } })
+    .toFormat(format)
+    .toBuffer();
+}
+
+/** Page n reads "<text> n". */
+export async function buildPdf({ pageCount = 1, text = 'Page' } = {}) {
+  const pdf = await PDFDocument.create();
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+    pdf.addPage().drawText(`${text} ${pageNumber}`, { x: 72, y: 720 });
+  }
+  return Buffer.from(await pdf.save());
+}
+
+async function uploadTo(path, api, { content, name = 'photo.jpg' } = {}) {
+  const fileContent = content ?? (await buildImage());
+  const response = await api.post(path).attach('file', fileContent, name).expect(201);
+  return response.body;
+}
+
+/** Uploads `{ content, name }`, a JPEG by default, and returns the API's File. */
+export function uploadUserFile(user, file) {
+  return uploadTo('/files', user.api, file);
+}
+
+export function uploadLandlordFile(landlord, file) {
+  return uploadTo('/admin/files', landlord.api, file);
+}
+
+export function requestUrl(url) {
+  return anonymousApi.get(url.replace(server.url, ''));
+}
+
+export async function downloadFile(user, fileKey) {
+  const { url } = await getBody(user.api, `/files/${fileKey}/url`);
+  const response = await requestUrl(url).expect(200);
+  return response.body;
+}
+
+/** Returns the text of each page. */
+export async function readPdfPages(content) {
+  const { text } = await extractText(new Uint8Array(content));
+  return text;
+}
+
+export async function isFileStored(fileKey) {
+  const objectPaths = await readdir(server.settings.STORAGE_DIRECTORY, { recursive: true });
+  return objectPaths.some((objectPath) => objectPath.includes(fileKey));
+}

@@ -1,0 +1,20 @@
+import { runOnce } from 'graphile-worker';
+import { jobs } from '../../src/jobs/jobs.js';
+import { buildWorkerOptions } from '../../src/jobs/worker.js';
+import { server } from './testServer.js';
+
+/** Runs the queued jobs that are due within `afterMinutes`, retries of failed jobs included. */
+export async function runQueuedJobs({ afterMinutes = 0 } = {}) {
+  await server.dependencies.db.query(
+    `SELECT graphile_worker.reschedule_jobs(
+      ARRAY(SELECT id FROM graphile_worker.jobs WHERE run_at <= now() + make_interval(mins => $1)),
+      run_at => now()
+    )`,
+    [afterMinutes],
+  );
+  await runOnce(buildWorkerOptions(server.dependencies));
+}
+
+export function runScheduledJob(name) {
+  return jobs.find((job) => job.name === name && job.schedule).run(server.dependencies);
+}
