@@ -12,6 +12,20 @@ CREATE TABLE notifications (
   -- The values that the app interpolates into the notification's text.
   details jsonb NOT NULL,
   read_at timestamptz,
-  created_at timestamptz NOT NULL
+  -- True for a kind that is e-mailed, until its e-mail has been queued.
+  is_email_pending boolean NOT NULL,
+  created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX ON notifications (user_id, sequence_number);
+CREATE INDEX ON notifications (user_id, created_at, sequence_number);
+CREATE INDEX ON notifications (target_id);
+CREATE INDEX ON notifications (user_id) INCLUDE (lease_id) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (user_id, created_at) WHERE is_email_pending AND read_at IS NULL;
+
+-- Withdrawing an invite removes the lease_access row, which hides that lease's notifications.
+CREATE VIEW visible_notifications AS
+SELECT * FROM notifications
+WHERE lease_id IS NULL OR EXISTS (
+  SELECT FROM lease_access
+  WHERE lease_access.user_id = notifications.user_id
+    AND lease_access.lease_id = notifications.lease_id
+);

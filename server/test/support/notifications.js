@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { onTestFinished, vi } from 'vitest';
+import { notifyUsers } from '../../src/modules/notifications/notifications.service.js';
+import { createRecord, listItems } from './client.js';
+import { server } from './testServer.js';
+
+/** Creates a notification without its target record. The default is a reply in the conversation. */
+export function notifyUser(user, fields) {
+  return notifyUsers(server.dependencies.db, {
+    userIds: [user.userId],
+    kind: 'reply',
+    targetType: 'conversation',
+    targetId: randomUUID(),
+    details: {},
+    createdAt: server.clock.getCurrentTime(),
+    ...fields,
+  });
+}
+
+export function notifyOfDocument(user, title) {
+  const details = { event: 'to_sign', title };
+  return notifyUser(user, { kind: 'document', targetType: 'document', details });
+}
+
+export function listNotifications(user) {
+  return listItems(user.api, '/notifications');
+}
+
+export async function listNotificationDetails(user) {
+  const notifications = await listNotifications(user);
+  return notifications.map((notification) => notification.details);
+}
+
+export async function disableKind(user, kind) {
+  const notificationPreferences = { [kind]: false };
+  await user.api.patch('/me').send({ notificationPreferences }).expect(200);
+}
+
+export function registerDevice(user, token = randomUUID()) {
+  return createRecord(user.api, '/devices', { token, platform: 'ios' });
+}
+
+export function spyOnAdapter(adapterName, methodName) {
+  const spy = vi.spyOn(server.dependencies[adapterName], methodName);
+  onTestFinished(() => spy.mockRestore());
+  return spy;
+}
