@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { finished } from 'node:stream';
 import multer from 'multer';
 import { ContentTooLargeError, ValidationError } from '../errors.js';
 
@@ -24,7 +25,7 @@ function convertUploadError(error) {
   }
   // A failed system call is the server's fault. Any other error describes a malformed body.
   if (error.syscall) return error;
-  return new ValidationError([{ field: 'file', message: error.message }]);
+  return new ValidationError([{ field: error.field ?? 'file', message: error.message }]);
 }
 
 /** Returns the middleware that exposes the multipart field `file` until the response closes. */
@@ -36,10 +37,12 @@ export function createUploadParser({ logger }) {
   return (request, response, next) => {
     parseMultipartBody(request, response, (error) => {
       if (error) return next(convertUploadError(error));
-      if (!request.file)
+      if (!request.file) {
         return next(new ValidationError([{ field: 'file', message: 'is required' }]));
+      }
 
-      response.on('close', () => deleteTemporaryFile(request.file.path));
+      // Unlike a 'close' listener, this also runs when the client has already disconnected.
+      finished(response, () => deleteTemporaryFile(request.file.path));
       return next();
     });
   };

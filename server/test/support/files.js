@@ -11,12 +11,13 @@ export function buildImage({ width = 640, height = 480, format = 'jpeg' } = {}) 
     .toBuffer();
 }
 
-/** Page n reads "<text> n". */
-export async function buildPdf({ pageCount = 1, text = 'Page' } = {}) {
+/** Page n reads "<text> n". `passwords` is `{ ownerPassword, userPassword? }`. */
+export async function buildPdf({ pageCount = 1, text = 'Page', passwords } = {}) {
   const pdf = await PDFDocument.create();
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
     pdf.addPage().drawText(`${text} ${pageNumber}`, { x: 72, y: 720 });
   }
+  if (passwords) pdf.encrypt(passwords);
   return Buffer.from(await pdf.save());
 }
 
@@ -33,6 +34,11 @@ export function uploadUserFile(user, file) {
 
 export function uploadLandlordFile(landlord, file) {
   return uploadTo('/admin/files', landlord.api, file);
+}
+
+/** Returns the response to an upload, whatever its status. */
+export function sendUpload(user, content, name = 'photo.jpg') {
+  return user.api.post('/files').attach('file', content, name);
 }
 
 export function requestUrl(url) {

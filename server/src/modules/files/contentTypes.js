@@ -1,3 +1,5 @@
+export const JPEG_CONTENT_TYPE = 'image/jpeg';
+export const PNG_CONTENT_TYPE = 'image/png';
 export const PDF_CONTENT_TYPE = 'application/pdf';
-export const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png'];
+export const IMAGE_CONTENT_TYPES = [JPEG_CONTENT_TYPE, PNG_CONTENT_TYPE];
 export const STORED_CONTENT_TYPES = [...IMAGE_CONTENT_TYPES, PDF_CONTENT_TYPE];

@@ -9,8 +9,8 @@ const uploadRoute = {
   body: uploadFieldsSchema,
   response: { status: 201, schema: fileSchema },
   errors: {
-    413: ['file_too_large'],
-    415: ['unsupported_file_type'],
+    413: ['file_too_large', 'image_too_large'],
+    415: ['unsupported_file_type', 'file_unreadable', 'pdf_password_protected'],
     503: ['file_store_unavailable'],
   },
   handle: (dependencies, { caller, body, file }) =>

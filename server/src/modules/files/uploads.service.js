@@ -1,39 +1,50 @@
-import { readFile } from 'node:fs/promises';
-import { PDFDocument } from '@cantoo/pdf-lib';
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
-import { UnsupportedMediaError } from '../../errors.js';
-import { IMAGE_CONTENT_TYPES, PDF_CONTENT_TYPE } from './contentTypes.js';
+import pLimit from 'p-limit';
+import { ProblemError, UnsupportedMediaError } from '../../errors.js';
+import { normalizeFileName } from './fileNames.js';
 import { storeFile } from './files.service.js';
+import { prepareHeic, prepareJpeg, preparePng } from './imageUploads.js';
+import { preparePdf } from './pdfUploads.js';
 import { presentFile } from './signedUrls.js';
 
-const MAX_IMAGE_EDGE_PIXELS = 2000;
-const THUMBNAIL_EDGE_PIXELS = 480;
+// Bounds the process's memory: the other uploads wait on disk.
+const MAX_CONCURRENT_UPLOAD_COUNT = 2;
 
-function resizeImage(input, edgePixels) {
-  return sharp(input)
-    .autoOrient()
-    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
-    .toBuffer({ resolveWithObject: true });
+const PREPARERS_BY_DETECTED_TYPE = {
+  'image/jpeg': prepareJpeg,
+  'image/png': preparePng,
+  'image/apng': preparePng,
+  'image/heic': prepareHeic,
+  'image/heif': prepareHeic,
+  'application/pdf': preparePdf,
+};
+
+const limitConcurrency = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
+
+async function detectSupportedType(path) {
+  const detectedType = (await fileTypeFromFile(path))?.mime;
+  if (!PREPARERS_BY_DETECTED_TYPE[detectedType]) {
+    throw new UnsupportedMediaError('unsupported_file_type', 'file must be JPEG, PNG, HEIC or PDF');
+  }
+  return detectedType;
 }
 
-async function normalizeUpload(path) {
-  const contentType = (await fileTypeFromFile(path))?.mime;
-  if (IMAGE_CONTENT_TYPES.includes(contentType)) {
-    const { data: content, info } = await resizeImage(path, MAX_IMAGE_EDGE_PIXELS);
-    const { data: thumbnail } = await resizeImage(content, THUMBNAIL_EDGE_PIXELS);
-    return { contentType, content, thumbnail, width: info.width, height: info.height };
+async function prepareFile(path, detectedType) {
+  try {
+    return await PREPARERS_BY_DETECTED_TYPE[detectedType](path);
+  } catch (error) {
+    if (error instanceof ProblemError || error.syscall) throw error;
+    const detail = `file cannot be decoded as ${detectedType}`;
+    throw new UnsupportedMediaError('file_unreadable', detail, error);
   }
-  if (contentType === PDF_CONTENT_TYPE) {
-    const content = await readFile(path);
-    const pdf = await PDFDocument.load(content, { password: '' });
-    return { contentType, content, pageCount: pdf.getPageCount() };
-  }
-  throw new UnsupportedMediaError('unsupported_file_type', 'file must be JPEG, PNG, HEIC or PDF');
 }
 
 export async function uploadFile(dependencies, { uploader, path, name }) {
-  const normalizedFile = await normalizeUpload(path);
-  const summary = await storeFile(dependencies, { ...normalizedFile, uploader, name });
+  const detectedType = await detectSupportedType(path);
+  const summary = await limitConcurrency(async () => {
+    const file = await prepareFile(path, detectedType);
+    const storedName = normalizeFileName(name, file.contentType);
+    return storeFile(dependencies, { ...file, uploader, name: storedName });
+  });
   return presentFile(dependencies, summary);
 }
