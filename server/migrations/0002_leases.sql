@@ -5,6 +5,10 @@ CREATE TABLE residences (
   name text NOT NULL,
   city text NOT NULL,
   address text,
+  -- [{ label, value }]
+  practical_information jsonb NOT NULL DEFAULT '[]',
+  -- [{ name, description, phone, email, isEmergency }]
+  contacts jsonb NOT NULL DEFAULT '[]',
   UNIQUE (id, landlord_id)
 );
 CREATE INDEX ON residences (landlord_id, sequence_number);

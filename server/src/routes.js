@@ -20,6 +20,7 @@ import { ledgerRoutes } from './modules/ledger/ledger.routes.js';
 import { messageRoutes } from './modules/messages/messages.routes.js';
 import { notificationRoutes } from './modules/notifications/notifications.routes.js';
 import { paymentRoutes } from './modules/payments/payments.routes.js';
+import { residenceOverviewRoutes } from './modules/residenceOverview/residenceOverview.routes.js';
 import { residenceRoutes } from './modules/residences/residences.routes.js';
 import { tenancyRoutes } from './modules/tenancies/tenancies.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
@@ -41,7 +42,12 @@ export const routesByTag = {
   Documents: documentRoutes,
   Inspections: inspectionRoutes,
   Applications: applicationRoutes,
-  Residences: [...residenceRoutes, ...announcementRoutes, ...eventRoutes],
+  Residences: [
+    ...residenceOverviewRoutes,
+    ...residenceRoutes,
+    ...announcementRoutes,
+    ...eventRoutes,
+  ],
   Authentication: authRoutes,
   Landlord: landlordRoutes,
   Leases: leaseRoutes,

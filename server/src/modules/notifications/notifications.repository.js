@@ -71,6 +71,16 @@ export function saveReadTime(db, { userId, notificationId, targetId, readAt }) {
   );
 }
 
+export function mergeTargetDetails(db, { targetId, details }) {
+  return queryColumn(
+    db,
+    sql`
+      UPDATE notifications SET details = details || ${details}
+      WHERE target_id = ${targetId} AND NOT details @> ${details}
+      RETURNING user_id`,
+  );
+}
+
 export function deleteTargetNotifications(db, { targetId }) {
   return queryColumn(
     db,

@@ -8,6 +8,7 @@ import {
   deleteTargetNotifications,
   findNotification,
   insertNotifications,
+  mergeTargetDetails,
   saveReadTime,
   selectNotifications,
 } from './notifications.repository.js';
@@ -46,6 +47,12 @@ export function notifyUsers(transaction, { userIds, ...sharedFields }) {
 /** Marks the user's notifications about a record as read, once they have dealt with the record. */
 export async function acknowledgeTarget(transaction, { userId, targetId, readAt }) {
   const userIds = await saveReadTime(transaction, { userId, targetId, readAt });
+  await publishNotificationUpdate(transaction, userIds);
+}
+
+/** Corrects the given `details` in the notifications about a record, and alerts no one again. */
+export async function correctNotifications(transaction, { targetId, details }) {
+  const userIds = await mergeTargetDetails(transaction, { targetId, details });
   await publishNotificationUpdate(transaction, userIds);
 }
 

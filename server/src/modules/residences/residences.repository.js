@@ -1,7 +1,16 @@
-import { queryRow, queryRows, sql } from '../../db/queries.js';
+import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
 import { paginateNewestFirst } from '../../http/pagination.js';
+import { DEFAULT_LEASE_ORDER } from '../leases/leases.repository.js';
 
-const RESIDENCE_COLUMNS = sql`id, name, city, address`;
+const RESIDENCE_COLUMNS = sql`id, name, city, address, practical_information, contacts`;
+
+/** A subquery with one row when the user can read the lease, and none otherwise. */
+export function buildResidenceAccessQuery({ userId, leaseId }) {
+  return sql`(
+    SELECT residence_id, status AS lease_status, visible_until FROM lease_access
+    WHERE user_id = ${userId} AND lease_id = ${leaseId}
+  )`;
+}
 
 function buildResidenceQuery({ landlordId, residenceId }) {
   return sql`
@@ -26,21 +35,42 @@ export function selectResidences(db, { landlordId, ...page }) {
   );
 }
 
-export function insertResidence(db, { landlordId, name, city, address }) {
+/** Returns one `{ userId, leaseId }` per current tenant of the residence, or of `leaseId` only. */
+export function selectResidents(db, { residenceId, leaseId }) {
+  return queryRows(
+    db,
+    sql`
+      SELECT DISTINCT ON (user_id) user_id, lease_id FROM lease_access
+      WHERE residence_id = ${residenceId} AND status = 'active'
+        ${filterBy(sql`lease_id`, leaseId ?? undefined)}
+      ORDER BY user_id, ${DEFAULT_LEASE_ORDER}`,
+  );
+}
+
+export function insertResidence(
+  db,
+  { landlordId, name, city, address, practicalInformation = [], contacts = [] },
+) {
   return queryRow(
     db,
     sql`
-      INSERT INTO residences (landlord_id, name, city, address)
-      VALUES (${landlordId}, ${name}, ${city}, ${address})
+      INSERT INTO residences (landlord_id, name, city, address, practical_information, contacts)
+      VALUES (
+        ${landlordId}, ${name}, ${city}, ${address}, ${JSON.stringify(practicalInformation)},
+        ${JSON.stringify(contacts)}
+      )
       RETURNING ${RESIDENCE_COLUMNS}`,
   );
 }
 
-export function saveResidence(db, { id, name, city, address }) {
+export function saveResidence(db, { id, name, city, address, practicalInformation, contacts }) {
   return queryRow(
     db,
     sql`
-      UPDATE residences SET name = ${name}, city = ${city}, address = ${address}
+      UPDATE residences
+      SET name = ${name}, city = ${city}, address = ${address},
+        practical_information = ${JSON.stringify(practicalInformation)},
+        contacts = ${JSON.stringify(contacts)}
       WHERE id = ${id}
       RETURNING ${RESIDENCE_COLUMNS}`,
   );
