@@ -11,16 +11,21 @@ import { phoneSchema } from '../users/users.schemas.js';
 const MAX_INFORMATION_COUNT = 30;
 const MAX_INFORMATION_LENGTH = 1000;
 const MAX_CONTACT_COUNT = 30;
-
 // Emergency and service numbers such as 15, 112, 3949 and 116 117 have no E.164 form.
-const shortNumberSchema = z
-  .string()
-  .transform((text) => text.normalize('NFKC').replace(/[\s.-]/g, ''))
-  .pipe(z.string().regex(/^[1-9]\d{1,5}$/, { abort: true }));
+const SHORT_NUMBER_PATTERN = /^[1-9]\d{1,5}$/;
 
-const contactPhoneSchema = z.union([shortNumberSchema, phoneSchema], {
-  error: 'must be a short number, a French number or start with a country code',
-});
+function normalizeContactPhone(text, context) {
+  const digits = text.normalize('NFKC').replace(/[\s.-]/g, '');
+  if (SHORT_NUMBER_PATTERN.test(digits)) return digits;
+
+  const result = phoneSchema.safeParse(text);
+  if (result.success) return result.data;
+
+  context.addIssue({
+    message: 'must be a short number, a French number or start with a country code',
+  });
+  return z.NEVER;
+}
 
 const informationSchema = z.strictObject({
   label: labelSchema,
@@ -30,7 +35,7 @@ const informationSchema = z.strictObject({
 const newContactSchema = z.strictObject({
   name: labelSchema,
   description: labelSchema.nullable().default(null),
-  phone: contactPhoneSchema.nullable().default(null),
+  phone: z.string().transform(normalizeContactPhone).nullable().default(null),
   email: emailSchema.nullable().default(null),
   isEmergency: z.boolean().default(false),
 });
