@@ -14,8 +14,8 @@ const EXPLORER_OPTIONS = {
   },
 };
 
-/** Serves the API explorer and the inbox, and lets the browser preview call the API. */
-export function createDevRouter({ inbox }) {
+/** Serves the API explorer, the inbox and the checkout, and lets the preview call the API. */
+export function createDevRouter({ inbox, fakePaymentProvider }) {
   const openApiDocument = buildOpenApiDocument({ routesByTag, version: 'dev' });
 
   const router = express.Router();
@@ -24,5 +24,6 @@ export function createDevRouter({ inbox }) {
   router.get('/dev/inbox/:recipient', (request, response) => {
     response.json(inbox.listMessages(request.params.recipient));
   });
+  router.use(fakePaymentProvider.checkoutRouter);
   return router;
 }

@@ -8,7 +8,8 @@ import { startStandIns } from './standIns.js';
 
 /** Starts the production app and adapters against the stand-in services. */
 export async function startDevServer({ settings, logger }) {
-  const standIns = await startStandIns({ publicUrl: settings.PUBLIC_URL });
+  const baseUrl = `http://127.0.0.1:${settings.PORT}`;
+  const standIns = await startStandIns({ publicUrl: settings.PUBLIC_URL, loopbackUrl: baseUrl });
   const config = readConfig({ ...settings, ...standIns.settings });
   const dependencies = createDependencies({ config, logger });
 
@@ -18,7 +19,7 @@ export async function startDevServer({ settings, logger }) {
   return {
     ...standIns,
     dependencies,
-    baseUrl: `http://127.0.0.1:${config.port}`,
+    baseUrl,
     async stop() {
       await server.stop();
       await standIns.stop();

@@ -1,4 +1,5 @@
 import { createDiskFileStore } from './adapters/diskFileStore.js';
+import { createHyperswitchPaymentProvider } from './adapters/hyperswitchPaymentProvider.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createSocketPushGateway } from './adapters/socketPushGateway.js';
 import { systemClock } from './adapters/systemClock.js';
@@ -14,7 +15,7 @@ export function createDependencies({ config, logger }) {
     clock: systemClock,
     mailer: createSmtpMailer(config),
     fileStore: createDiskFileStore(config.storageDirectory),
-    paymentProvider: null,
+    paymentProvider: config.payment && createHyperswitchPaymentProvider(config.payment),
     pushGateway: createSocketPushGateway(db),
   };
 }

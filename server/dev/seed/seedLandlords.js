@@ -29,7 +29,7 @@ export async function seedLandlords(server) {
     address: '18 rue de la République\n69002 Lyon',
     primaryColor: '#0F6E56',
     accentColor: '#F2B544',
-    onlinePaymentEnabled: false,
+    onlinePaymentEnabled: true,
   });
   const quaiNord = await seedLandlord(server, {
     apiKey: API_KEYS.quaiNord,

@@ -21,7 +21,7 @@ async function startTestServer() {
   await once(httpServer, 'listening');
   const url = `http://127.0.0.1:${httpServer.address().port}`;
 
-  const standIns = await startStandIns({ publicUrl: url });
+  const standIns = await startStandIns({ publicUrl: url, loopbackUrl: url });
   const settings = {
     ...standIns.settings,
     DATABASE_URL: await createTemporaryDatabase({ templateUrl: inject('templateUrl') }),

@@ -1,0 +1,50 @@
+import { queryRow, sql } from '../../db/queries.js';
+import { LEASE_SUMMARY_JSON } from '../account/account.repository.js';
+import { buildLandlordToday, LANDLORD_JSON } from '../landlords/landlords.repository.js';
+import { buildInProgressCondition } from '../payments/payments.repository.js';
+
+// Unpaid debits sum to a positive balance, so subtracting the few that are not yet due avoids
+// reading the allocations of the whole history.
+const OVERDUE_CENTS = sql`
+  greatest(0, balance.balance_cents - (
+    SELECT coalesce(sum(remaining_cents), 0)::bigint
+    FROM list_debits(leases.id, lease_access.visible_until)
+    WHERE date >= calendar.today
+  ))`;
+
+function buildPendingPaymentJson(currentTime) {
+  return sql`(
+    SELECT json_build_object(
+      'id', payments.id, 'amountCents', payments.amount_cents,
+      'isOwn', payments.user_id IS NOT DISTINCT FROM lease_access.user_id,
+      'isSubmitted', payments.is_submitted
+    )
+    FROM payments
+    WHERE payments.lease_id = leases.id AND payments.created_at < lease_access.visible_until
+      AND ${buildInProgressCondition(currentTime)}
+  )`;
+}
+
+export function findHome(db, { userId, leaseId, currentTime }) {
+  // OFFSET 0 stops the planner from repeating the time zone conversion at each use of today.
+  return queryRow(
+    db,
+    sql`
+      SELECT calendar.today, ${LEASE_SUMMARY_JSON} AS lease, ${LANDLORD_JSON} AS landlord,
+        balance.balance_cents,
+        ${OVERDUE_CENTS} AS overdue_cents,
+        next_due.due_date AS next_due_date,
+        next_due.amount_cents AS next_due_amount_cents,
+        next_due.amount_cents IS NOT NULL AND NOT next_due.is_posted AS is_next_due_amount_estimated,
+        ${buildPendingPaymentJson(currentTime)} AS pending_payment
+      FROM lease_access
+      JOIN leases ON leases.id = lease_access.lease_id
+      JOIN residences ON residences.id = leases.residence_id
+      JOIN landlords ON landlords.id = leases.landlord_id
+      CROSS JOIN LATERAL (SELECT ${buildLandlordToday(currentTime)} AS today OFFSET 0) AS calendar
+      CROSS JOIN LATERAL get_balance(leases.id, lease_access.visible_until) AS balance
+      LEFT JOIN LATERAL get_next_due(leases, calendar.today) AS next_due
+        ON lease_access.status = 'active'
+      WHERE lease_access.user_id = ${userId} AND lease_access.lease_id = ${leaseId}`,
+  );
+}

@@ -1,0 +1,54 @@
+import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
+import { paginateByDate } from '../ledger/datePagination.js';
+import { buildVisibleUntil } from '../ledger/ledger.repository.js';
+import { buildReceiptJson } from '../receipts/receipts.repository.js';
+import { buildInProgressCondition, PAYMENT_COLUMNS } from './payments.repository.js';
+
+const API_COLUMNS = sql`
+  ${PAYMENT_COLUMNS},
+  CASE WHEN reversed_at < reader.visible_until
+    THEN json_build_object('reason', reversal_reason, 'reversedAt', reversed_at)
+  END AS reversal,
+  ${buildReceiptJson(sql`reader.visible_until`)} AS receipt`;
+
+/** The FROM and WHERE clauses for what `userId` can read, or the landlord without `userId`. */
+function buildVisiblePaymentsSource({ landlordId, userId }) {
+  const visibleUntil = buildVisibleUntil({ leaseId: sql`payments.lease_id`, userId });
+  return sql`
+    FROM payments
+    CROSS JOIN LATERAL (SELECT ${visibleUntil} AS visible_until) AS reader
+    WHERE landlord_id = ${landlordId} AND created_at < reader.visible_until`;
+}
+
+function selectPaymentsWhere(db, { landlordId, userId, leaseId, cursor, limit }, condition) {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${API_COLUMNS}, sequence_number AS cursor
+      ${buildVisiblePaymentsSource({ landlordId, userId })}
+        AND (${condition}) ${filterBy(sql`lease_id`, leaseId)}
+      ${paginateByDate(sql`payments`, { cursor, limit })}`,
+  );
+}
+
+export function findVisiblePayment(db, { landlordId, userId, paymentId }) {
+  return queryRow(
+    db,
+    sql`
+      SELECT ${API_COLUMNS}
+      ${buildVisiblePaymentsSource({ landlordId, userId })} AND id = ${paymentId}`,
+  );
+}
+
+export function selectLandlordPayments(db, parameters) {
+  return selectPaymentsWhere(db, parameters, sql`true`);
+}
+
+/** Omits the checkouts that were cancelled or expired without being submitted. */
+export function selectTenantPayments(db, { currentTime, ...parameters }) {
+  return selectPaymentsWhere(
+    db,
+    parameters,
+    sql`is_submitted OR failure_reason = 'declined' OR ${buildInProgressCondition(currentTime)}`,
+  );
+}

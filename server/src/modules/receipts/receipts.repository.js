@@ -1,0 +1,99 @@
+import { executeStatement, queryColumn, queryRow, sql } from '../../db/queries.js';
+
+/** The API's Receipt for the query's `payments` row, if it was issued before `visibleUntil`. */
+export function buildReceiptJson(visibleUntil) {
+  return sql`(
+    SELECT json_build_object(
+      'fileKey', file_key, 'fileName', files.name, 'number', number, 'periodLabel', period_label,
+      'issuedAt', issued_at,
+      'periods', ARRAY(
+        SELECT to_json(period) FROM jsonb_to_recordset(content -> 'periods')
+          AS period (month text, "isPaidInFull" boolean, "remainingCents" bigint)
+      )
+    )
+    FROM receipts
+    JOIN files ON files.key = receipts.file_key
+    WHERE payment_id = payments.id AND issued_at < ${visibleUntil}
+  )`;
+}
+
+function findReceiptWhere(db, condition) {
+  return queryRow(
+    db,
+    sql`SELECT id, file_key, number, period_label, content, issued_at FROM receipts WHERE ${condition}`,
+  );
+}
+
+export function findReceiptByFile(db, { fileKey }) {
+  return findReceiptWhere(db, sql`file_key = ${fileKey}`);
+}
+
+export function findReceiptByPayment(db, { paymentId }) {
+  return findReceiptWhere(db, sql`payment_id = ${paymentId}`);
+}
+
+export function selectOutdatedReceiptPaymentIds(
+  db,
+  { leaseId, reopenedMonths, reallocatedPaymentIds },
+) {
+  return queryColumn(
+    db,
+    sql`
+      SELECT payment_id FROM receipts
+      JOIN payments ON payments.id = payment_id
+      WHERE lease_id = ${leaseId} AND (
+        payment_id = ANY(${reallocatedPaymentIds})
+        OR EXISTS (
+          SELECT FROM jsonb_to_recordset(content -> 'periods')
+            AS period (month text, "isPaidInFull" boolean)
+          WHERE "isPaidInFull" AND month = ANY(${reopenedMonths})
+        )
+      )
+      ORDER BY sequence_number`,
+  );
+}
+
+export function findReceiptParties(db, { leaseId }) {
+  return queryRow(
+    db,
+    sql`
+      SELECT
+        json_build_object(
+          'unitLabel', unit_label, 'residenceName', name, 'address', address, 'city', city
+        ) AS dwelling,
+        ARRAY(
+          SELECT full_name FROM lease_tenants
+          JOIN users ON users.id = user_id
+          WHERE lease_id = leases.id AND removed_at IS NULL
+          ORDER BY added_at
+        ) AS tenant_names
+      FROM leases
+      JOIN residences ON residences.id = residence_id
+      WHERE leases.id = ${leaseId}`,
+  );
+}
+
+export function incrementReceiptCount(db, { landlordId, year }) {
+  return queryRow(
+    db,
+    sql`
+      INSERT INTO receipt_counters (landlord_id, year, receipt_count)
+      VALUES (${landlordId}, ${year}, 1)
+      ON CONFLICT (landlord_id, year) DO UPDATE SET receipt_count = receipt_counters.receipt_count + 1
+      RETURNING receipt_count`,
+  );
+}
+
+export function insertReceipt(db, receipt) {
+  return executeStatement(
+    db,
+    sql`
+      INSERT INTO receipts (
+        landlord_id, payment_id, file_key, number, period_label, content, issued_at
+      )
+      VALUES (
+        ${receipt.landlordId}, ${receipt.paymentId}, ${receipt.fileKey}, ${receipt.number},
+        ${receipt.periodLabel}, ${receipt.content}, ${receipt.issuedAt}
+      )`,
+  );
+}
