@@ -22,3 +22,8 @@ export const fileParamsSchema = z.object({ key: idSchema });
 export const uploadFieldsSchema = z.strictObject({
   name: z.string().optional().meta({ description: 'Replaces the file name of the `file` part.' }),
 });
+
+export const uniqueFileKeysSchema = z
+  .array(idSchema)
+  .refine((fileKeys) => new Set(fileKeys).size === fileKeys.length, 'must not repeat a key')
+  .meta({ uniqueItems: true });

@@ -1,0 +1,41 @@
+import { executeStatement, queryRow, sql } from '../../src/db/queries.js';
+import { createRecord, listItems } from './client.js';
+import { server } from './testServer.js';
+
+function createThreadClient(api, path) {
+  return {
+    sendMessage: (fields) => createRecord(api, path, { text: 'Hello', ...fields }),
+    listMessages: () => listItems(api, path),
+    markRead: (message) =>
+      api.post(`${path}/read`).send({ lastMessageId: message?.id }).expect(204),
+  };
+}
+
+/** Returns a client for each side of the user's direct conversation. */
+export function openDirectThread({ api, landlord, userId }) {
+  return {
+    user: createThreadClient(api, '/messages'),
+    landlord: createThreadClient(landlord.api, `/admin/users/${userId}/messages`),
+  };
+}
+
+export function openIncidentThread({ api, landlord }, incident) {
+  return {
+    user: createThreadClient(api, `/incidents/${incident.id}/messages`),
+    landlord: createThreadClient(landlord.api, `/admin/incidents/${incident.id}/messages`),
+  };
+}
+
+export async function getDirectUnreadCount({ userId }) {
+  const { unreadCount } = await queryRow(
+    server.dependencies.db,
+    sql`
+      SELECT unread_count FROM unread_message_counts
+      WHERE user_id = ${userId} AND thread_type = 'direct'`,
+  );
+  return unreadCount;
+}
+
+export function deleteUserRow({ userId }) {
+  return executeStatement(server.dependencies.db, sql`DELETE FROM users WHERE id = ${userId}`);
+}
