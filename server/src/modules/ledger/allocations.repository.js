@@ -58,6 +58,7 @@ export function releaseAllocations(db, { creditEntryId, releasedAt }) {
 /**
  * Returns every debit of the months that a payment contributes to, oldest first. `paidCents` is
  * that payment's part, and `waivedCents` the part that negative adjustments settle.
+ * A reversal is left out, because it charges nothing.
  */
 export function selectPaymentPeriodDebits(db, { leaseId, paymentId }) {
   return queryRows(
@@ -68,6 +69,11 @@ export function selectPaymentPeriodDebits(db, { leaseId, paymentId }) {
         FROM ledger_allocations
         JOIN ledger_entries AS credit ON credit.id = credit_entry_id
         WHERE released_at IS NULL
+      ),
+      paid_months AS (
+        SELECT to_char(date, 'YYYY-MM') AS month FROM allocations
+        JOIN ledger_entries ON ledger_entries.id = debit_entry_id
+        WHERE allocations.payment_id = ${paymentId}
       )
       SELECT to_char(date, 'YYYY-MM') AS month, category, amount_cents, remaining_cents,
         paid_cents, waived_cents
@@ -78,11 +84,8 @@ export function selectPaymentPeriodDebits(db, { leaseId, paymentId }) {
           coalesce(sum(amount_cents) FILTER (WHERE kind = 'adjustment'), 0) AS waived_cents
         FROM allocations WHERE debit_entry_id = debit.id
       ) AS settlement
-      WHERE to_char(date, 'YYYY-MM') = ANY(ARRAY(
-        SELECT to_char(date, 'YYYY-MM') FROM allocations
-        JOIN ledger_entries ON ledger_entries.id = debit_entry_id
-        WHERE allocations.payment_id = ${paymentId}
-      ))
+      WHERE to_char(date, 'YYYY-MM') = ANY(ARRAY(SELECT month FROM paid_months))
+        AND NOT EXISTS (SELECT FROM ledger_entries WHERE id = debit.id AND payment_id IS NOT NULL)
       ORDER BY date, sequence_number`,
   );
 }
