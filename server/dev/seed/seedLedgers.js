@@ -132,10 +132,12 @@ function planCoTenantLedger(account) {
 
 function planHugoLedger(account) {
   const { pastDates, upcomingDate } = listDueDates(account.lease);
+  const lastPostedDate = addDays(startOfToday(), POSTING_LEAD_DAYS);
+  const postedDates = [...pastDates, upcomingDate].filter((date) => date <= lastPostedDate);
   return [
     ...planDeposit(account),
-    ...[...pastDates, upcomingDate].flatMap((date) => planRent(account, date)),
-    ...pastDates.map((date) => planPayment(account, { date })),
+    ...postedDates.flatMap((date) => planRent(account, date)),
+    ...postedDates.slice(0, -1).map((date) => planPayment(account, { date })),
   ];
 }
 
