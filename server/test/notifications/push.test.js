@@ -7,6 +7,7 @@ import {
   listNotifications,
   notifyUser,
   registerDevice,
+  retryFailedJobs,
   spyOnAdapter,
 } from '../support/notifications.js';
 import { connectRealtime } from '../support/realtime.js';
@@ -130,7 +131,7 @@ describe('a failing push gateway', () => {
     const sendPush = spyOnAdapter('pushGateway', 'sendPush');
     sendPush.mockRejectedValue(new Error('gateway unavailable'));
 
-    for (let runCount = 0; runCount < 8; runCount++) await runQueuedJobs({ afterMinutes: 60 });
+    for (let runCount = 0; runCount < 8; runCount++) await retryFailedJobs();
 
     expect(sendPush).toHaveBeenCalledTimes(6);
   });

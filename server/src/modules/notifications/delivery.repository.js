@@ -25,7 +25,7 @@ export function selectPushDeliveries(db, { notificationIds, currentTime }) {
     sql`
       SELECT notifications.id AS notification_id, push_devices.id AS device_id
       FROM ${buildPushSource(currentTime)}
-      WHERE notifications.id = ANY(${notificationIds})`,
+      WHERE notifications.id IN (SELECT unnest(${notificationIds}::uuid[]))`,
   );
 }
 
@@ -42,12 +42,14 @@ export function findPushDelivery(db, { notificationId, deviceId, currentTime }) 
   );
 }
 
-export function selectDeliverableNotifications(db, { notificationIds, currentTime }) {
+/** Leaves out a reminder whose balance has been paid since. */
+export function selectEmailNotifications(db, { notificationIds, currentTime }) {
   return queryRows(
     db,
     sql`
       SELECT ${NOTIFICATION_COLUMNS} FROM ${buildDeliverableSource(currentTime)}
       WHERE notifications.id = ANY(${notificationIds})
+        AND (kind <> 'due_soon' OR (SELECT balance_cents FROM get_balance(lease_id)) > 0)
       ORDER BY notifications.sequence_number`,
   );
 }

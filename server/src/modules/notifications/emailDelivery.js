@@ -5,7 +5,7 @@ import { enqueueJobs } from '../../jobs/queue.js';
 import { getTranslator } from '../../locales/index.js';
 import { renderEmail } from '../../mail/renderEmail.js';
 import { getMailRecipient } from '../users/users.service.js';
-import { claimPendingEmails, selectDeliverableNotifications } from './delivery.repository.js';
+import { claimPendingEmails, selectEmailNotifications } from './delivery.repository.js';
 import { formatNotification } from './notificationText.js';
 
 const EMAIL_DELAY_MINUTES = 10;
@@ -47,7 +47,7 @@ export function queueNotificationEmails({ db, clock }) {
 export async function sendNotificationEmail(dependencies, { userId, notificationIds }) {
   const { db, clock, mailer } = dependencies;
   const currentTime = clock.getCurrentTime();
-  const notifications = await selectDeliverableNotifications(db, { notificationIds, currentTime });
+  const notifications = await selectEmailNotifications(db, { notificationIds, currentTime });
   if (notifications.length === 0) return;
 
   const recipient = await getMailRecipient(dependencies, { userId });
