@@ -4,6 +4,8 @@ import { PDF_CONTENT_TYPE } from './contentTypes.js';
 import { runDecoder } from './decoderPool.js';
 
 const PDF_WORKER_URL = new URL('./pdf.worker.js', import.meta.url);
+// pdf-lib inflates object streams without a limit, and one megabyte can inflate to a gigabyte.
+const PDF_LIMITS = { maxMemoryGrowthBytes: 350 * 1024 * 1024 };
 // pdf-lib has no error class or code for this case.
 const PASSWORD_ERROR_MESSAGE = 'NEEDS PASSWORD';
 
@@ -14,6 +16,8 @@ function convertPasswordError(error) {
 
 /** Checks that the PDF at `path` opens, and returns its unchanged content. */
 export async function preparePdf(path) {
-  const pageCount = await runDecoder(PDF_WORKER_URL, { path }).catch(convertPasswordError);
+  const pageCount = await runDecoder(PDF_WORKER_URL, { path }, PDF_LIMITS).catch(
+    convertPasswordError,
+  );
   return { contentType: PDF_CONTENT_TYPE, content: await readFile(path), pageCount };
 }
