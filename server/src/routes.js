@@ -22,6 +22,7 @@ import { notificationRoutes } from './modules/notifications/notifications.routes
 import { paymentRoutes } from './modules/payments/payments.routes.js';
 import { residenceOverviewRoutes } from './modules/residenceOverview/residenceOverview.routes.js';
 import { residenceRoutes } from './modules/residences/residences.routes.js';
+import { submissionRoutes } from './modules/submissions/submissions.routes.js';
 import { tenancyRoutes } from './modules/tenancies/tenancies.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
 
@@ -39,7 +40,7 @@ export const routesByTag = {
   Messages: messageRoutes,
   Notifications: [...notificationRoutes, ...deviceRoutes],
   Files: [...downloadRoutes, ...fileRoutes],
-  Documents: documentRoutes,
+  Documents: [...documentRoutes, ...submissionRoutes],
   Inspections: inspectionRoutes,
   Applications: applicationRoutes,
   Residences: [

@@ -1,7 +1,6 @@
 import { deleteExpiredIdempotencyKeys } from '../http/idempotency.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
 import { authJobs } from '../modules/auth/auth.jobs.js';
-import { documentJobs } from '../modules/documents/documents.jobs.js';
 import { fileJobs } from '../modules/files/files.jobs.js';
 import { inviteJobs } from '../modules/invites/invites.jobs.js';
 import { notificationJobs } from '../modules/notifications/notifications.jobs.js';
@@ -20,7 +19,6 @@ export const jobs = [
   },
   { name: 'delete_expired_rate_limits', schedule: '15 * * * *', run: deleteExpiredRateLimits },
   ...authJobs,
-  ...documentJobs,
   ...fileJobs,
   ...inviteJobs,
   ...notificationJobs,

@@ -3,7 +3,7 @@ import { paginateNewestFirst } from '../../http/pagination.js';
 
 function buildInviteColumns(currentTime) {
   return sql`
-    id, user_id, role, lease_id, expires_at, created_at,
+    id, user_id, role, lease_id, application_id, expires_at, created_at,
     (SELECT email FROM users WHERE users.id = invites.user_id) AS email,
     CASE
       WHEN used_at IS NOT NULL THEN 'used'
@@ -34,10 +34,12 @@ export function insertInvite(db, invite) {
   return queryRow(
     db,
     sql`
-      INSERT INTO invites (landlord_id, user_id, role, lease_id, expires_at, used_at, created_at)
+      INSERT INTO invites (
+        landlord_id, user_id, role, lease_id, application_id, expires_at, used_at, created_at
+      )
       VALUES (
         ${invite.landlordId}, ${invite.userId}, ${invite.role}, ${invite.leaseId},
-        ${invite.expiresAt}, ${invite.usedAt}, ${invite.createdAt}
+        ${invite.applicationId}, ${invite.expiresAt}, ${invite.usedAt}, ${invite.createdAt}
       )
       RETURNING ${buildInviteColumns(invite.createdAt)}`,
   );

@@ -9,6 +9,7 @@ export const inviteSchema = z
     email: z.string(),
     role: roleSchema,
     leaseId: idSchema.nullable(),
+    applicationId: idSchema.nullable(),
     status: z.enum(['pending', 'used', 'expired']),
     expiresAt: timestampSchema,
     createdAt: timestampSchema,
@@ -21,6 +22,7 @@ export const newInviteSchema = z
     fullName: labelSchema,
     role: roleSchema,
     leaseId: idSchema.nullish(),
+    applicationId: idSchema.nullish().meta({ description: 'An application of the invited user.' }),
   })
   .refine((invite) => (invite.role === 'tenant') === Boolean(invite.leaseId), {
     path: ['leaseId'],

@@ -10,6 +10,7 @@ export const tenancyRoutes = [
     access: 'admin',
     params: idParamsSchema,
     response: { status: 204 },
+    errors: { 503: ['file_store_unavailable'] },
     handle: (dependencies, { caller, params }) =>
       withdrawInvite(dependencies, { landlordId: caller.landlordId, inviteId: params.id }),
   },
@@ -21,6 +22,7 @@ export const tenancyRoutes = [
     access: 'admin',
     params: idParamsSchema.extend({ userId: idSchema }),
     response: { status: 204 },
+    errors: { 503: ['file_store_unavailable'] },
     handle: (dependencies, { caller, params }) =>
       removeTenant(dependencies, {
         landlordId: caller.landlordId,

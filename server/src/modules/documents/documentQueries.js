@@ -1,0 +1,123 @@
+import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
+import { paginateNewestFirst } from '../../http/pagination.js';
+
+// Added to the sequence number of a pending document, so that one cursor sorts those first.
+const PENDING_CURSOR_OFFSET = 10 ** 14;
+
+/** The files and signers of a `documents` row. `presentDocumentFiles` completes them. */
+export const SIGNING_COLUMNS = sql`
+  documents.file_key, documents.signed_file_key,
+  (SELECT summary FROM file_summaries WHERE file_key = documents.file_key) AS file,
+  (SELECT sha256 FROM files WHERE key = documents.file_key) AS file_hash,
+  (SELECT summary FROM file_summaries WHERE file_key = documents.signed_file_key) AS signed_file,
+  ARRAY(
+    SELECT json_build_object(
+      'id', id, 'documentId', document_id, 'userId', user_id, 'fullName', full_name,
+      'imageKey', image_key, 'docHash', doc_hash, 'remarks', remarks, 'signedAt', signed_at
+    )
+    FROM signatures WHERE document_id = documents.id ORDER BY signed_at
+  ) AS signatures,
+  ARRAY(
+    SELECT json_build_object('userId', user_id, 'fullName', full_name)
+    FROM awaited_signers JOIN users ON users.id = user_id
+    WHERE document_id = documents.id ORDER BY users.sequence_number
+  ) AS awaited_signers`;
+
+/** The status of a `documents` row as one user sees it. */
+export function buildUserStatus(userId) {
+  const isUserRow = sql`document_id = documents.id AND user_id = ${userId}`;
+  return sql`
+    CASE
+      WHEN documents.status <> 'to_sign' THEN documents.status
+      WHEN EXISTS (SELECT FROM awaited_signers WHERE ${isUserRow}) THEN 'to_sign'
+      WHEN EXISTS (SELECT FROM signatures WHERE ${isUserRow}) THEN 'signed'
+      ELSE 'available'
+    END`;
+}
+
+export function buildIsReadableCondition(userId) {
+  return sql`documents.id IN (SELECT document_id FROM document_access WHERE user_id = ${userId})`;
+}
+
+function buildIsPendingCondition(userId) {
+  return sql`documents.id IN (SELECT document_id FROM pending_documents WHERE user_id = ${userId})`;
+}
+
+const COMMON_COLUMNS = sql`
+  id, owner_user_id, lease_id, application_id, type, title, created_at, published_at,
+  submitted_at, rejected_at, signed_at, updated_at, ${SIGNING_COLUMNS},
+  personal_user_id IS NOT NULL AS is_personal,
+  coalesce(rejection_note, requested_note) AS requested_note,
+  (
+    SELECT json_build_object(
+      'id', id, 'kind', kind, 'date', date, 'roomCount', jsonb_array_length(rooms)
+    )
+    FROM inspections WHERE document_id = documents.id
+  ) AS inspection`;
+
+const LANDLORD_COLUMNS = sql`${COMMON_COLUMNS}, status, false AS needs_action`;
+
+function buildUserColumns(userId) {
+  return sql`
+    ${COMMON_COLUMNS}, ${buildUserStatus(userId)} AS status,
+    ${buildIsPendingCondition(userId)} AS needs_action`;
+}
+
+export function findDocument(db, { landlordId, documentId }) {
+  return queryRow(
+    db,
+    sql`
+      SELECT ${LANDLORD_COLUMNS} FROM documents
+      WHERE id = ${documentId} AND landlord_id = ${landlordId}`,
+  );
+}
+
+export function selectDocuments(db, { landlordId, ownerUserId, leaseId, status, ...page }) {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${LANDLORD_COLUMNS}, sequence_number AS cursor FROM documents
+      WHERE landlord_id = ${landlordId} ${filterBy(sql`owner_user_id`, ownerUserId)}
+        ${filterBy(sql`lease_id`, leaseId)} ${filterBy(sql`status`, status)}
+      ${paginateNewestFirst(sql`sequence_number`, page)}`,
+  );
+}
+
+export function findUserDocument(db, { userId, documentId }) {
+  return queryRow(
+    db,
+    sql`
+      SELECT ${buildUserColumns(userId)} FROM documents
+      WHERE id = ${documentId} AND ${buildIsReadableCondition(userId)}`,
+  );
+}
+
+export function selectUserDocuments(db, { userId, leaseId, ...page }) {
+  return queryRows(
+    db,
+    sql`
+      SELECT ${buildUserColumns(userId)}, sort_key.cursor
+      FROM documents, LATERAL (
+        SELECT sequence_number + CASE
+          WHEN ${buildIsPendingCondition(userId)} THEN ${PENDING_CURSOR_OFFSET}::bigint ELSE 0
+        END AS cursor
+      ) AS sort_key
+      WHERE ${buildIsReadableCondition(userId)}
+        AND (personal_user_id IS NOT NULL OR lease_id = ${leaseId})
+      ${paginateNewestFirst(sql`sort_key.cursor`, page)}`,
+  );
+}
+
+export function selectReaderIds(db, { documentId }) {
+  return queryColumn(
+    db,
+    sql`SELECT user_id FROM document_access WHERE document_id = ${documentId}`,
+  );
+}
+
+export function findLeaseAccess(db, { userId, leaseId }) {
+  return queryRow(
+    db,
+    sql`SELECT status FROM lease_access WHERE user_id = ${userId} AND lease_id = ${leaseId}`,
+  );
+}

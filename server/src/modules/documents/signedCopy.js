@@ -1,0 +1,37 @@
+import { getTranslator } from '../../locales/index.js';
+import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
+import { runDecoder } from '../files/decoderPool.js';
+import { readFileContent } from '../files/fileContent.js';
+import { loadLetterhead, storeGeneratedPdf } from './documentFiles.js';
+import { findFileDigest } from './documentFiles.repository.js';
+import { assemblePdf } from './pdfAssembly.js';
+import { readPrintableSignature } from './signatureImage.js';
+
+const CERTIFICATE_WORKER_URL = new URL('./certificatePdf.worker.js', import.meta.url);
+
+/** Stores the document's pages followed by the certificate, and returns the new file's key. */
+export async function storeSignedCopy(dependencies, { document, signatures }) {
+  const { landlordId, fileKey, title } = document;
+  const letterhead = await loadLetterhead(dependencies, { landlordId });
+  const certificate = await runDecoder(CERTIFICATE_WORKER_URL, {
+    letterhead,
+    document: { ...document, ...(await findFileDigest(dependencies.db, { fileKey })) },
+    signatures: await Promise.all(
+      signatures.map(async (signature) => ({
+        ...signature,
+        image: await readPrintableSignature(dependencies, signature),
+      })),
+    ),
+  });
+
+  const signedCopy = await assemblePdf({
+    original: await readFileContent(dependencies, { fileKey }),
+    files: [{ contentType: PDF_CONTENT_TYPE, content: certificate }],
+  });
+  const t = getTranslator(letterhead.landlord.locale, 'documents');
+  return storeGeneratedPdf(dependencies, {
+    ...signedCopy,
+    uploader: { landlordId },
+    title: `${title} (${t('signedCopySuffix')})`,
+  });
+}

@@ -1,0 +1,52 @@
+import { loadLetterhead, storeGeneratedPdf } from '../documents/documentFiles.js';
+import {
+  assertHasSigners,
+  publishDocument,
+  republishDocument,
+} from '../documents/documentLifecycle.js';
+import { insertDocument } from '../documents/documents.repository.js';
+import { runDecoder } from '../files/decoderPool.js';
+import { readPrintablePhotos } from './inspectionPhotos.js';
+import { findDwelling } from './inspectionQueries.js';
+import { saveInspection } from './inspections.repository.js';
+
+const REPORT_WORKER_URL = new URL('./inspectionPdf.worker.js', import.meta.url);
+
+async function storeReport(dependencies, inspection) {
+  const { landlordId, leaseId } = inspection;
+  const dwelling = await findDwelling(dependencies.db, { leaseId });
+  // A refusal after the write would leave the content in the store without a row.
+  assertHasSigners({ leaseId, signerCount: dwelling.tenantNames.length });
+
+  const report = await runDecoder(REPORT_WORKER_URL, {
+    inspection,
+    dwelling,
+    letterhead: await loadLetterhead(dependencies, { landlordId }),
+    photosByKey: await readPrintablePhotos(dependencies, inspection),
+    createdAt: dependencies.clock.getCurrentTime(),
+  });
+  const fileKey = await storeGeneratedPdf(dependencies, { ...report, uploader: { landlordId } });
+  return { fileKey, title: report.title };
+}
+
+/** Renders the report of a draft and sends it for signature. `dependencies.db` is a transaction. */
+export async function publishReport(dependencies, inspection) {
+  const { db: transaction, clock } = dependencies;
+  const document = await insertDocument(transaction, {
+    ...(await storeReport(dependencies, inspection)),
+    landlordId: inspection.landlordId,
+    leaseId: inspection.leaseId,
+    type: 'inspection',
+    status: 'to_sign',
+    createdAt: clock.getCurrentTime(),
+  });
+  await saveInspection(transaction, { ...inspection, documentId: document.id });
+  await publishDocument(transaction, { ...document, inspectionId: inspection.id });
+}
+
+/** Replaces the file of the locked `document` with the report of the corrected inspection. */
+export async function republishReport(dependencies, { inspection, document }) {
+  const { fileKey, title } = await storeReport(dependencies, inspection);
+  const updatedAt = dependencies.clock.getCurrentTime();
+  await republishDocument(dependencies.db, { ...document, title, updatedAt }, { fileKey });
+}

@@ -1,0 +1,111 @@
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import { dateSchema, idSchema, labelSchema, timestampSchema } from '../../http/fieldSchemas.js';
+import { pageQuerySchema } from '../../http/pagination.js';
+import {
+  documentSchema,
+  inspectionKindSchema,
+  newSignatureSchema,
+  optionalNoteSchema,
+} from '../documents/documents.schemas.js';
+import { fileSchema } from '../files/files.schemas.js';
+
+const MAX_ROOM_COUNT = 40;
+const MAX_ROOM_PHOTO_COUNT = 20;
+const MAX_TOTAL_PHOTO_COUNT = 150;
+const MAX_METER_READING_COUNT = 20;
+const MAX_METER_VALUE = 999_999_999;
+const MAX_KEY_TYPE_COUNT = 20;
+const MAX_KEY_COUNT = 99;
+
+const conditionSchema = z.enum(['new', 'good', 'worn', 'damaged']);
+
+const meterReadingSchema = z.strictObject({
+  type: z.enum(['electricity', 'gas', 'cold_water', 'hot_water', 'heating']),
+  value: z.number().min(0).max(MAX_METER_VALUE),
+  unit: z.enum(['kWh', 'm3']),
+  serialNumber: labelSchema.nullable().default(null),
+});
+
+const keySchema = z.strictObject({ label: labelSchema, count: z.int().min(0).max(MAX_KEY_COUNT) });
+
+const roomSchema = z
+  .object({
+    room: z.string(),
+    condition: conditionSchema,
+    notes: z.string().nullable(),
+    photoKeys: z.array(idSchema),
+    photos: z.array(fileSchema),
+  })
+  .meta({ id: 'InspectionRoom' });
+
+export const inspectionSchema = documentSchema
+  .pick({
+    fileKey: true,
+    file: true,
+    fileHash: true,
+    signedFileKey: true,
+    signedFile: true,
+    signatures: true,
+    awaitedSigners: true,
+  })
+  .extend({
+    id: idSchema,
+    leaseId: idSchema,
+    residenceName: z.string(),
+    unitLabel: z.string(),
+    kind: inspectionKindSchema,
+    date: dateSchema,
+    status: z.enum(['draft', 'to_sign', 'signed']).meta({
+      description: 'A tenant who has signed sees `signed` while other signatures are awaited.',
+    }),
+    needsAction: z.boolean().meta({ description: 'The calling tenant has to sign it.' }),
+    rooms: z.array(roomSchema),
+    meterReadings: z.array(meterReadingSchema),
+    keys: z.array(keySchema),
+    tenantRemarks: z.string().nullable().meta({
+      description: "The calling tenant's remarks. `signatures` has those of each signer.",
+    }),
+    documentId: idSchema.nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Inspection' });
+
+const newRoomSchema = z.strictObject({
+  room: labelSchema,
+  condition: conditionSchema,
+  notes: optionalNoteSchema.default(null),
+  photoKeys: z.array(idSchema).max(MAX_ROOM_PHOTO_COUNT).default([]),
+});
+
+function hasAllowedPhotoCount(rooms) {
+  return sumBy(rooms, (room) => room.photoKeys.length) <= MAX_TOTAL_PHOTO_COUNT;
+}
+
+const contentSchema = z.strictObject({
+  kind: inspectionKindSchema,
+  date: dateSchema,
+  rooms: z
+    .array(newRoomSchema)
+    .min(1)
+    .max(MAX_ROOM_COUNT)
+    .refine(hasAllowedPhotoCount, `must have at most ${MAX_TOTAL_PHOTO_COUNT} photos in total`),
+  meterReadings: z.array(meterReadingSchema).max(MAX_METER_READING_COUNT),
+  keys: z.array(keySchema).max(MAX_KEY_TYPE_COUNT),
+});
+
+export const newInspectionSchema = contentSchema.extend({
+  leaseId: idSchema,
+  meterReadings: contentSchema.shape.meterReadings.default([]),
+  keys: contentSchema.shape.keys.default([]),
+  status: z
+    .enum(['draft', 'to_sign'])
+    .default('draft')
+    .meta({ description: '`to_sign` publishes it at once.' }),
+});
+
+export const inspectionChangesSchema = contentSchema.partial();
+
+export const inspectionSignatureSchema = newSignatureSchema.extend({ remarks: optionalNoteSchema });
+
+export const inspectionListQuerySchema = pageQuerySchema.extend({ leaseId: idSchema.optional() });

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from '../../http/fieldSchemas.js';
+import { MAX_NOTE_LENGTH } from '../documents/documents.schemas.js';
+
+const MAX_SUBMISSION_FILE_COUNT = 20;
+
+export const submissionSchema = z.strictObject({
+  fileKeys: z
+    .array(idSchema)
+    .min(1)
+    .max(MAX_SUBMISSION_FILE_COUNT)
+    .meta({ description: 'Images and PDFs, in page order.' }),
+});
+
+export const rejectionSchema = z.strictObject({
+  note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
+  isFinal: z.boolean().default(false).meta({
+    description: 'Sets the status to `rejected` instead of requesting the document again.',
+  }),
+});

@@ -1,0 +1,25 @@
+import { createRecord } from './client.js';
+import { buildSignatureBody } from './documents.js';
+import { uploadLandlordFile } from './files.js';
+
+/** Creates a published move-in inspection of one room with one photo, unless `fields` differ. */
+export async function createInspection({ landlord, lease }, fields) {
+  const { fileKey } = await uploadLandlordFile(landlord);
+  return createRecord(landlord.api, '/admin/inspections', {
+    leaseId: lease.id,
+    kind: 'move_in',
+    date: '2025-09-01',
+    status: 'to_sign',
+    rooms: [
+      { room: 'Kitchen', condition: 'worn', notes: 'Limescale on the tap.', photoKeys: [fileKey] },
+    ],
+    meterReadings: [{ type: 'cold_water', value: 1284.5, unit: 'm3' }],
+    keys: [{ label: 'Front door', count: 2 }],
+    ...fields,
+  });
+}
+
+export async function signInspection(tenant, inspection, remarks) {
+  const body = await buildSignatureBody(tenant, inspection);
+  return tenant.api.post(`/inspections/${inspection.id}/signatures`).send({ ...body, remarks });
+}
