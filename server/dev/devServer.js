@@ -13,13 +13,15 @@ export async function startDevServer({ settings, logger }) {
   const config = readConfig({ ...settings, ...standIns.settings });
   const dependencies = createDependencies({ config, logger });
 
-  const app = express().use(createDevRouter(standIns), createApp(dependencies));
+  const devRouter = createDevRouter(standIns);
+  const app = express().use(devRouter, createApp(dependencies));
   const server = await startServer(dependencies, app);
 
   return {
     ...standIns,
     dependencies,
     baseUrl,
+    devRouter,
     async stop() {
       await server.stop();
       await standIns.stop();

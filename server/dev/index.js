@@ -20,6 +20,7 @@ function getLanAddress() {
 function printSummary(publicUrl) {
   console.log(`\nAPI           ${publicUrl}`);
   console.log(`API explorer  http://localhost:${PORT}/dev/explorer/`);
+  console.log(`Checkouts     http://localhost:${PORT}/dev/checkout (settles pending payments)`);
   console.log(`API keys      ${Object.values(API_KEYS).join(', ')}`);
   console.log('\nTest logins. Each sign-in code is printed here.');
   for (const { email, description } of Object.values(LOGINS)) {

@@ -5,12 +5,10 @@ import { buildInProgressCondition } from '../payments/payments.repository.js';
 
 // Unpaid debits sum to a positive balance, so subtracting the few that are not yet due avoids
 // reading the allocations of the whole history.
-const OVERDUE_CENTS = sql`
-  greatest(0, balance.balance_cents - (
-    SELECT coalesce(sum(remaining_cents), 0)::bigint
-    FROM list_debits(leases.id, lease_access.visible_until)
-    WHERE date >= calendar.today
-  ))`;
+const UPCOMING_DEBITS = sql`
+  SELECT coalesce(sum(remaining_cents), 0)::bigint AS remaining_cents, min(date) AS first_date
+  FROM list_debits(leases.id, lease_access.visible_until)
+  WHERE date >= calendar.today AND remaining_cents > 0`;
 
 function buildPendingPaymentJson(currentTime) {
   return sql`(
@@ -32,7 +30,8 @@ export function findHome(db, { userId, leaseId, currentTime }) {
     sql`
       SELECT calendar.today, ${LEASE_SUMMARY_JSON} AS lease, ${LANDLORD_JSON} AS landlord,
         balance.balance_cents,
-        ${OVERDUE_CENTS} AS overdue_cents,
+        greatest(0, balance.balance_cents - upcoming_debits.remaining_cents) AS overdue_cents,
+        upcoming_debits.first_date AS balance_due_date,
         next_due.due_date AS next_due_date,
         next_due.amount_cents AS next_due_amount_cents,
         next_due.amount_cents IS NOT NULL AND NOT next_due.is_posted AS is_next_due_amount_estimated,
@@ -43,6 +42,7 @@ export function findHome(db, { userId, leaseId, currentTime }) {
       JOIN landlords ON landlords.id = leases.landlord_id
       CROSS JOIN LATERAL (SELECT ${buildLandlordToday(currentTime)} AS today OFFSET 0) AS calendar
       CROSS JOIN LATERAL get_balance(leases.id, lease_access.visible_until) AS balance
+      CROSS JOIN LATERAL (${UPCOMING_DEBITS}) AS upcoming_debits
       LEFT JOIN LATERAL get_next_due(leases, calendar.today) AS next_due
         ON lease_access.status = 'active'
       WHERE lease_access.user_id = ${userId} AND lease_access.lease_id = ${leaseId}`,

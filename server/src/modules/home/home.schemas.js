@@ -14,6 +14,9 @@ export const homeSchema = z
     landlord: landlordSchema,
     balanceCents: z.int(),
     overdueCents: z.int(),
+    balanceDueDate: dateSchema
+      .nullable()
+      .meta({ description: 'The date of the first unpaid charge that is not overdue.' }),
     nextDueDate: dateSchema.nullable(),
     nextDueAmountCents: z.int().nullable(),
     isNextDueAmountEstimated: z.boolean(),

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CheckoutFrame } from './CheckoutFrame';
+import { fileTransfer } from './fileTransfer';
+import { PdfFrame } from './PdfFrame';
+
+const networkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    for (const eventName of ['online', 'offline']) {
+      window.addEventListener(eventName, () => listener(navigator.onLine), {
+        signal: controller.signal,
+      });
+    }
+    return () => controller.abort();
+  },
+};
+
+async function loadCanvasKit() {
+  await new Promise((onload, onerror) => {
+    const script = document.createElement('script');
+    document.head.append(Object.assign(script, { src: '/canvaskit.js', onload, onerror }));
+  });
+  globalThis.CanvasKit = await globalThis.CanvasKitInit();
+}
+
+/** Without `apiUrl`, as in the exported preview, the API is the server that serves the page. */
+export async function loadBrowserAdapters({ apiUrl = window.location.origin }) {
+  await loadCanvasKit();
+  return {
+    apiUrl,
+    linkPrefixes: [],
+    storage: AsyncStorage,
+    secureStorage: AsyncStorage,
+    networkMonitor,
+    fileTransfer,
+    CheckoutWebView: CheckoutFrame,
+    PdfWebView: PdfFrame,
+  };
+}

@@ -1,0 +1,82 @@
+import { LOGINS } from '../../server/dev/seed/logins';
+import { createSession, inviteTenant } from '../../test/server/backOffice';
+import { getSeededUser, test } from './fixtures';
+
+function getCheckoutButton(page, name) {
+  return page.frameLocator('iframe').getByRole('button', { name, exact: true });
+}
+
+test('paying', async ({ app, page, captureScreen, captureQueryStates }) => {
+  const { t } = app;
+  await app.signIn(LOGINS.camille.email);
+  await captureQueryStates('pay', {
+    path: '/balance',
+    openScreen: () => app.pressButton(t('payments.pay.withAmount')),
+  });
+  await captureScreen('pay', app.getText(t('payments.pay.exactBalance')));
+
+  await app.pressButton(t('payments.pay.confirm'));
+  await captureScreen('pay-sheet', getCheckoutButton(page, 'Decline'));
+  await getCheckoutButton(page, 'Decline').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen('pay-failed', app.getText(t('payments.result.failed.title')));
+
+  await app.pressButton(t('payments.result.retry'));
+  await app.pressButton(t('payments.pay.confirm'));
+  await getCheckoutButton(page, 'Pay').click();
+  await captureScreen('pay-succeeded', app.getText(t('payments.pay.succeeded')));
+
+  await app.pressTab(t('common.tabs.Payments'));
+  await app.getText(t('payments.paymentTitle.card')).first().click();
+  await app.waitForToastToHide();
+  await captureScreen('payment', app.getText(t('payments.receipt.view')));
+
+  await captureQueryStates('receipt', {
+    path: '/files/.+/url',
+    openScreen: () => app.pressButton(t('payments.receipt.view')),
+  });
+  await captureScreen('receipt', app.getText(t('files.pagePosition')));
+});
+
+test('statement and history', async ({ app, page, captureScreen, captureQueryStates }) => {
+  const { t } = app;
+  await app.signIn(LOGINS.lukasz.email);
+  await captureQueryStates('statement', {
+    path: '/ledger',
+    openScreen: () => app.pressTab(t('common.tabs.Payments')),
+  });
+  await captureScreen('statement', app.getText(t('payments.statement.allYears')));
+
+  await app.pressTab(t('payments.history.title'));
+  await captureScreen('history', app.getText(t('payments.status.reversed')));
+
+  await page.context().setOffline(true);
+  await captureScreen('history-offline', app.getText(t('common.asOfTime')));
+  await page.context().setOffline(false);
+
+  await app.getText(t('payments.status.reversed')).click();
+  await captureScreen('payment-reversed', app.getText(t('payments.outcome.reversed')));
+  await app.goBack();
+
+  const coTenant = await createSession(LOGINS.ines.email);
+  const coTenantPayment = await coTenant.api.post('/payments');
+  await app.pressButton(t('payments.pay.inProgress'));
+  await captureScreen('pay-co-tenant', app.getText(t('payments.result.coTenantPending.title')));
+  await coTenant.api.post(`/payments/${coTenantPayment.id}/cancellation`);
+
+  await app.pressButton(t('payments.pay.confirm'));
+  await getCheckoutButton(page, 'Leave pending').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen('pay-pending', app.getText(t('payments.result.pending.title')));
+});
+
+test('a new lease', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const { admin } = await getSeededUser('tilleul', 'camille');
+  const { email } = await inviteTenant({ admin });
+  await app.signIn(email);
+  await captureScreen('home-empty', page.getByTestId('balance'));
+
+  await app.pressTab(t('common.tabs.Payments'));
+  await captureScreen('statement-empty', app.getText(t('payments.statement.empty.title')));
+});

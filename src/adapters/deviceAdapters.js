@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { trimEnd } from 'es-toolkit/string';
+import { createURL } from 'expo-linking';
+import { CheckoutWebView } from './CheckoutWebView';
+import { fileTransfer } from './fileTransfer';
+import { createNetworkMonitor } from './networkMonitor';
+import { PdfWebView } from './PdfWebView';
+import { secureStorage } from './secureStorage';
+
+/** The phone's implementation of everything that `<App>` takes as `adapters`. */
+export function createDeviceAdapters(settings) {
+  const apiUrl = trimEnd(settings.apiUrl, '/');
+  return {
+    apiUrl,
+    linkPrefixes: [createURL('')],
+    storage: AsyncStorage,
+    secureStorage,
+    networkMonitor: createNetworkMonitor({ apiUrl }),
+    fileTransfer,
+    CheckoutWebView,
+    PdfWebView,
+  };
+}

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { useStyles } from '../contexts/ThemeContext';
+import { RADII, TOUCH_TARGET_SIZE } from '../styles/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** One option of a `radiogroup`. */
+export function ChoiceChip({ label, icon, isSelected, onPress }) {
+  const styles = useStyles(createStyles);
+  const color = isSelected ? 'onBrand' : 'secondaryText';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <AppText variant="label" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      minHeight: TOUCH_TARGET_SIZE,
+      paddingHorizontal: 15,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surface,
+    },
+    selected: { borderColor: colors.brandBorder, backgroundColor: colors.brand },
+  });

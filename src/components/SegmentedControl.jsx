@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { useStyles } from '../contexts/ThemeContext';
+import { RADII, TOUCH_TARGET_SIZE } from '../styles/metrics';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 3;
+
+/** @param {{ options: { value: string, label: string }[] }} props */
+export function SegmentedControl({ options, value, onChange }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={TRACK_PADDING}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="label"
+              align="center"
+              color={isSelected ? 'primaryText' : 'secondaryText'}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, isDark }) =>
+  StyleSheet.create({
+    track: {
+      flexDirection: 'row',
+      padding: TRACK_PADDING,
+      borderRadius: RADII.input,
+      backgroundColor: colors.track,
+    },
+    segment: {
+      flex: 1,
+      justifyContent: 'center',
+      minHeight: TOUCH_TARGET_SIZE - 2 * TRACK_PADDING,
+      borderRadius: RADII.input - 2,
+    },
+    selected: {
+      backgroundColor: isDark ? colors.controlBorder : colors.surface,
+      boxShadow: '0 1px 3px rgba(17, 24, 39, 0.14)',
+    },
+  });

@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { StateMessage } from '../../../components/StateMessage';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import { showToast } from '../../../utils/feedback';
+import { CODE_LENGTH, CodeInput } from '../components/CodeInput';
+import { ResendButton } from '../components/ResendButton';
+import { useRequestCodeMutation } from '../hooks/useRequestCodeMutation';
+
+// Keeps the error and the button above the keyboard.
+const KEYBOARD_CLEARANCE = 150;
+
+export function CodeScreen({ route }) {
+  const { email } = route.params;
+  const { t } = useTranslation('auth');
+  const { sessionManager } = useServices();
+  const { getErrorMessage } = useErrorMessages();
+  const [code, setCode] = useState('');
+  const [resendCount, setResendCount] = useState(0);
+
+  const signInMutation = useMutation({
+    mutationFn: (enteredCode) => sessionManager.signIn({ email, code: enteredCode }),
+    onError: (error) => error.invalidFields?.includes('code') && setCode(''),
+  });
+  const resendMutation = useRequestCodeMutation({
+    onSuccess() {
+      setCode('');
+      setResendCount(resendCount + 1);
+      signInMutation.reset();
+      showToast('success', t('code.resent'));
+    },
+  });
+  const error = resendMutation.error ?? signInMutation.error;
+
+  function handleChange(enteredCode) {
+    if (signInMutation.isPending) return;
+    setCode(enteredCode);
+    signInMutation.reset();
+    resendMutation.reset();
+    if (enteredCode.length === CODE_LENGTH) signInMutation.mutate(enteredCode);
+  }
+
+  const instructions = (
+    <>
+      {t('code.sentTo')}{' '}
+      <AppText weight="bold" color="secondaryText">
+        {email}
+      </AppText>
+      .{'\n'}
+      {t('code.validity')}
+    </>
+  );
+
+  return (
+    <Screen exit="back" background="plainBackground">
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <StateMessage icon="email-fast-outline" title={t('code.title')} message={instructions} />
+        <CodeInput value={code} error={error && getErrorMessage(error)} onChange={handleChange} />
+        <Button
+          label={t('code.submit')}
+          disabled={code.length < CODE_LENGTH}
+          isBusy={signInMutation.isPending}
+          onPress={() => signInMutation.mutate(code)}
+        />
+        <ResendButton
+          key={resendCount}
+          isBusy={resendMutation.isPending}
+          onPress={() => resendMutation.mutate(email)}
+        />
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 22, paddingHorizontal: 24, paddingVertical: 40 },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { BrandBackdrop, BrandScreen } from '../../../components/BrandScreen';
+import { QueryContent } from '../../../components/QueryContent';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { useAccountQuery, useLease } from '../../../contexts/AccountContext';
+import { useHomeQuery } from '../../../hooks/useHomeQuery';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { formatLeaseName } from '../../../utils/text';
+import { BalanceCard } from '../components/BalanceCard';
+import { HomeSkeleton } from '../components/HomeSkeleton';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const lease = useLease();
+  const homeQuery = useHomeQuery();
+  const refreshControl = useRefreshControl(homeQuery, useAccountQuery());
+
+  const actions = [
+    {
+      icon: 'bell-outline',
+      label: t('notifications'),
+      onPress: () => navigation.navigate('Notifications'),
+    },
+    {
+      icon: 'cog-outline',
+      label: t('tabs.Settings'),
+      onPress: () => navigation.navigate('Settings'),
+    },
+  ];
+
+  return (
+    <BrandScreen subtitle={formatLeaseName(lease)} actions={actions}>
+      <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
+        {() => (
+          <ScrollContent refreshControl={refreshControl}>
+            <BrandBackdrop />
+            <BalanceCard homeQuery={homeQuery} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </BrandScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function PushHandler() {
+  return null;
+}

@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { QueryContent } from '../../../components/QueryContent';
+import { Screen } from '../../../components/Screen';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useHomeQuery } from '../../../hooks/useHomeQuery';
+import { refetchAfterEvent } from '../../../services/queryCache';
+import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { CheckoutSheet } from '../components/CheckoutSheet';
+import { PayFooter } from '../components/PayFooter';
+import { PaymentSkeleton } from '../components/PaymentSkeleton';
+import { PayResult } from '../components/PayResult';
+import { PaySummary } from '../components/PaySummary';
+import { PendingResult } from '../components/PendingResult';
+import { useBalanceQuery } from '../hooks/paymentQueries';
+import { useCheckout } from '../hooks/useCheckout';
+import { getPayability } from '../paymentStatus';
+
+function PayContent({ home, checkout }) {
+  const { t } = useTranslation('payments');
+  const balanceQuery = useBalanceQuery();
+  const { payment } = checkout;
+  const payability = getPayability(home);
+
+  if (payment?.status === 'failed' && payment.failureReason !== 'cancelled') {
+    return (
+      <PayResult result="failed">
+        <Button label={t('result.retry')} onPress={checkout.dismissPayment} />
+      </PayResult>
+    );
+  }
+  if (payability === 'inProgress') {
+    return <PendingResult pendingPayment={home.pendingPayment} checkout={checkout} />;
+  }
+  if (payability !== 'payable') return <PayResult result={payability} />;
+
+  return (
+    <QueryContent query={balanceQuery} skeleton={<PaymentSkeleton />}>
+      {({ balanceCents }) => (
+        <>
+          <PaySummary balanceQuery={balanceQuery} />
+          <PayFooter balanceCents={balanceCents} checkout={checkout} />
+        </>
+      )}
+    </QueryContent>
+  );
+}
+
+export function PayScreen({ navigation }) {
+  const { t } = useTranslation('payments');
+  const { queryClient } = useServices();
+  const homeQuery = useHomeQuery();
+  const checkout = useCheckout();
+  const hasSucceeded = checkout.payment?.status === 'succeeded';
+
+  const handleSuccess = useEffectEvent(() => {
+    refetchAfterEvent(queryClient, 'payment.recorded');
+    playSuccessHaptic();
+    showToast('success', t('pay.succeeded'));
+    navigation.popTo('Tabs', { screen: 'Home' });
+  });
+  useEffect(() => {
+    if (hasSucceeded) handleSuccess();
+  }, [hasSucceeded]);
+
+  return (
+    <Screen title={t('pay.title')} exit="close">
+      <QueryContent query={homeQuery} skeleton={<PaymentSkeleton />}>
+        {(home) => <PayContent home={home} checkout={checkout} />}
+      </QueryContent>
+      {checkout.openCheckout && !hasSucceeded && (
+        <CheckoutSheet checkout={checkout.openCheckout} onClose={checkout.closeSheet} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { omit } from 'es-toolkit/object';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../contexts/AccountContext';
+import { useServices } from '../contexts/ServicesContext';
+
+/**
+ * Form state that survives a restart and is cleared at sign-out. `emptyDraft` must be a constant.
+ * `updateDraft` takes the changed fields, or a function from the current draft to them.
+ */
+export function useDraft(draftName, emptyDraft) {
+  const { draftStore, sessionStore } = useServices();
+  const draftKey = `${useAccount().id}:${draftName}`;
+  const draft = useStore(draftStore, (drafts) => drafts[draftKey] ?? emptyDraft);
+
+  const updateDraft = useCallback(
+    (update) => {
+      // A request that settles after sign-out must not write the draft back.
+      if (!sessionStore.getState().token) return;
+
+      const currentDraft = draftStore.getState()[draftKey] ?? emptyDraft;
+      const changes = typeof update === 'function' ? update(currentDraft) : update;
+      draftStore.setState({ [draftKey]: { ...currentDraft, ...changes } });
+    },
+    [draftStore, sessionStore, draftKey, emptyDraft],
+  );
+
+  const deleteDraft = useCallback(() => {
+    draftStore.setState((drafts) => omit(drafts, [draftKey]), true);
+  }, [draftStore, draftKey]);
+
+  return { draft, updateDraft, deleteDraft };
+}

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '../config/queryKeys';
+import { useServices } from '../contexts/ServicesContext';
+
+/** Reads `{ fileKey, isKeptOffline }` as base64. The content of a file key never changes. */
+export function useFileContentQuery(file) {
+  const { fileLibrary } = useServices();
+  return useQuery({
+    queryKey: queryKeys.fileContent(file.fileKey),
+    queryFn: () => fileLibrary.readBase64(file),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,30 @@
+/** A failed request. `code` is the server's problem code, or "offline" when nothing answered. */
+export class ApiError extends Error {
+  constructor({ code, status = null, invalidFields = [], retryAfterSeconds = null }) {
+    super(`request failed with code "${code}" and status ${status}`);
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.invalidFields = invalidFields;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+/** @param {{ status: number, headers: object, data?: import('./apiTypes').Problem }} response */
+export function convertErrorResponse({ status, headers, data }) {
+  return new ApiError({
+    status,
+    // A proxy's error page has no problem code.
+    code: data?.code ?? 'unknown',
+    invalidFields: data?.errors?.map((error) => error.field),
+    retryAfterSeconds: Number(headers['retry-after']) || null,
+  });
+}
+
+export function isOfflineError(error) {
+  return error?.code === 'offline';
+}
+
+export function isNotAvailableError(error) {
+  return error?.status === 403 || error?.status === 404;
+}

@@ -1,0 +1,61 @@
+import { QueryClient } from '@tanstack/react-query';
+import { RESOURCES_BY_EVENT } from '../config/queryKeys';
+
+// Realtime events refetch what changes, so this only bounds staleness when the socket is down.
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 1;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      // "always" fails a request offline instead of pausing it, so that nothing is sent later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+      queries: {
+        networkMode: 'always',
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        refetchOnWindowFocus: false,
+        retry: (failureCount, error) => error.status >= 500 && failureCount < MAX_RETRY_COUNT,
+      },
+    },
+  });
+}
+
+async function refetchMatchingQueries(queryClient, predicate) {
+  // A first fetch in flight may predate the change, and invalidation alone would not restart it.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+/** Refetches what `eventType` changes. Mutations call it too, since the socket can be down. */
+export function refetchAfterEvent(queryClient, eventType) {
+  const resources = RESOURCES_BY_EVENT[eventType] ?? [];
+  return refetchMatchingQueries(queryClient, (query) => resources.includes(query.queryKey[0]));
+}
+
+/** A file never changes, so it is fetched again only after a failure. */
+export function refetchAllResources(queryClient) {
+  return refetchMatchingQueries(
+    queryClient,
+    (query) => query.queryKey[0] !== 'files' || query.state.status === 'error',
+  );
+}
+
+function findCachedListItem(queryClient, { resource, id }) {
+  const listQueries = queryClient.getQueryCache().findAll({ queryKey: [resource, 'list'] });
+  for (const { state } of listQueries) {
+    const items = state.data?.pages.flatMap((page) => page.items);
+    const item = items?.find((candidate) => candidate.id === id);
+    if (item) return { item, updatedAt: state.dataUpdatedAt };
+  }
+  return undefined;
+}
+
+/** Query options that open a detail screen at once, offline too, from a cached list's item. */
+export function seedFromCachedLists(queryClient, reference) {
+  return {
+    initialData: () => findCachedListItem(queryClient, reference)?.item,
+    initialDataUpdatedAt: () => findCachedListItem(queryClient, reference)?.updatedAt,
+    refetchOnMount: 'always',
+  };
+}

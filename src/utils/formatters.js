@@ -1,0 +1,59 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { parseISO } from 'date-fns/parseISO';
+
+const NO_BREAK_SPACE = '\u00a0';
+const MINUS_SIGN = '\u2212';
+
+// French writes the first day of a month as an ordinal: "1er janvier".
+const DATE_CONVENTIONS = {
+  en: { locale: enGB, dayToken: 'd' },
+  fr: { locale: fr, dayToken: 'do' },
+};
+
+/**
+ * Date arguments are ISO 8601 strings. A calendar date ("2027-01-01") is parsed as local midnight,
+ * so it never shifts with the phone's time zone. A timestamp is shown in the phone's time zone.
+ */
+export function createFormatters({ language, t }) {
+  const { locale, dayToken } = DATE_CONVENTIONS[language];
+
+  function formatPattern(isoText, pattern) {
+    return format(parseISO(isoText), pattern, { locale });
+  }
+
+  function formatMoney(cents) {
+    const amount = (Math.abs(cents) / 100).toLocaleString(language, { minimumFractionDigits: 2 });
+    const sign = cents < 0 ? MINUS_SIGN : '';
+    return `${sign}${amount} €`.replace(/\s/g, NO_BREAK_SPACE);
+  }
+
+  /** "6 Jan", with the year when it is not the current one. */
+  function formatShortDate(isoText) {
+    const yearToken = isThisYear(parseISO(isoText)) ? '' : ' yyyy';
+    return formatPattern(isoText, `${dayToken} MMM${yearToken}`);
+  }
+
+  /** "Today", "Yesterday" or the short date. */
+  function formatRelativeDate(isoText) {
+    if (isToday(parseISO(isoText))) return t('common:today');
+    if (isYesterday(parseISO(isoText))) return t('common:yesterday');
+    return formatShortDate(isoText);
+  }
+
+  return {
+    formatPattern,
+    formatMoney,
+    formatShortDate,
+    formatRelativeDate,
+    formatLongDate: (isoText) => formatPattern(isoText, `${dayToken} MMMM yyyy`),
+    formatDayAndMonth: (isoText) => formatPattern(isoText, `${dayToken} MMMM`),
+    formatDayAndShortMonth: (isoText) => formatPattern(isoText, `${dayToken} MMM`),
+    formatMonth: (isoText) => formatPattern(isoText, 'MMMM yyyy'),
+    formatTime: (isoText) => formatPattern(isoText, 'HH:mm'),
+  };
+}

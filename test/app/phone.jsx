@@ -1,0 +1,58 @@
+import { useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { network } from './network';
+
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async (key) => values.delete(key),
+  };
+}
+
+/** `files` maps "<kept or temporary>/<fileKey>/<name>" to the downloaded bytes. */
+function createMemoryFileTransfer() {
+  const files = new Map();
+  const listUris = (prefix) => [...files.keys()].filter((uri) => uri.startsWith(prefix));
+
+  return {
+    files,
+    findKeptFile: async (fileKey) => listUris(`kept/${fileKey}/`)[0] ?? null,
+    async downloadFile({ fileKey, url, name, isKeptOffline }) {
+      const uri = `${isKeptOffline ? 'kept' : 'temporary'}/${fileKey}/${name}`;
+      const response = await fetch(url);
+      files.set(uri, Buffer.from(await response.arrayBuffer()));
+      return uri;
+    },
+    readBase64: async (uri) => files.get(uri).toString('base64'),
+    saveFile: jest.fn(async () => true),
+    shareFile: jest.fn(),
+    deleteFile: async (uri) => files.delete(uri),
+    deleteTemporaryFiles: async () => listUris('temporary/').forEach((uri) => files.delete(uri)),
+    deleteAllFiles: async () => files.clear(),
+  };
+}
+
+/** In-memory adapters. They keep their contents across `restartApp`, as a phone does. */
+export function createPhone() {
+  const pdfMessages = [];
+
+  function PdfWebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ postMessage: (text) => pdfMessages.push(JSON.parse(text)) }));
+    return <View testID="pdf-web-view" {...props} />;
+  }
+
+  return {
+    apiUrl: process.env.TEST_API_URL,
+    linkPrefixes: [],
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    networkMonitor: network,
+    fileTransfer: createMemoryFileTransfer(),
+    CheckoutWebView: (props) => <View testID="checkout-web-view" {...props} />,
+    PdfWebView,
+    pdfMessages,
+  };
+}

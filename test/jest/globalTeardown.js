@@ -1,0 +1,3 @@
+export default function stopTestServer() {
+  return globalThis.stopTestServer();
+}

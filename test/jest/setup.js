@@ -1,0 +1,14 @@
+import { configure } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
+import { network } from '../app/network';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+Object.assign(globalThis, globalThis.nodeNetworkApis, network.globals);
+
+beforeEach(() => {
+  // Responses of the real server arrive at any time, so they cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  useLocales.mockReturnValue([{ languageCode: 'en' }]);
+  network.reset();
+});
