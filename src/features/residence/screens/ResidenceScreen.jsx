@@ -1,5 +1,50 @@
+import { AsOfTag } from '../../../components/AsOfTag';
+import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../components/Skeleton';
+import { useLease } from '../../../contexts/AccountContext';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { RADII } from '../../../styles/metrics';
+import { AnnouncementsSection } from '../components/AnnouncementsSection';
+import { ContactsSection } from '../components/ContactsSection';
+import { EventsSection } from '../components/EventsSection';
+import { InformationSection } from '../components/InformationSection';
+import { useResidenceQuery } from '../hooks/residenceQueries';
+
+function ResidenceSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock width={110} height={20} />
+      <SkeletonRows rowCount={3} tileSize={48} />
+      <SkeletonBlock width={150} height={20} />
+      <SkeletonBlock height={100} radius={RADII.card} />
+      <SkeletonBlock height={100} radius={RADII.card} />
+    </Skeleton>
+  );
+}
 
 export function ResidenceScreen() {
-  return <Screen />;
+  const lease = useLease();
+  const residenceQuery = useResidenceQuery();
+  const refreshControl = useRefreshControl(residenceQuery);
+
+  return (
+    <Screen title={lease.residenceName} exit="back">
+      <QueryContent query={residenceQuery} skeleton={<ResidenceSkeleton />}>
+        {(residence) => (
+          <ScrollContent refreshControl={refreshControl}>
+            <AsOfTag query={residenceQuery} />
+            <EventsSection events={residence.events} />
+            <AnnouncementsSection
+              announcements={residence.announcements}
+              nextCursor={residence.nextAnnouncementCursor}
+            />
+            <ContactsSection contacts={residence.contacts} />
+            <InformationSection residence={residence} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ErrorMessage } from '../../../components/ErrorState';
+import { NextPageFooter } from '../../../components/NextPageFooter';
+import { hasVisibleData } from '../../../components/QueryContent';
+import { Section } from '../../../components/Section';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { RADII } from '../../../styles/metrics';
+import { useOlderAnnouncementsQuery } from '../hooks/residenceQueries';
+import { AnnouncementCard } from './AnnouncementCard';
+import { EmptySection } from './EmptySection';
+
+// Keeps the contacts below within a short scroll.
+const INITIAL_ANNOUNCEMENT_COUNT = 3;
+
+function AnnouncementCards({ announcements }) {
+  return announcements.map((announcement) => (
+    <AnnouncementCard key={announcement.id} announcement={announcement} />
+  ));
+}
+
+function OlderAnnouncements({ firstCursor }) {
+  const query = useOlderAnnouncementsQuery(firstCursor);
+
+  if (query.isPending) {
+    return (
+      <Skeleton isInline>
+        <SkeletonBlock height={100} radius={RADII.card} />
+      </Skeleton>
+    );
+  }
+  if (!hasVisibleData(query)) return <ErrorMessage error={query.error} onRetry={query.refetch} />;
+  return (
+    <>
+      <AnnouncementCards announcements={query.data.items} />
+      <NextPageFooter query={query} />
+    </>
+  );
+}
+
+export function AnnouncementsSection({ announcements, nextCursor }) {
+  const { t } = useTranslation('residence');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleCount = isExpanded ? announcements.length : INITIAL_ANNOUNCEMENT_COUNT;
+
+  return (
+    <Section title={t('announcements.title')}>
+      {announcements.length === 0 && (
+        <EmptySection sectionName="announcements" icon="bullhorn-outline" />
+      )}
+      <AnnouncementCards announcements={announcements.slice(0, visibleCount)} />
+      {announcements.length > visibleCount && (
+        <Button
+          label={t('announcements.showOlder')}
+          variant="text"
+          isSmall
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {isExpanded && nextCursor && <OlderAnnouncements firstCursor={nextCursor} />}
+    </Section>
+  );
+}
