@@ -1,3 +1,12 @@
-export function createInspectionsApi() {
-  return {};
+/** @import { Inspection } from '../apiTypes' */
+
+export function createInspectionsApi(httpClient) {
+  return {
+    /** @returns {Promise<Inspection>} */
+    getInspection: (inspectionId) => httpClient.get(`/inspections/${inspectionId}`),
+
+    /** @returns {Promise<Inspection>} */
+    signInspection: (inspectionId, { imageKey, docHash, remarks }) =>
+      httpClient.post(`/inspections/${inspectionId}/signatures`, { imageKey, docHash, remarks }),
+  };
 }

@@ -1,0 +1,27 @@
+/** In the order of the list's groups. */
+export const DOCUMENT_TYPE_ICONS = {
+  lease: 'file-document-outline',
+  amendment: 'file-document-edit-outline',
+  inspection: 'clipboard-check-outline',
+  certificate: 'certificate-outline',
+  identity: 'card-account-details-outline',
+  other: 'file-outline',
+};
+
+/** `icon` replaces the type's icon while the document needs the user. */
+export const DOCUMENT_STATUS_STYLES = {
+  to_sign: { tone: 'warning', icon: 'draw-pen' },
+  requested: { tone: 'info', icon: 'camera-outline' },
+  requested_again: { tone: 'danger', icon: 'alert-circle-outline' },
+  submitted: { tone: 'neutral' },
+  signed: { tone: 'success' },
+  accepted: { tone: 'success' },
+  rejected: { tone: 'danger' },
+};
+
+/** Tells apart the outcomes of a submission, which reuse "requested" and "available". */
+export function getDisplayStatus({ status, rejectedAt, submittedAt }) {
+  if (status === 'requested' && rejectedAt) return 'requested_again';
+  if (status === 'available' && submittedAt) return 'accepted';
+  return status;
+}

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '../../../config/queryKeys';
+import { useLease } from '../../../contexts/AccountContext';
+import { useServices } from '../../../contexts/ServicesContext';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { seedFromCachedLists } from '../../../services/queryCache';
+import { sortByGroup } from '../documentGroups';
+
+function mergePagesByGroup({ pages }) {
+  return { items: sortByGroup(pages.flatMap((page) => page.items)) };
+}
+
+export function useDocumentsQuery() {
+  const { documentsApi } = useServices();
+  const { id: leaseId } = useLease();
+  return usePagedQuery({
+    queryKey: queryKeys.documents(leaseId),
+    fetchPage: (cursor) => documentsApi.listDocuments({ leaseId, cursor }),
+    select: mergePagesByGroup,
+  });
+}
+
+export function useDocumentQuery(documentId) {
+  const { documentsApi, queryClient } = useServices();
+  return useQuery({
+    queryKey: queryKeys.document(documentId),
+    queryFn: () => documentsApi.getDocument(documentId),
+    ...seedFromCachedLists(queryClient, { resource: 'documents', id: documentId }),
+  });
+}
