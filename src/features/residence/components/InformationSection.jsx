@@ -22,7 +22,7 @@ function InformationRow({ label, value }) {
 
 function formatAddress({ address, city }) {
   if (!address) return city;
-  return address.endsWith(city) ? address : `${address}\n${city}`;
+  return address.includes(city) ? address : `${address}\n${city}`;
 }
 
 export function InformationSection({ residence }) {
@@ -42,3 +42,7 @@ export function InformationSection({ residence }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: 12 },
+});
