@@ -16,7 +16,11 @@ function createProject(platform) {
     testMatch: ['**/__tests__/*.test.js?(x)'],
     testEnvironment: '<rootDir>/test/jest/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/jest/nativeMocks.js', '<rootDir>/test/jest/setup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/jest/nativeMocks.js',
+      '<rootDir>/test/jest/modalMock.js',
+      '<rootDir>/test/jest/setup.js',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

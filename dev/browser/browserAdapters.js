@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CheckoutFrame } from './CheckoutFrame';
 import { fileTransfer } from './fileTransfer';
+import { mediaPicker } from './mediaPicker';
 import { PdfFrame } from './PdfFrame';
 
 const networkMonitor = {
@@ -33,6 +34,7 @@ export async function loadBrowserAdapters({ apiUrl = window.location.origin }) {
     secureStorage: AsyncStorage,
     networkMonitor,
     fileTransfer,
+    mediaPicker,
     CheckoutWebView: CheckoutFrame,
     PdfWebView: PdfFrame,
   };

@@ -1,4 +1,6 @@
-// Files stay in memory. A URI is a blob URL, with the file's name as its fragment.
+import { deleteLocalFile, deleteLocalFiles, readLocalFile, storeLocalFile } from './localFiles';
+
+// Downloads stay in memory. A URI is a blob URL, with the file's name as its fragment.
 const keptUris = new Map();
 
 async function downloadFile({ fileKey, url, name, isKeptOffline }) {
@@ -24,13 +26,44 @@ async function saveFile(uri) {
   return true;
 }
 
+async function uploadFile({ url, headers, file, onProgress }) {
+  const form = new FormData();
+  form.append('name', file.name);
+  form.append('file', await readLocalFile(file.uri));
+
+  const request = new XMLHttpRequest();
+  request.open('POST', url);
+  for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+  request.upload.onprogress = (event) => onProgress(event.loaded / event.total);
+  await new Promise((onload, onerror) => Object.assign(request, { onload, onerror }).send(form));
+  return { status: request.status, headers: {}, body: request.responseText };
+}
+
+async function writeTemporaryFile(base64) {
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return storeLocalFile(new Blob([bytes]));
+}
+
+async function deleteFile(uri) {
+  if (uri.startsWith('blob:')) URL.revokeObjectURL(uri.split('#')[0]);
+  else await deleteLocalFile(uri);
+}
+
+async function deleteAllFiles() {
+  keptUris.clear();
+  await deleteLocalFiles();
+}
+
 export const fileTransfer = {
   findKeptFile: async (fileKey) => keptUris.get(fileKey) ?? null,
   downloadFile,
   readBase64,
   saveFile,
   shareFile: saveFile,
-  deleteFile: async (uri) => URL.revokeObjectURL(uri.split('#')[0]),
+  uploadFile,
+  writeTemporaryFile,
+  hasFile: async (uri) => Boolean(await readLocalFile(uri)),
+  deleteFile,
   deleteTemporaryFiles: async () => {},
-  deleteAllFiles: async () => keptUris.clear(),
+  deleteAllFiles,
 };

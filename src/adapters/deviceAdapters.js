@@ -3,6 +3,7 @@ import { trimEnd } from 'es-toolkit/string';
 import { createURL } from 'expo-linking';
 import { CheckoutWebView } from './CheckoutWebView';
 import { fileTransfer } from './fileTransfer';
+import { mediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { PdfWebView } from './PdfWebView';
 import { secureStorage } from './secureStorage';
@@ -17,6 +18,7 @@ export function createDeviceAdapters(settings) {
     secureStorage,
     networkMonitor: createNetworkMonitor({ apiUrl }),
     fileTransfer,
+    mediaPicker,
     CheckoutWebView,
     PdfWebView,
   };

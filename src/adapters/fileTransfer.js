@@ -1,8 +1,16 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { saveFile } from './saveFile';
+
+// Expo's modules write working copies here, which remain if the app is killed during their work.
+const MODULE_CACHE_DIRECTORY_NAMES = [
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'uploads',
+];
 
 // The cache directory is excluded from backups, and the system trims it when storage is low.
 export function getAppDirectory(...segments) {
@@ -34,16 +42,43 @@ async function downloadFile({ fileKey, url, name, isKeptOffline }) {
   return file.uri;
 }
 
+/** Resolves to `{ status, headers, body }` for any HTTP status. `onProgress` receives 0 to 1. */
+async function uploadFile({ url, headers, file, onProgress }) {
+  return new File(file.uri).upload(url, {
+    headers,
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    mimeType: file.contentType,
+    parameters: { name: file.name },
+    // An iOS background session would wait for a network and send the file later.
+    sessionType: 'foreground',
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+  });
+}
+
+async function writeTemporaryFile(base64) {
+  const file = new File(getAppDirectory('temporary'), randomUUID());
+  file.create({ intermediates: true });
+  file.write(base64, { encoding: 'base64' });
+  return { uri: file.uri, byteCount: file.size };
+}
+
 async function deleteAllFiles() {
   deleteIfPresent(getAppDirectory());
+  for (const name of MODULE_CACHE_DIRECTORY_NAMES) {
+    deleteIfPresent(new Directory(Paths.cache, name));
+  }
   await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
 }
 
 export const fileTransfer = {
   findKeptFile,
   downloadFile,
+  uploadFile,
+  writeTemporaryFile,
   saveFile,
   deleteAllFiles,
+  hasFile: async (uri) => new File(uri).exists,
   readBase64: (uri) => new File(uri).base64(),
   shareFile: (uri) => shareAsync(uri, { mimeType: new File(uri).type }),
   deleteFile: async (uri) => deleteIfPresent(new File(uri)),

@@ -16,7 +16,7 @@ const SHEET_PADDING = 20;
 const MIN_BACKDROP_HEIGHT = 48;
 
 /** Closes on the backdrop, on a swipe down from its handle and on Android's back button. */
-export function BottomSheet({ label, isVisible, onClose, children }) {
+export function BottomSheet({ label, isVisible, onClose, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -30,6 +30,7 @@ export function BottomSheet({ label, isVisible, onClose, children }) {
       aria-label={label}
       visible={isVisible}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
       animationType="fade"
       transparent
       statusBarTranslucent

@@ -5,6 +5,7 @@ import { createFileLibrary } from './fileLibrary';
 import { createHttpClient } from './httpClient';
 import { createQueryClient } from './queryCache';
 import { createSessionManager } from './sessionManager';
+import { createUploader } from './uploader';
 
 /** Builds the stores and clients of one app instance. `useServices` returns the result. */
 export function createServices(adapters) {
@@ -29,6 +30,7 @@ export function createServices(adapters) {
     fileTransfer,
   });
   const fileLibrary = createFileLibrary({ filesApi: apis.filesApi, fileTransfer });
+  const uploader = createUploader({ httpClient, fileTransfer });
 
   return {
     ...adapters,
@@ -39,5 +41,6 @@ export function createServices(adapters) {
     persistOptions,
     sessionManager,
     fileLibrary,
+    uploader,
   };
 }

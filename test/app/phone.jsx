@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
+import { createMemoryMediaPicker } from './mediaPicker';
 import { network } from './network';
 
 function createMemoryStorage() {
@@ -12,7 +14,7 @@ function createMemoryStorage() {
   };
 }
 
-/** `files` maps "<kept or temporary>/<fileKey>/<name>" to the downloaded bytes. */
+/** `files` maps "<kept, temporary or attachments>/<id>/<name>" to the file's bytes. */
 function createMemoryFileTransfer() {
   const files = new Map();
   const listUris = (prefix) => [...files.keys()].filter((uri) => uri.startsWith(prefix));
@@ -26,6 +28,20 @@ function createMemoryFileTransfer() {
       files.set(uri, Buffer.from(await response.arrayBuffer()));
       return uri;
     },
+    async uploadFile({ url, headers, file, onProgress }) {
+      const body = new FormData();
+      body.append('name', file.name);
+      body.append('file', new Blob([files.get(file.uri)], { type: file.contentType }));
+      onProgress(0.5);
+      const response = await fetch(new Request(url, { method: 'POST', headers, body }));
+      return { status: response.status, headers: {}, body: await response.text() };
+    },
+    async writeTemporaryFile(base64) {
+      const uri = `temporary/${randomUUID()}/generated`;
+      files.set(uri, Buffer.from(base64, 'base64'));
+      return { uri, byteCount: files.get(uri).length };
+    },
+    hasFile: async (uri) => files.has(uri),
     readBase64: async (uri) => files.get(uri).toString('base64'),
     saveFile: jest.fn(async () => true),
     shareFile: jest.fn(),
@@ -38,6 +54,7 @@ function createMemoryFileTransfer() {
 /** In-memory adapters. They keep their contents across `restartApp`, as a phone does. */
 export function createPhone() {
   const pdfMessages = [];
+  const fileTransfer = createMemoryFileTransfer();
 
   function PdfWebView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ postMessage: (text) => pdfMessages.push(JSON.parse(text)) }));
@@ -50,7 +67,8 @@ export function createPhone() {
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     networkMonitor: network,
-    fileTransfer: createMemoryFileTransfer(),
+    fileTransfer,
+    mediaPicker: createMemoryMediaPicker(fileTransfer.files),
     CheckoutWebView: (props) => <View testID="checkout-web-view" {...props} />,
     PdfWebView,
     pdfMessages,

@@ -1,3 +1,19 @@
-export function createIncidentsApi() {
-  return {};
+/** @import { Incident, IncidentPage } from '../apiTypes' */
+
+export function createIncidentsApi(httpClient) {
+  return {
+    /** @returns {Promise<IncidentPage>} */
+    listIncidents: ({ leaseId, status, cursor }) =>
+      httpClient.get('/incidents', { params: { leaseId, status, cursor } }),
+
+    /** @returns {Promise<Incident>} */
+    getIncident: (incidentId) => httpClient.get(`/incidents/${encodeURIComponent(incidentId)}`),
+
+    /** @returns {Promise<Incident>} */
+    createIncident: ({ leaseId, body, idempotencyKey }) =>
+      httpClient.post('/incidents', body, {
+        params: { leaseId },
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
+  };
 }
