@@ -37,11 +37,15 @@ SELECT
   documents.lease_id,
   documents.personal_user_id IS NOT NULL AS is_personal,
   documents.application_id,
-  inspections.id AS inspection_id,
+  CASE WHEN inspections.id IS NOT NULL THEN
+    json_build_object('id', inspections.id, 'kind', inspections.kind)
+  END AS inspection,
   documents.type,
   documents.title,
   documents.status,
   documents.published_at,
+  documents.rejected_at,
+  coalesce(documents.rejection_note, documents.requested_note) AS requested_note,
   documents.sequence_number
 FROM (
   SELECT user_id, document_id FROM awaited_signers

@@ -1,5 +1,5 @@
-import { executeStatement, queryRow, sql } from '../../src/db/queries.js';
-import { createRecord, listItems } from './client.js';
+import { executeStatement, sql } from '../../src/db/queries.js';
+import { createRecord, getBody, listItems } from './client.js';
 import { server } from './testServer.js';
 
 function createThreadClient(api, path) {
@@ -26,14 +26,9 @@ export function openIncidentThread({ api, landlord }, incident) {
   };
 }
 
-export async function getDirectUnreadCount({ userId }) {
-  const { unreadCount } = await queryRow(
-    server.dependencies.db,
-    sql`
-      SELECT unread_count FROM unread_message_counts
-      WHERE user_id = ${userId} AND thread_type = 'direct'`,
-  );
-  return unreadCount;
+export async function getDirectUnreadCount({ api }) {
+  const { directMessages } = await getBody(api, '/unread-counts');
+  return directMessages;
 }
 
 export function deleteUserRow({ userId }) {

@@ -42,11 +42,9 @@ const newPieceListSchema = z
   .array(
     z.strictObject({
       label: labelSchema,
-      documentId: idSchema
-        .nullish()
-        .meta({
-          description: 'Uses an existing personal document, which keeps its type, status and note.',
-        }),
+      documentId: idSchema.nullish().meta({
+        description: 'Uses an existing personal document, which keeps its type, status and note.',
+      }),
       type: documentTypeSchema.extract(['identity', 'certificate', 'other']).default('other'),
       status: documentStatusSchema.extract(['requested']).default('requested'),
       requestedNote: optionalNoteSchema,
@@ -57,11 +55,9 @@ const newPieceListSchema = z
 export const newApplicationSchema = z.strictObject({
   userId: idSchema,
   listingTitle: labelSchema,
-  status: applicationStatusSchema
-    .optional()
-    .meta({
-      description: 'Defaults to `incomplete` when a piece is missing, else to `submitted`.',
-    }),
+  status: applicationStatusSchema.optional().meta({
+    description: 'Defaults to `incomplete` when a piece is missing, else to `submitted`.',
+  }),
   requiredPieces: newPieceListSchema.default([]),
 });
 

@@ -69,12 +69,9 @@ export const documentSchema = z
     }),
     fileKey: idSchema.nullable(),
     file: z.union([fileSchema, z.null()]),
-    fileHash: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'SHA-256 of the stored file. To sign, hash the bytes that were displayed.',
-      }),
+    fileHash: z.string().nullable().meta({
+      description: 'SHA-256 of the stored file. To sign, hash the bytes that were displayed.',
+    }),
     signedFileKey: idSchema.nullable(),
     signedFile: z.union([fileSchema, z.null()]),
     signatures: z.array(signatureSchema),

@@ -2,6 +2,12 @@ import { queryRow, sql } from '../../db/queries.js';
 import { LEASE_SUMMARY_JSON } from '../account/account.repository.js';
 import { buildLandlordToday, LANDLORD_JSON } from '../landlords/landlords.repository.js';
 import { buildInProgressCondition } from '../payments/payments.repository.js';
+import {
+  buildNextEvent,
+  buildOpenIncidents,
+  buildPendingDocuments,
+  buildUnreadCounts,
+} from './sections.repository.js';
 
 // Unpaid debits sum to a positive balance, so subtracting the few that are not yet due avoids
 // reading the allocations of the whole history.
@@ -35,7 +41,11 @@ export function findHome(db, { userId, leaseId, currentTime }) {
         next_due.due_date AS next_due_date,
         next_due.amount_cents AS next_due_amount_cents,
         next_due.amount_cents IS NOT NULL AND NOT next_due.is_posted AS is_next_due_amount_estimated,
-        ${buildPendingPaymentJson(currentTime)} AS pending_payment
+        ${buildPendingPaymentJson(currentTime)} AS pending_payment,
+        ${buildPendingDocuments({ userId, leaseId })} AS pending_documents,
+        ${buildOpenIncidents({ userId, leaseId })} AS open_incidents,
+        ${buildNextEvent({ userId, leaseId, currentTime })} AS next_event,
+        ${buildUnreadCounts({ userId, leaseId })} AS unread_counts
       FROM lease_access
       JOIN leases ON leases.id = lease_access.lease_id
       JOIN residences ON residences.id = leases.residence_id
@@ -47,4 +57,8 @@ export function findHome(db, { userId, leaseId, currentTime }) {
         ON lease_access.status = 'active'
       WHERE lease_access.user_id = ${userId} AND lease_access.lease_id = ${leaseId}`,
   );
+}
+
+export function findUnreadCounts(db, { userId, leaseId }) {
+  return queryRow(db, sql`SELECT ${buildUnreadCounts({ userId, leaseId })} AS unread_counts`);
 }

@@ -1,5 +1,6 @@
-import { homeSchema } from './home.schemas.js';
-import { getHome } from './home.service.js';
+import { leaseQuerySchema } from '../../http/fieldSchemas.js';
+import { homeSchema, unreadCountsSchema } from './home.schemas.js';
+import { getHome, getUnreadCounts } from './home.service.js';
 
 export const homeRoutes = [
   {
@@ -10,5 +11,15 @@ export const homeRoutes = [
     access: 'tenant',
     response: { status: 200, schema: homeSchema },
     handle: (dependencies, { caller }) => getHome(dependencies, caller),
+  },
+  {
+    method: 'get',
+    path: '/unread-counts',
+    operationId: 'getUnreadCounts',
+    summary: "Get Home's unread counts alone, also as an applicant",
+    access: 'user',
+    query: leaseQuerySchema,
+    response: { status: 200, schema: unreadCountsSchema },
+    handle: (dependencies, { caller }) => getUnreadCounts(dependencies, caller),
   },
 ];
