@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
+import { createFakePushGateway } from './fakePushGateway';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
@@ -15,7 +16,11 @@ async function loadAdapters() {
 
 // In the browser, Skia reads the CanvasKit global when it is imported, so the app loads last.
 const DevApp = lazy(async () => {
-  const adapters = await loadAdapters();
+  const platformAdapters = await loadAdapters();
+  const pushGateway = createFakePushGateway(platformAdapters.storage);
+  pushGateway.onReceive(({ title, body }) => console.info(`Push: ${title} (${body})`));
+
+  const adapters = { ...platformAdapters, pushGateway };
   const { App } = require('../src/App');
   return { default: () => <App adapters={adapters} /> };
 });

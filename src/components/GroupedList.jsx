@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { identity } from 'es-toolkit/function';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentPadding } from '../hooks/useContentPadding';
@@ -38,6 +39,7 @@ function ListPlaceholder({ query, emptyState, isBelowHeader }) {
  */
 export function GroupedList({
   query,
+  sortItems = identity,
   getGroupLabel,
   renderRow,
   header,
@@ -47,7 +49,7 @@ export function GroupedList({
   const padding = useContentPadding();
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const items = hasVisibleData(query) ? query.data.items : [];
+  const items = hasVisibleData(query) ? sortItems(query.data.items) : [];
 
   function getLabelAt(index) {
     return items[index] && getGroupLabel(items[index]);

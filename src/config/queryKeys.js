@@ -2,6 +2,7 @@
 export const queryKeys = {
   account: (userId) => ['account', userId],
   home: (leaseId) => ['home', leaseId],
+  unreadCounts: () => ['home', 'unreadCounts'],
   balance: (leaseId) => ['ledger', 'balance', leaseId],
   ledger: (leaseId, year) => ['ledger', 'entries', leaseId, year],
   payments: (leaseId) => ['payments', 'list', leaseId],

@@ -5,6 +5,10 @@ import { useServices } from '../contexts/ServicesContext';
 
 export function useHomeQuery() {
   const { homeApi } = useServices();
-  const { id: leaseId } = useLease();
-  return useQuery({ queryKey: queryKeys.home(leaseId), queryFn: () => homeApi.getHome(leaseId) });
+  const lease = useLease();
+  return useQuery({
+    queryKey: queryKeys.home(lease?.id),
+    queryFn: () => homeApi.getHome(lease.id),
+    enabled: lease !== null,
+  });
 }

@@ -7,12 +7,15 @@ import { refetchAfterEvent, refetchAllResources } from '../services/queryCache';
 import { openRealtimeConnection } from '../services/realtimeClient';
 import { useIsOffline } from './useIsOffline';
 
-function startRealtimeSync({ apiUrl, authApi, queryClient }) {
+function startRealtimeSync({ apiUrl, authApi, queryClient }, onPush) {
   const connectionOptions = {
     apiUrl,
     authApi,
     onOpen: () => refetchAllResources(queryClient),
-    onFrame: (frame) => refetchAfterEvent(queryClient, frame.type),
+    onFrame({ type, data }) {
+      if (type === 'push') onPush(data);
+      else refetchAfterEvent(queryClient, type);
+    },
   };
   let closeConnection = openRealtimeConnection(connectionOptions);
 
@@ -31,7 +34,7 @@ function startRealtimeSync({ apiUrl, authApi, queryClient }) {
 }
 
 /** Keeps cached data current: on realtime events, on reconnection and on return to the app. */
-export function useServerSync() {
+export function useServerSync({ onPush }) {
   const services = useServices();
   const token = useStore(services.sessionStore, (state) => state.token);
   const isOffline = useIsOffline();
@@ -44,6 +47,6 @@ export function useServerSync() {
   }, [services]);
 
   useEffect(() => {
-    if (token && !isOffline) return startRealtimeSync(services);
-  }, [services, token, isOffline]);
+    if (token && !isOffline) return startRealtimeSync(services, onPush);
+  }, [services, token, isOffline, onPush]);
 }

@@ -2,7 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useStore } from 'zustand';
 import { useAccount, useLease } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
-import { PushHandler } from '../features/notifications/components/PushHandler';
+import { NotificationProvider } from '../features/notifications/components/NotificationProvider';
+import { usePushPresenter } from '../features/notifications/hooks/usePushPresenter';
 import { useLocaleSync } from '../features/settings/hooks/useLocaleSync';
 import { useServerSync } from '../hooks/useServerSync';
 import {
@@ -26,11 +27,11 @@ export function RootNavigator() {
   const session = useStore(useServices().sessionStore);
   const account = useAccount();
   const lease = useLease();
-  useServerSync();
+  useServerSync({ onPush: usePushPresenter() });
   useLocaleSync();
 
   return (
-    <>
+    <NotificationProvider>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {/* A new key unmounts every screen of the previous account or lease. */}
         <Stack.Group navigationKey={`${account?.id} ${lease?.id}`}>
@@ -39,7 +40,6 @@ export function RootNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      <PushHandler />
-    </>
+    </NotificationProvider>
   );
 }

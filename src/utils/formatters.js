@@ -26,6 +26,10 @@ export function createFormatters({ language, t }) {
     return format(parseISO(isoText), pattern, { locale });
   }
 
+  function formatTime(isoText) {
+    return formatPattern(isoText, 'HH:mm');
+  }
+
   function formatMoney(cents) {
     const amount = (Math.abs(cents) / 100).toLocaleString(language, { minimumFractionDigits: 2 });
     const sign = cents < 0 ? MINUS_SIGN : '';
@@ -45,7 +49,14 @@ export function createFormatters({ language, t }) {
     return formatShortDate(isoText);
   }
 
+  /** "08:06" for today, else the relative date. */
+  function formatTimeOrDate(isoText) {
+    return isToday(parseISO(isoText)) ? formatTime(isoText) : formatRelativeDate(isoText);
+  }
+
   return {
+    formatTime,
+    formatTimeOrDate,
     formatPattern,
     formatMoney,
     formatShortDate,
@@ -54,6 +65,5 @@ export function createFormatters({ language, t }) {
     formatDayAndMonth: (isoText) => formatPattern(isoText, `${dayToken} MMMM`),
     formatDayAndShortMonth: (isoText) => formatPattern(isoText, `${dayToken} MMM`),
     formatMonth: (isoText) => formatPattern(isoText, 'MMMM yyyy'),
-    formatTime: (isoText) => formatPattern(isoText, 'HH:mm'),
   };
 }
