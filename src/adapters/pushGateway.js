@@ -39,7 +39,9 @@ async function deliverMessage(message) {
 }
 
 function onReceive(listener) {
-  const subscription = Notifications.addNotificationReceivedListener((notification) => listener(getMessage(notification)));
+  const subscription = Notifications.addNotificationReceivedListener((notification) =>
+    listener(getMessage(notification)),
+  );
   return () => subscription.remove();
 }
 
@@ -60,7 +62,12 @@ function onOpen(listener) {
 /** Shows the pushes that arrive on the WebSocket as system notifications, with no hosted service. */
 export function createPushGateway(storage) {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
 
   return {

@@ -8,7 +8,12 @@ export function ApplicantTabs() {
   const unreadCounts = useUnreadCounts();
   const tabs = [
     { name: 'Application', component: ApplicationScreen, icon: 'clipboard-text' },
-    { name: 'Messages', component: MessagesScreen, icon: 'message-text', unreadCount: unreadCounts.directMessages },
+    {
+      name: 'Messages',
+      component: MessagesScreen,
+      icon: 'message-text',
+      unreadCount: unreadCounts.directMessages,
+    },
     { name: 'Settings', component: SettingsScreen, icon: 'cog' },
   ];
   return <Tabs tabs={tabs} initialRouteName="Application" />;

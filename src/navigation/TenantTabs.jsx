@@ -10,10 +10,20 @@ export function TenantTabs() {
   const unreadCounts = useUnreadCounts();
   const tabs = [
     { name: 'Payments', component: PaymentsScreen, icon: 'wallet' },
-    { name: 'Incidents', component: IncidentsScreen, icon: 'wrench', unreadCount: unreadCounts.incidentMessages },
+    {
+      name: 'Incidents',
+      component: IncidentsScreen,
+      icon: 'wrench',
+      unreadCount: unreadCounts.incidentMessages,
+    },
     { name: 'Home', component: HomeScreen, icon: 'home-variant', isRaised: true },
     { name: 'Documents', component: DocumentsScreen, icon: 'file-document' },
-    { name: 'Messages', component: MessagesScreen, icon: 'message-text', unreadCount: unreadCounts.directMessages },
+    {
+      name: 'Messages',
+      component: MessagesScreen,
+      icon: 'message-text',
+      unreadCount: unreadCounts.directMessages,
+    },
   ];
   return <Tabs tabs={tabs} initialRouteName="Home" />;
 }

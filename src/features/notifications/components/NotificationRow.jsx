@@ -38,7 +38,8 @@ function useNotificationText({ kind, targetType, details }) {
   if (kind === 'announcement') return { title: details.title, subject: details.residenceName };
   return {
     title: t(titleKeys[kind]),
-    subject: targetType === 'incident' ? getIncidentLabel(details) : (details.title ?? landlord.name),
+    subject:
+      targetType === 'incident' ? getIncidentLabel(details) : (details.title ?? landlord.name),
   };
 }
 
@@ -68,5 +69,11 @@ export function NotificationRow({ notification }) {
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    unreadDot: { width: 10, height: 10, marginHorizontal: 6, borderRadius: 5, backgroundColor: colors.brandText },
+    unreadDot: {
+      width: 10,
+      height: 10,
+      marginHorizontal: 6,
+      borderRadius: 5,
+      backgroundColor: colors.brandText,
+    },
   });

@@ -23,8 +23,16 @@ export function PushPromptSheet() {
   }
 
   return (
-    <BottomSheet label={t('prompt.title')} isVisible={permission === 'undetermined' && !hasAnswered} onClose={handleClose}>
-      <StateMessage icon="bell-ring-outline" title={t('prompt.title')} message={t('prompt.message')}>
+    <BottomSheet
+      label={t('prompt.title')}
+      isVisible={permission === 'undetermined' && !hasAnswered}
+      onClose={handleClose}
+    >
+      <StateMessage
+        icon="bell-ring-outline"
+        title={t('prompt.title')}
+        message={t('prompt.message')}
+      >
         <Button label={t('prompt.accept')} onPress={handleAccept} />
         <Button label={t('common:notNow')} variant="text" onPress={handleClose} />
       </StateMessage>

@@ -7,7 +7,10 @@ import { refetchAfterEvent } from '../../../services/queryCache';
 
 export function useNotificationsQuery() {
   const { notificationsApi } = useServices();
-  return usePagedQuery({ queryKey: queryKeys.notifications(), fetchPage: notificationsApi.listNotifications });
+  return usePagedQuery({
+    queryKey: queryKeys.notifications(),
+    fetchPage: notificationsApi.listNotifications,
+  });
 }
 
 /** A failure shows no message: the target still opens, and the notification stays unread. */

@@ -10,7 +10,11 @@ export function useDeviceRegistration({ isSignedIn }) {
   const isOffline = useIsOffline();
 
   const { mutate: registerDevice } = useMutation({
-    mutationFn: async () => notificationsApi.registerDevice({ token: await pushGateway.register(), platform: Platform.OS }),
+    mutationFn: async () =>
+      notificationsApi.registerDevice({
+        token: await pushGateway.register(),
+        platform: Platform.OS,
+      }),
   });
 
   useEffect(() => {

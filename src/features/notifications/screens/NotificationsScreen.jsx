@@ -24,13 +24,23 @@ export function NotificationsScreen() {
   };
 
   return (
-    <Screen title={t('common:notifications')} exit="back" actions={notificationsQuery.data?.unreadCount ? [markAllAction] : []}>
+    <Screen
+      title={t('common:notifications')}
+      exit="back"
+      actions={notificationsQuery.data?.unreadCount ? [markAllAction] : []}
+    >
       <GroupedList
         query={notificationsQuery}
         sortItems={(notifications) => partition(notifications, isUnread).flat()}
-        getGroupLabel={(notification) => t(isUnread(notification) ? 'groups.new' : 'groups.earlier')}
+        getGroupLabel={(notification) =>
+          t(isUnread(notification) ? 'groups.new' : 'groups.earlier')
+        }
         renderRow={(notification) => <NotificationRow notification={notification} />}
-        emptyState={{ icon: 'bell-check-outline', title: t('empty.title'), message: t('empty.message') }}
+        emptyState={{
+          icon: 'bell-check-outline',
+          title: t('empty.title'),
+          message: t('empty.message'),
+        }}
         refreshControl={refreshControl}
       />
     </Screen>

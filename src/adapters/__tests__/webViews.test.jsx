@@ -1,0 +1,77 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
+import { openURL } from 'expo-linking';
+import { CheckoutWebView } from '../CheckoutWebView';
+import { PdfWebView } from '../PdfWebView';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('react-native-webview', () => {
+  const { View } = require('react-native');
+  return { WebView: (props) => <View testID="web-view" {...props} /> };
+});
+
+describe('CheckoutWebView', () => {
+  const RETURN_URL = 'https://api.palier.example/payments/return';
+
+  function renderCheckout() {
+    const onReturn = jest.fn();
+    render(
+      <CheckoutWebView url="https://pay.example/1" returnUrl={RETURN_URL} onReturn={onReturn} />,
+    );
+    const webView = screen.getByTestId('web-view');
+    return {
+      webView,
+      onReturn,
+      shouldLoad: (url) => webView.props.onShouldStartLoadWithRequest({ url }),
+    };
+  }
+
+  it("follows a redirect to the bank's 3-D Secure page", () => {
+    expect(renderCheckout().shouldLoad('https://acs.bank.example/challenge')).toBe(true);
+  });
+
+  it("opens the bank's app outside the sheet", () => {
+    renderCheckout().shouldLoad('mybank://approve');
+
+    expect(openURL).toHaveBeenCalledWith('mybank://approve');
+  });
+
+  it("reports the return URL with the provider's query", () => {
+    const { shouldLoad, onReturn } = renderCheckout();
+
+    shouldLoad(`${RETURN_URL}?status=succeeded`);
+
+    expect(onReturn).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a return that was not announced before it loaded', () => {
+    const { webView, onReturn } = renderCheckout();
+
+    fireEvent(webView, 'load', { nativeEvent: { url: RETURN_URL } });
+
+    expect(onReturn).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('PdfWebView', () => {
+  function renderViewer() {
+    const file = new File(Paths.cache, 'pdf-viewer.html');
+    file.write('<html>viewer</html>');
+    jest.spyOn(Asset, 'loadAsync').mockResolvedValue([{ localUri: file.uri }]);
+    render(<PdfWebView onError={jest.fn()} />);
+    return screen.findByTestId('web-view');
+  }
+
+  it('loads the bundled page', async () => {
+    const webView = await renderViewer();
+
+    expect(webView.props.source.html).toBe('<html>viewer</html>');
+  });
+
+  it('blocks navigation to a link', async () => {
+    const webView = await renderViewer();
+
+    expect(webView.props.onShouldStartLoadWithRequest({ url: 'https://example.com/' })).toBe(false);
+  });
+});
