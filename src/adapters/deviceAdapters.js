@@ -6,6 +6,7 @@ import { fileTransfer } from './fileTransfer';
 import { mediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { PdfWebView } from './PdfWebView';
+import { createPushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
 
 /** The phone's implementation of everything that `<App>` takes as `adapters`. */
@@ -19,6 +20,7 @@ export function createDeviceAdapters(settings) {
     networkMonitor: createNetworkMonitor({ apiUrl }),
     fileTransfer,
     mediaPicker,
+    pushGateway: createPushGateway(AsyncStorage),
     CheckoutWebView,
     PdfWebView,
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
+import { createFakePushGateway } from '../../dev/fakePushGateway';
 import { createMemoryMediaPicker } from './mediaPicker';
 import { network } from './network';
 
@@ -53,6 +54,7 @@ function createMemoryFileTransfer() {
 
 /** In-memory adapters. They keep their contents across `restartApp`, as a phone does. */
 export function createPhone() {
+  const storage = createMemoryStorage();
   const pdfMessages = [];
   const fileTransfer = createMemoryFileTransfer();
 
@@ -64,7 +66,8 @@ export function createPhone() {
   return {
     apiUrl: process.env.TEST_API_URL,
     linkPrefixes: [],
-    storage: createMemoryStorage(),
+    storage,
+    pushGateway: createFakePushGateway(storage),
     secureStorage: createMemoryStorage(),
     networkMonitor: network,
     fileTransfer,

@@ -6,7 +6,9 @@ import { useAccountQuery, useLease } from '../../../contexts/AccountContext';
 import { useHomeQuery } from '../../../hooks/useHomeQuery';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { formatLeaseName } from '../../../utils/text';
+import { useNotificationsAction } from '../../notifications/hooks/useNotificationsAction';
 import { BalanceCard } from '../components/BalanceCard';
+import { BuildingSection, IncidentsSection, TodoSection } from '../components/HomeSections';
 import { HomeSkeleton } from '../components/HomeSkeleton';
 
 export function HomeScreen({ navigation }) {
@@ -16,11 +18,7 @@ export function HomeScreen({ navigation }) {
   const refreshControl = useRefreshControl(homeQuery, useAccountQuery());
 
   const actions = [
-    {
-      icon: 'bell-outline',
-      label: t('notifications'),
-      onPress: () => navigation.navigate('Notifications'),
-    },
+    useNotificationsAction(),
     {
       icon: 'cog-outline',
       label: t('tabs.Settings'),
@@ -31,10 +29,13 @@ export function HomeScreen({ navigation }) {
   return (
     <BrandScreen subtitle={formatLeaseName(lease)} actions={actions}>
       <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
-        {() => (
+        {(home) => (
           <ScrollContent refreshControl={refreshControl}>
             <BrandBackdrop />
             <BalanceCard homeQuery={homeQuery} />
+            <TodoSection home={home} />
+            <IncidentsSection home={home} />
+            <BuildingSection home={home} />
           </ScrollContent>
         )}
       </QueryContent>

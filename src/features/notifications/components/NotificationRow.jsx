@@ -20,7 +20,7 @@ const KIND_TILES = {
 function useNotificationText({ kind, targetType, details }) {
   const { t } = useTranslation('notifications');
   const { formatDayAndMonth, formatMoney } = useFormatters();
-  const { getIncidentLabel } = useIncidentLabels();
+  const { getCategoryLabel } = useIncidentLabels();
   const { landlord } = useAccount();
 
   if (kind === 'due_soon') {
@@ -29,17 +29,19 @@ function useNotificationText({ kind, targetType, details }) {
       subject: t('dueSoon.subject', { amount: formatMoney(details.amountCents) }),
     };
   }
+  if (kind === 'announcement') return { title: details.title, subject: details.residenceName };
 
   const titleKeys = {
     reply: `reply.${targetType}`,
     document: `document.${details.event}`,
     status: `status.${targetType}.${details.status}`,
   };
-  if (kind === 'announcement') return { title: details.title, subject: details.residenceName };
   return {
     title: t(titleKeys[kind]),
     subject:
-      targetType === 'incident' ? getIncidentLabel(details) : (details.title ?? landlord.name),
+      targetType === 'incident'
+        ? getCategoryLabel(details.category)
+        : (details.title ?? landlord.name),
   };
 }
 
