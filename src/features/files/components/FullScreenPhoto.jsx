@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { StoredImage } from '../../../components/StoredImage';
+import { SCREEN_PADDING } from '../../../styles/metrics';
+
+/** The cached thumbnail lies under the original, so that a photo opens at once, offline too. */
+export function FullScreenPhoto({ file, label, isCached, isCurrent }) {
+  const { t } = useTranslation('files');
+  const size = fitContainer(file.width / file.height, useWindowDimensions());
+  const unavailableMessage = (
+    <View style={styles.message}>
+      <Icon name="image-off-outline" size={38} />
+      <AppText color="secondaryText" align="center">
+        {t('photoUnavailable')}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <View aria-hidden={!isCurrent} style={size}>
+      <StoredImage
+        file={file}
+        isCached={isCached}
+        fallback={unavailableMessage}
+        style={StyleSheet.absoluteFill}
+      />
+      <StoredImage
+        file={file}
+        variant="original"
+        isCached={isCached}
+        label={label}
+        fallback={false}
+        style={styles.original}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', gap: 8, padding: SCREEN_PADDING },
+  original: { flex: 1, backgroundColor: 'transparent' },
+});
