@@ -1,8 +1,8 @@
-/** @import { Incident, IncidentPage } from '../apiTypes' */
+/** @import { Incident } from '../apiTypes' */
 
 export function createIncidentsApi(httpClient) {
   return {
-    /** @returns {Promise<IncidentPage>} */
+    /** @returns {Promise<{ items: Incident[], nextCursor: string | null }>} */
     listIncidents: ({ leaseId, status, cursor }) =>
       httpClient.get('/incidents', { params: { leaseId, status, cursor } }),
 

@@ -1,5 +1,94 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { PermissionSheet } from '../../../components/attachments/PermissionSheet';
+import { Button } from '../../../components/Button';
+import { FormLayout } from '../../../components/FormLayout';
 import { Screen } from '../../../components/Screen';
+import { TextField } from '../../../components/TextField';
+import { ChoiceField } from '../components/ChoiceField';
+import { PhotosField } from '../components/PhotosField';
+import { useIncidentForm } from '../hooks/useIncidentForm';
+import { useIncidentLabels } from '../hooks/useIncidentLabels';
+import { CATEGORY_ICONS, ROOMS } from '../incidentOptions';
+import { INCIDENT_LIMITS } from '../incidentRules';
 
-export function NewIncidentScreen() {
-  return <Screen />;
+export function NewIncidentScreen({ navigation }) {
+  const { t } = useTranslation('incidents');
+  const { getCategoryLabel, getRoomLabel } = useIncidentLabels();
+  const { draft, updateDraft, photos, errors, isSending, sendReport } = useIncidentForm();
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const scrollViewRef = useRef(null);
+
+  const categoryOptions = Object.entries(CATEGORY_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: getCategoryLabel(value),
+  }));
+  const roomOptions = ROOMS.map((value) => ({ value, label: getRoomLabel(value) }));
+
+  function getFieldError(fieldName) {
+    if (!areErrorsShown || !errors[fieldName]) return null;
+    return t(`form.errors.${errors[fieldName]}`, INCIDENT_LIMITS);
+  }
+
+  function handleChange(changes) {
+    if (!isSending) updateDraft(changes);
+  }
+
+  function handleSubmit() {
+    const isValid = !errors.photos && !errors.text;
+    setAreErrorsShown(!isValid);
+
+    if (errors.text && !errors.photos) {
+      // The error lengthens the form, so the scroll waits for the next layout.
+      requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+      return;
+    }
+    // The photos, at the top, show either their error or the progress of their uploads.
+    Keyboard.dismiss();
+    scrollViewRef.current.scrollTo({ y: 0 });
+    if (isValid) sendReport({ onSuccess: () => navigation.popTo('Tabs', { screen: 'Incidents' }) });
+  }
+
+  return (
+    <Screen title={t('newIncident')} exit="close">
+      <FormLayout
+        ref={scrollViewRef}
+        footer={
+          <Button
+            label={t('form.send')}
+            isBusy={isSending}
+            disabled={photos.isPicking}
+            onPress={handleSubmit}
+          />
+        }
+      >
+        <PhotosField photos={photos} error={getFieldError('photos')} disabled={isSending} />
+        <ChoiceField
+          label={t('form.category')}
+          options={categoryOptions}
+          value={draft.category}
+          onChange={(category) => handleChange({ category })}
+        />
+        <ChoiceField
+          label={t('form.room')}
+          options={roomOptions}
+          value={draft.room}
+          onChange={(room) => handleChange({ room })}
+        />
+        <TextField
+          label={t('form.text')}
+          placeholder={t('form.textPlaceholder')}
+          value={draft.text}
+          onChangeText={(text) => handleChange({ text })}
+          error={getFieldError('text')}
+          characterLimit={INCIDENT_LIMITS.maxTextLength}
+          readOnly={isSending}
+          multiline
+        />
+      </FormLayout>
+      <PermissionSheet {...photos.permissionSheetProps} />
+    </Screen>
+  );
 }

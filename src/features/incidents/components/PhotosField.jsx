@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AttachmentErrors } from '../../../components/attachments/AttachmentErrors';
+import { AttachmentTile } from '../../../components/attachments/AttachmentTile';
+import { FieldError } from '../../../components/FieldError';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { SCREEN_PADDING } from '../../../styles/metrics';
+import { INCIDENT_LIMITS } from '../incidentRules';
+import { AddPhotoTile } from './AddPhotoTile';
+
+const PHOTO_SOURCES = ['camera', 'gallery'];
+const COLUMN_COUNT = 3;
+const TILE_GAP = 10;
+const MAX_TILE_SIZE = 132;
+
+function computeTileSize(windowWidth) {
+  const availableWidth = windowWidth - 2 * SCREEN_PADDING - (COLUMN_COUNT - 1) * TILE_GAP;
+  return Math.min(Math.floor(availableWidth / COLUMN_COUNT), MAX_TILE_SIZE);
+}
+
+/** `photos` is the result of `useAttachments`. */
+export function PhotosField({ photos, error, disabled }) {
+  const { t } = useTranslation('incidents');
+  const tileSize = computeTileSize(useWindowDimensions().width);
+  const { attachments } = photos;
+
+  return (
+    <View>
+      <SectionLabel
+        label={t('form.photos')}
+        note={t('form.photoCount', { photoCount: attachments.length, ...INCIDENT_LIMITS })}
+      />
+      <View style={styles.tiles}>
+        {attachments.map((attachment) => (
+          <AttachmentTile
+            key={attachment.id}
+            attachment={attachment}
+            size={tileSize}
+            onRemove={disabled ? undefined : photos.removeAttachment}
+            onRetry={photos.retryAttachment}
+          />
+        ))}
+        {photos.canAdd &&
+          PHOTO_SOURCES.map((source) => (
+            <AddPhotoTile
+              key={source}
+              source={source}
+              size={tileSize}
+              isBusy={photos.isPicking}
+              disabled={disabled}
+              onPress={() => photos.pickFrom(source)}
+            />
+          ))}
+      </View>
+      <AttachmentErrors attachments={attachments} />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+});
