@@ -1,6 +1,5 @@
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import writeFileAtomic from 'write-file-atomic';
 
 const SHARD_NAME_LENGTH = 2;
 
@@ -14,7 +13,8 @@ export function createDiskFileStore(rootDirectory) {
     async writeObject(objectKey, content) {
       const objectPath = getObjectPath(objectKey);
       await mkdir(path.dirname(objectPath), { recursive: true, mode: 0o700 });
-      await writeFileAtomic(objectPath, content, { mode: 0o600 });
+      // No client knows a key before its write ends, and a temporary file would outlive a crash.
+      await writeFile(objectPath, content, { mode: 0o600, flush: true });
     },
 
     /** Resolves to a readable stream, and rejects when the object is missing. */
