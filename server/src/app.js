@@ -7,7 +7,7 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { routesByTag } from './routes.js';
 
 /**
- * @param {{ config, db, clock, logger, mailer, fileStore, paymentProvider, pushGateway }} dependencies
+ * @param {{ config, db, autocommitDb, clock, logger, mailer, fileStore, paymentProvider, pushGateway }} dependencies
  */
 export function createApp(dependencies) {
   const app = express();

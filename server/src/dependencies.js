@@ -3,7 +3,7 @@ import { createHyperswitchPaymentProvider } from './adapters/hyperswitchPaymentP
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createSocketPushGateway } from './adapters/socketPushGateway.js';
 import { systemClock } from './adapters/systemClock.js';
-import { createPool } from './db/pool.js';
+import { createAutocommitPool, createPool } from './db/pool.js';
 
 /** Builds the production adapters that `config` describes. */
 export function createDependencies({ config, logger }) {
@@ -11,6 +11,7 @@ export function createDependencies({ config, logger }) {
   return {
     config,
     db,
+    autocommitDb: createAutocommitPool({ databaseUrl: config.databaseUrl, logger }),
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(config),
@@ -18,4 +19,10 @@ export function createDependencies({ config, logger }) {
     paymentProvider: config.payment && createHyperswitchPaymentProvider(config.payment),
     pushGateway: createSocketPushGateway(db),
   };
+}
+
+export async function closeDependencies({ db, autocommitDb }) {
+  // A transaction that is still open on `db` can use `autocommitDb`.
+  await db.end();
+  await autocommitDb.end();
 }

@@ -9,7 +9,7 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { startStandIns } from '../../dev/standIns.js';
 import { createApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
-import { createDependencies } from '../../src/dependencies.js';
+import { closeDependencies, createDependencies } from '../../src/dependencies.js';
 import { createLogger } from '../../src/logger.js';
 import { startRealtimeServer } from '../../src/realtime/realtimeServer.js';
 
@@ -38,7 +38,7 @@ async function startTestServer() {
 
   async function stopServer() {
     await Promise.all([realtimeServer.stop(), standIns.stop(), once(httpServer.close(), 'close')]);
-    await dependencies.db.end();
+    await closeDependencies(dependencies);
     await dropDatabase(settings.DATABASE_URL);
     await rm(settings.STORAGE_DIRECTORY, { recursive: true });
   }

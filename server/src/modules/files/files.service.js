@@ -1,9 +1,9 @@
 import { subHours } from 'date-fns/subHours';
-import { keyBy } from 'es-toolkit';
+import { chunk, keyBy } from 'es-toolkit';
 import { computeSha256 } from '../../crypto.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError, requireRecord, ValidationError } from '../../errors.js';
-import { enqueueJob } from '../../jobs/queue.js';
+import { enqueueJobs } from '../../jobs/queue.js';
 import { STORED_CONTENT_TYPES } from './contentTypes.js';
 import { writeFileContent } from './fileContent.js';
 import {
@@ -17,14 +17,15 @@ import {
 import { presentFile } from './signedUrls.js';
 
 const UNATTACHED_FILE_TTL_HOURS = 24;
+const MAX_FILES_PER_DELETION_JOB = 50;
 
 /**
- * Stores an unattached file and returns its summary. The row is written first, so that content
- * left by a failed write is deleted with the other unattached files.
+ * Stores an unattached file and returns its summary. The row is committed first, outside any
+ * transaction, so that content left by a failed write or a rollback is deleted as unattached.
  * `uploader` is `{ landlordId, userId }`, without `userId` for the landlord and the server.
  */
 export async function storeFile(dependencies, { uploader, content, thumbnail, ...metadata }) {
-  const summary = await insertFile(dependencies.db, {
+  const summary = await insertFile(dependencies.autocommitDb, {
     ...metadata,
     landlordId: uploader.landlordId,
     uploaderUserId: uploader.userId,
@@ -67,7 +68,10 @@ export async function attachFiles(
 export async function deleteFiles(transaction, { fileKeys }) {
   if (fileKeys.length === 0) return;
   await deleteFileRows(transaction, { fileKeys });
-  await enqueueJob(transaction, { name: 'delete_file_contents', payload: { fileKeys } });
+  await enqueueJobs(transaction, {
+    name: 'delete_file_contents',
+    payloads: chunk(fileKeys, MAX_FILES_PER_DELETION_JOB).map((batch) => ({ fileKeys: batch })),
+  });
 }
 
 export function deleteUnattachedFiles({ db, clock }) {

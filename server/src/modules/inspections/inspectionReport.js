@@ -15,7 +15,7 @@ const REPORT_WORKER_URL = new URL('./inspectionPdf.worker.js', import.meta.url);
 async function storeReport(dependencies, inspection) {
   const { landlordId, leaseId } = inspection;
   const dwelling = await findDwelling(dependencies.db, { leaseId });
-  // A refusal after the write would leave the content in the store without a row.
+  // Publication checks this too, but only after the costly rendering.
   assertHasSigners({ leaseId, signerCount: dwelling.tenantNames.length });
 
   const report = await runDecoder(REPORT_WORKER_URL, {
