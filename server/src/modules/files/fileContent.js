@@ -22,7 +22,8 @@ export function openFileContent({ fileStore }, { fileKey, variant = 'original' }
 }
 
 export async function readFileContent(dependencies, { fileKey, variant }) {
-  return readStream(await openFileContent(dependencies, { fileKey, variant }));
+  const stream = await openFileContent(dependencies, { fileKey, variant });
+  return readStream(stream).catch(throwStoreUnavailable);
 }
 
 export async function deleteFileContents({ fileStore }, { fileKeys }) {
