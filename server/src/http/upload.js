@@ -1,7 +1,7 @@
-import { rm } from 'node:fs/promises';
 import { finished } from 'node:stream';
 import multer from 'multer';
 import { ContentTooLargeError, ValidationError } from '../errors.js';
+import { createSpoolDirectory, deleteSpoolDirectory } from './uploadSpool.js';
 
 const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const MAX_TEXT_FIELD_COUNT = 10;
@@ -9,7 +9,9 @@ const MAX_TEXT_FIELD_BYTES = 1024;
 
 // Uploads are spooled to the temporary directory, so that concurrent ones do not fill the memory.
 const parseMultipartBody = multer({
-  storage: multer.diskStorage({}),
+  storage: multer.diskStorage({
+    destination: (request, _file, callback) => callback(null, request.spoolDirectory),
+  }),
   defParamCharset: 'utf8',
   limits: {
     fileSize: MAX_UPLOAD_BYTES,
@@ -29,20 +31,17 @@ function convertUploadError(error) {
 }
 
 /** Returns the middleware that exposes the multipart field `file` until the response closes. */
-export function createUploadParser({ logger }) {
-  function deleteTemporaryFile(path) {
-    rm(path).catch((error) => logger.error({ err: error }, 'temporary upload was not deleted'));
-  }
+export function createUploadParser(dependencies) {
+  return async (request, response, next) => {
+    request.spoolDirectory = await createSpoolDirectory();
+    // Unlike a 'close' listener, this also runs when the client has already disconnected.
+    finished(response, () => deleteSpoolDirectory(dependencies, request.spoolDirectory));
 
-  return (request, response, next) => {
     parseMultipartBody(request, response, (error) => {
       if (error) return next(convertUploadError(error));
       if (!request.file) {
         return next(new ValidationError([{ field: 'file', message: 'is required' }]));
       }
-
-      // Unlike a 'close' listener, this also runs when the client has already disconnected.
-      finished(response, () => deleteTemporaryFile(request.file.path));
       return next();
     });
   };
