@@ -7,6 +7,8 @@ import { startHeartbeat } from './heartbeat.js';
 
 const CLOSE_CODE_SERVICE_RESTART = 1012;
 const CLOSE_CODE_SESSION_ENDED = 4401;
+// A suspended phone never answers a close frame, and would delay the shutdown.
+const CLOSE_TIMEOUT_MS = 2000;
 const MAX_INCOMING_FRAME_BYTES = 1024;
 
 /** Serves `/ws` on `httpServer` and forwards the events that any replica publishes. */
@@ -18,6 +20,7 @@ export async function startRealtimeServer(dependencies, httpServer) {
   const socketServer = new WebSocketServer({
     noServer: true,
     path: '/ws',
+    closeTimeout: CLOSE_TIMEOUT_MS,
     maxPayload: MAX_INCOMING_FRAME_BYTES,
   });
 
