@@ -1,9 +1,9 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { buildConnectionOptions } from '../db/pool.js';
 import { EVENT_CHANNEL } from './events.js';
 
 const RECONNECT_DELAY_MS = 1000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Holds the LISTEN connection. Emits 'event' for each notification and 'disconnect' on loss. */
 export class EventListener extends EventEmitter {
@@ -21,10 +21,8 @@ export class EventListener extends EventEmitter {
 
   async connect() {
     this.#client = new pg.Client({
-      connectionString: this.#databaseUrl,
+      ...buildConnectionOptions(this.#databaseUrl),
       application_name: 'palier-events',
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     });
     this.#client.on('notification', ({ payload }) => this.emit('event', JSON.parse(payload)));
     this.#client.on('error', this.#logError);
@@ -50,9 +48,16 @@ export class EventListener extends EventEmitter {
   #scheduleReconnect = () => {
     this.isConnected = false;
     this.emit('disconnect');
-    this.#reconnectTimer = setTimeout(
-      () => this.connect().catch(this.#logError),
-      RECONNECT_DELAY_MS,
-    );
+    this.#reconnectTimer = setTimeout(this.#attemptReconnect, RECONNECT_DELAY_MS);
+  };
+
+  #attemptReconnect = async () => {
+    try {
+      await this.connect();
+    } catch (error) {
+      this.#logError(error);
+      // During a failover, a standby accepts the connection and refuses LISTEN.
+      await this.#client.end();
+    }
   };
 }
