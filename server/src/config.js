@@ -17,6 +17,7 @@ const serverSettingsSchema = databaseSettingsSchema
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(25),
     STORAGE_DIRECTORY: z.string().default('storage'),
     PAYMENT_PROVIDER_URL: baseUrlSchema.optional(),
     PAYMENT_API_KEY: z.string().optional(),
@@ -67,6 +68,7 @@ export function readConfig(environment) {
     host: settings.HOST,
     port: settings.PORT,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    shutdownTimeoutSeconds: settings.SHUTDOWN_TIMEOUT_SECONDS,
     storageDirectory: settings.STORAGE_DIRECTORY,
     payment: payment.providerUrl ? payment : null,
   };

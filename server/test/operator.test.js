@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { omit } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createTemporaryDatabase, dropDatabase } from '../dev/databases.js';
 import { createLandlord } from './support/accounts.js';
 import { createClient, getBody } from './support/client.js';
 import { server } from './support/testServer.js';
@@ -48,6 +49,16 @@ describe('operator commands', () => {
     await expect(runScript('src/index.js', [], settings)).rejects.toMatchObject({
       code: 1,
       stderr: 'Invalid settings:\nSMTP_URL: required\nMAIL_FROM: required\n',
+    });
+  });
+
+  it('start refuses a database with a pending migration', async () => {
+    const settings = { ...server.settings, DATABASE_URL: await createTemporaryDatabase() };
+    onTestFinished(() => dropDatabase(settings.DATABASE_URL));
+
+    await expect(runScript('src/index.js', [], settings)).rejects.toMatchObject({
+      code: 1,
+      stderr: 'Migration 0001_accounts is pending. Run "npm run migrate".\n',
     });
   });
 });

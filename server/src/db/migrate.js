@@ -1,7 +1,10 @@
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { noop } from 'es-toolkit';
+import { difference, noop } from 'es-toolkit';
 import { Logger, runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as runSqlMigrations } from 'node-pg-migrate';
+import { ConfigError } from '../config.js';
+import { queryColumn, sql } from './queries.js';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 
@@ -17,4 +20,22 @@ export async function migrateDatabase(databaseUrl) {
     log: noop,
   });
   return migrations.map((migration) => migration.name);
+}
+
+async function selectAppliedMigrationNames(db) {
+  const [hasTable] = await queryColumn(db, sql`SELECT to_regclass('migrations') IS NOT NULL`);
+  return hasTable ? queryColumn(db, sql`SELECT name FROM migrations`) : [];
+}
+
+/** A newer schema passes, so that the previous release can restart during an upgrade. */
+export async function assertDatabaseIsMigrated(db) {
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  const migrationNames = fileNames
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .map((fileName) => path.basename(fileName, '.sql'));
+
+  const [pendingName] = difference(migrationNames, await selectAppliedMigrationNames(db));
+  if (pendingName) {
+    throw new ConfigError(`Migration ${pendingName} is pending. Run "npm run migrate".`);
+  }
 }

@@ -6,6 +6,7 @@ import { inviteJobs } from '../modules/invites/invites.jobs.js';
 import { notificationJobs } from '../modules/notifications/notifications.jobs.js';
 import { paymentJobs } from '../modules/payments/payments.jobs.js';
 import { reminderJobs } from '../modules/reminders/reminders.jobs.js';
+import { unlockAbandonedJobs } from './abandonedJobs.js';
 
 /**
  * Every background job. `schedule` is a cron expression in UTC; other jobs are queued by name.
@@ -18,6 +19,7 @@ export const jobs = [
     run: deleteExpiredIdempotencyKeys,
   },
   { name: 'delete_expired_rate_limits', schedule: '15 * * * *', run: deleteExpiredRateLimits },
+  { name: 'unlock_abandoned_jobs', schedule: '* * * * *', run: unlockAbandonedQueuedJobs },
   ...authJobs,
   ...fileJobs,
   ...inviteJobs,
@@ -25,3 +27,10 @@ export const jobs = [
   ...paymentJobs,
   ...reminderJobs,
 ];
+
+export const QUEUED_JOB_NAMES = jobs.filter((job) => !job.schedule).map((job) => job.name);
+
+// A scheduled job has no time limit: when its process dies, its next run does the same work.
+function unlockAbandonedQueuedJobs(dependencies) {
+  return unlockAbandonedJobs(dependencies, { jobNames: QUEUED_JOB_NAMES });
+}

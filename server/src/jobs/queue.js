@@ -6,8 +6,8 @@ const BULK_PRIORITY = 1;
 const MIN_BULK_JOB_COUNT = 100;
 
 /**
- * Queues the job `name` with `transaction`. A job that throws is retried with backoff, so it must
- * be safe to repeat. `payload` holds ids only, so that the queue keeps no personal data.
+ * Queues the job `name` with `transaction`. A job that throws or lasts over a minute runs again,
+ * so it must be safe to repeat. `payload` holds ids only, so that the queue keeps no personal data.
  */
 export function enqueueJob(transaction, { name, payload }) {
   return enqueueJobs(transaction, { name, payloads: [payload] });

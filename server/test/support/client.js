@@ -9,9 +9,9 @@ function reportServerError(response) {
 }
 
 /** Returns a supertest agent whose every response is checked against openapi.json. */
-export function createClient(token) {
+export function createClient(token, baseUrl = server.url) {
   const agent = supertest
-    .agent(server.url)
+    .agent(baseUrl)
     .use((request) => request.expect(reportServerError).expect(checkAgainstOpenApi));
   return token ? agent.auth(token, { type: 'bearer' }) : agent;
 }

@@ -1,5 +1,5 @@
 import { runOnce } from 'graphile-worker';
-import { jobs } from '../../src/jobs/jobs.js';
+import { jobs, QUEUED_JOB_NAMES } from '../../src/jobs/jobs.js';
 import { buildWorkerOptions } from '../../src/jobs/worker.js';
 import { server } from './testServer.js';
 
@@ -17,4 +17,13 @@ export async function runQueuedJobs({ afterMinutes = 0 } = {}) {
 
 export function runScheduledJob(name) {
   return jobs.find((job) => job.name === name && job.schedule).run(server.dependencies);
+}
+
+/** Counts the jobs that are waiting, running or failed, without the scheduled ones. */
+export async function countQueuedJobs() {
+  const { rowCount } = await server.dependencies.db.query(
+    'SELECT FROM graphile_worker.jobs WHERE task_identifier = ANY($1)',
+    [QUEUED_JOB_NAMES],
+  );
+  return rowCount;
 }

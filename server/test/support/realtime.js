@@ -10,8 +10,8 @@ export async function createRealtimeToken(user) {
   return response.body.token;
 }
 
-export async function openSocket(token, options) {
-  const socket = new WebSocket(`${server.url}/ws?token=${token}`, options);
+export async function openSocket(token, { baseUrl = server.url, ...options } = {}) {
+  const socket = new WebSocket(`${baseUrl}/ws?token=${token}`, options);
   const frames = [];
   socket.on('message', (data) => frames.push(JSON.parse(data)));
   const closeCode = new Promise((resolve) => socket.on('close', resolve));
@@ -25,11 +25,12 @@ export async function openSocket(token, options) {
 
   return {
     frames,
+    stopReading: () => socket.pause(),
     waitForFrame: (type) => vi.waitFor(() => findFrame(type), FRAME_TIMEOUT_MS),
     waitForClose: () => closeCode,
   };
 }
 
-export async function connectRealtime(user) {
-  return openSocket(await createRealtimeToken(user));
+export async function connectRealtime(user, options) {
+  return openSocket(await createRealtimeToken(user), options);
 }
