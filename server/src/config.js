@@ -2,7 +2,7 @@ import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
-const PAYMENT_SETTING_NAMES = ['PAYMENT_PROVIDER_URL', 'PAYMENT_API_KEY', 'PAYMENT_WEBHOOK_SECRET'];
+const SETTING_GROUP_PREFIXES = ['S3_', 'PAYMENT_'];
 
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
@@ -19,20 +19,32 @@ const serverSettingsSchema = databaseSettingsSchema
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(3600).default(25),
     STORAGE_DIRECTORY: z.string().default('storage'),
+    S3_ENDPOINT: baseUrlSchema.optional(),
+    S3_BUCKET: z
+      .string()
+      .regex(/^[\w.-]+$/, 'must be a bucket name, without a path')
+      .optional(),
+    S3_REGION: z.string().optional(),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
     PAYMENT_PROVIDER_URL: baseUrlSchema.optional(),
     PAYMENT_API_KEY: z.string().optional(),
     PAYMENT_WEBHOOK_SECRET: z.string().optional(),
   })
-  .superRefine(checkPaymentSettings);
+  .superRefine(checkSettingGroups);
 
 export class ConfigError extends Error {}
 
-function checkPaymentSettings(settings, context) {
-  const missingNames = PAYMENT_SETTING_NAMES.filter((name) => !settings[name]);
-  if (missingNames.length === PAYMENT_SETTING_NAMES.length) return;
+/** The settings that share a group's prefix must be all present or all absent. */
+function checkSettingGroups(settings, context) {
+  for (const prefix of SETTING_GROUP_PREFIXES) {
+    const names = Object.keys(serverSettingsSchema.shape).filter((name) => name.startsWith(prefix));
+    const missingNames = names.filter((name) => !settings[name]);
+    if (missingNames.length === names.length) continue;
 
-  for (const name of missingNames) {
-    context.addIssue({ path: [name], message: 'required with the other PAYMENT_ settings' });
+    for (const name of missingNames) {
+      context.addIssue({ path: [name], message: `required with the other ${prefix} settings` });
+    }
   }
 }
 
@@ -54,6 +66,15 @@ export function readDatabaseUrl(environment) {
 
 export function readConfig(environment) {
   const settings = parseSettings(serverSettingsSchema, environment);
+  const s3 = {
+    endpoint: settings.S3_ENDPOINT,
+    bucket: settings.S3_BUCKET,
+    region: settings.S3_REGION,
+    credentials: {
+      accessKeyId: settings.S3_ACCESS_KEY_ID,
+      secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+    },
+  };
   const payment = {
     providerUrl: settings.PAYMENT_PROVIDER_URL,
     apiKey: settings.PAYMENT_API_KEY,
@@ -70,6 +91,7 @@ export function readConfig(environment) {
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     shutdownTimeoutSeconds: settings.SHUTDOWN_TIMEOUT_SECONDS,
     storageDirectory: settings.STORAGE_DIRECTORY,
+    s3: s3.endpoint ? s3 : null,
     payment: payment.providerUrl ? payment : null,
   };
 }

@@ -1,9 +1,14 @@
 import { createDiskFileStore } from './adapters/diskFileStore.js';
 import { createHyperswitchPaymentProvider } from './adapters/hyperswitchPaymentProvider.js';
+import { createS3FileStore } from './adapters/s3FileStore.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createSocketPushGateway } from './adapters/socketPushGateway.js';
 import { systemClock } from './adapters/systemClock.js';
 import { createAutocommitPool, createPool } from './db/pool.js';
+
+export function createFileStore({ s3, storageDirectory }) {
+  return s3 ? createS3FileStore(s3) : createDiskFileStore(storageDirectory);
+}
 
 /** Builds the production adapters that `config` describes. */
 export function createDependencies({ config, logger }) {
@@ -15,7 +20,7 @@ export function createDependencies({ config, logger }) {
     logger,
     clock: systemClock,
     mailer: createSmtpMailer(config),
-    fileStore: createDiskFileStore(config.storageDirectory),
+    fileStore: createFileStore(config),
     paymentProvider: config.payment && createHyperswitchPaymentProvider(config.payment),
     pushGateway: createSocketPushGateway(db),
   };

@@ -52,6 +52,14 @@ describe('operator commands', () => {
     });
   });
 
+  it('start names the missing settings of an incomplete S3 group', async () => {
+    const settings = { ...server.settings, S3_BUCKET: 'palier', S3_REGION: 'eu-west-3' };
+
+    await expect(runScript('src/index.js', [], settings)).rejects.toMatchObject({
+      stderr: expect.stringContaining('S3_ENDPOINT: required with the other S3_ settings'),
+    });
+  });
+
   it('start refuses a database with a pending migration', async () => {
     const settings = { ...server.settings, DATABASE_URL: await createTemporaryDatabase() };
     onTestFinished(() => dropDatabase(settings.DATABASE_URL));
