@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, labelSchema, localeSchema } from '../../http/fieldSchemas.js';
+import { deletionRequestSchema } from '../deletion/deletion.schemas.js';
 import { landlordSchema } from '../landlords/landlords.schemas.js';
 import { leaseStatusSchema } from '../leases/leases.schemas.js';
 import { phoneSchema, roleSchema, userSchema } from '../users/users.schemas.js';
@@ -31,7 +32,9 @@ const leaseSummariesSchema = z
 export const accountSchema = z
   .object({
     ...userSchema.shape,
+    formattedPhone: z.string().nullable().meta({ description: 'Such as `06 12 34 56 78`.' }),
     locale: localeSchema.nullable(),
+    deletionRequest: deletionRequestSchema.nullable(),
     notificationPreferences: notificationPreferencesSchema,
     landlord: landlordSchema,
     leases: leaseSummariesSchema,

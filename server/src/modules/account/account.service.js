@@ -1,7 +1,9 @@
 import { partition } from 'es-toolkit';
 import { runInTransaction } from '../../db/transaction.js';
 import { requireRecord } from '../../errors.js';
+import { findUserDeletionRequest } from '../deletion/deletion.repository.js';
 import { presentLandlord } from '../landlords/landlords.service.js';
+import { formatPhone } from '../users/phoneNumbers.js';
 import { updateUser } from '../users/users.service.js';
 import { savePreferences, selectAccounts } from './account.repository.js';
 
@@ -13,6 +15,8 @@ export async function getAccount(dependencies, { userId, email }) {
 
   return {
     ...account,
+    formattedPhone: account.phone && formatPhone(account.phone),
+    deletionRequest: await findUserDeletionRequest(db, { userId }),
     landlord: presentLandlord(dependencies, account.landlord),
     otherAccounts: otherAccounts.map(({ id, role, landlord, leases }) => ({
       userId: id,

@@ -49,6 +49,15 @@ export function deleteSignInCode(db, { email }) {
   return executeStatement(db, sql`DELETE FROM sign_in_codes WHERE email = ${email}`);
 }
 
+export function deleteSignInCodeWithoutAccount(db, { email }) {
+  return executeStatement(
+    db,
+    sql`
+      DELETE FROM sign_in_codes
+      WHERE email = ${email} AND NOT EXISTS (SELECT FROM users WHERE users.email = ${email})`,
+  );
+}
+
 export function deleteSignInCodesExpiredBefore(db, { cutoffTime }) {
   return executeStatement(
     db,

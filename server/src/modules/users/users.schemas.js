@@ -1,14 +1,13 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { emailSchema, idSchema, labelSchema, timestampSchema } from '../../http/fieldSchemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
+import { normalizePhone } from './phoneNumbers.js';
 
-const DEFAULT_PHONE_COUNTRY = 'FR';
 const MAX_PHONE_LENGTH = 40;
 
 function convertToE164(text, context) {
-  const phoneNumber = parsePhoneNumberFromString(text.normalize('NFKC'), DEFAULT_PHONE_COUNTRY);
-  if (phoneNumber?.isValid()) return phoneNumber.number;
+  const phone = normalizePhone(text);
+  if (phone) return phone;
 
   context.addIssue({ message: 'must be a French number or start with a country code' });
   return z.NEVER;
