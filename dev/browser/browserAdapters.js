@@ -16,6 +16,10 @@ const networkMonitor = {
   },
 };
 
+function setNativeAppearance(appearance) {
+  document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+}
+
 async function loadCanvasKit() {
   await new Promise((onload, onerror) => {
     const script = document.createElement('script');
@@ -32,6 +36,7 @@ export async function loadBrowserAdapters({ apiUrl = window.location.origin }) {
     linkPrefixes: [],
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
+    setNativeAppearance,
     networkMonitor,
     fileTransfer,
     mediaPicker,

@@ -8,6 +8,7 @@ import { createNetworkMonitor } from './networkMonitor';
 import { PdfWebView } from './PdfWebView';
 import { createPushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
+import { setNativeAppearance } from './setNativeAppearance';
 
 /** The phone's implementation of everything that `<App>` takes as `adapters`. */
 export function createDeviceAdapters(settings) {
@@ -17,6 +18,7 @@ export function createDeviceAdapters(settings) {
     linkPrefixes: [createURL('')],
     storage: AsyncStorage,
     secureStorage,
+    setNativeAppearance,
     networkMonitor: createNetworkMonitor({ apiUrl }),
     fileTransfer,
     mediaPicker,

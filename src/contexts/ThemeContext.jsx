@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { buildTheme } from '../styles/theme';
@@ -7,10 +7,14 @@ import { useServices } from './ServicesContext';
 const ThemeContext = createContext(null);
 
 export function ThemeProvider({ children }) {
-  const { brandingStore, preferencesStore } = useServices();
+  const { brandingStore, preferencesStore, setNativeAppearance } = useServices();
   const branding = useStore(brandingStore, (state) => state.branding);
   const appearance = useStore(preferencesStore, (state) => state.appearance);
   const systemColorScheme = useColorScheme();
+
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [appearance, setNativeAppearance]);
 
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
   const theme = useMemo(() => buildTheme({ isDark, branding }), [isDark, branding]);

@@ -14,13 +14,21 @@ export function createSessionManager({
   const { readCredentials, saveCredentials, deleteCredentials } =
     createCredentialStorage(secureStorage);
 
-  async function clearLocalSession() {
+  async function clearAccountCache() {
     queryClient.clear();
+    await resetStore(brandingStore);
+    // clear() removes the queries one by one, which makes the persister write the remaining ones.
+    // The stored cache is removed after that write.
+    await persister.removeClient();
+  }
+
+  async function clearLocalSession() {
     // One failing step must not leave the other data on the phone.
     await Promise.allSettled([
-      ...[sessionStore, brandingStore, draftStore].map(resetStore),
+      clearAccountCache(),
+      resetStore(sessionStore),
+      resetStore(draftStore),
       deleteCredentials(),
-      persister.removeClient(),
       fileTransfer.deleteAllFiles(),
     ]);
   }
@@ -42,10 +50,12 @@ export function createSessionManager({
   }
 
   async function openAccount(credentials, selection) {
-    await Promise.all([saveCredentials(credentials), persister.removeClient()]);
-    queryClient.clear();
-    resetStore(brandingStore);
-    sessionStore.setState({ ...credentials, ...selection });
+    await Promise.all([
+      clearAccountCache(),
+      sessionStore.setState({ ...credentials, ...selection, syncedLanguage: null }),
+    ]);
+    // Saved last: an app killed before this line starts signed out, not on another account's cache.
+    await saveCredentials(credentials);
   }
 
   async function signIn({ email, code }) {

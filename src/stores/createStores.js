@@ -7,8 +7,15 @@ export function createStores(storage) {
     sessionStore: createPersistedStore({
       storage,
       name: 'session',
-      // A null `leaseId` selects the account's default lease.
-      initialState: { token: null, userId: null, leaseId: null, isChoicePending: false },
+      initialState: {
+        token: null,
+        userId: null,
+        // Null selects the account's default lease.
+        leaseId: null,
+        isChoicePending: false,
+        // The language that this phone last saved as the account's `locale`.
+        syncedLanguage: null,
+      },
       // The token is kept in secure storage only.
       partialize: (state) => omit(state, ['token']),
     }),

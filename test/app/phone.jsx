@@ -69,6 +69,7 @@ export function createPhone() {
     storage,
     pushGateway: createFakePushGateway(storage),
     secureStorage: createMemoryStorage(),
+    setNativeAppearance: jest.fn(),
     networkMonitor: network,
     fileTransfer,
     mediaPicker: createMemoryMediaPicker(fileTransfer.files),

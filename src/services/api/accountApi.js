@@ -1,8 +1,17 @@
-/** @import { Account } from '../apiTypes' */
+/** @import { Account, AccountChanges, DeletionRequest } from '../apiTypes' */
 
 export function createAccountApi(httpClient) {
   return {
     /** @returns {Promise<Account>} */
     getAccount: () => httpClient.get('/me'),
+
+    /**
+     * @param {AccountChanges} changes
+     * @returns {Promise<Account>}
+     */
+    updateAccount: (changes) => httpClient.patch('/me', changes),
+
+    /** @returns {Promise<DeletionRequest>} */
+    requestDeletion: () => httpClient.post('/deletion-requests'),
   };
 }

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { runInTransaction } from '../../db/transaction.js';
 import { requireRecord } from '../../errors.js';
+import { publishEvent } from '../../realtime/events.js';
 import { findUserDeletionRequest } from '../deletion/deletion.repository.js';
 import { presentLandlord } from '../landlords/landlords.service.js';
 import { formatPhone } from '../users/phoneNumbers.js';
@@ -32,6 +33,9 @@ export async function updateAccount(dependencies, { landlordId, userId, email, c
 
   await runInTransaction(dependencies.db, async (transaction) => {
     await savePreferences(transaction, { userId, locale, notificationPreferences });
+    if (notificationPreferences) {
+      await publishEvent(transaction, { userIds: [userId], type: 'account.updated' });
+    }
     if (Object.keys(profileChanges).length > 0) {
       await updateUser(
         { ...dependencies, db: transaction },

@@ -1,5 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { useAccount } from '../../../contexts/AccountContext';
+import { DeletionEffects } from '../components/DeletionEffects';
+import { PendingDeletionNotice } from '../components/PendingDeletionNotice';
+import { RequestDeletionButton } from '../components/RequestDeletionButton';
 
 export function DeleteAccountScreen() {
-  return <Screen />;
+  const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
+  const { deletionRequest, landlord } = useAccount();
+
+  return (
+    <Screen title={t('title')} exit="back">
+      {/* The content has no control, so a hardware keyboard scrolls it by focusing it. */}
+      <ScrollContent tabIndex={0}>
+        {deletionRequest ? (
+          <PendingDeletionNotice deletionRequest={deletionRequest} />
+        ) : (
+          <Notice icon="clock-outline" message={t('deadline', { landlordName: landlord.name })} />
+        )}
+        <DeletionEffects />
+      </ScrollContent>
+      {!deletionRequest && (
+        <ScreenFooter>
+          <RequestDeletionButton />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
 }

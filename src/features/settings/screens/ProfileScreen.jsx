@@ -1,5 +1,68 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FormLayout } from '../../../components/FormLayout';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { TextField } from '../../../components/TextField';
+import { useAccount } from '../../../contexts/AccountContext';
+import { showToast } from '../../../utils/feedback';
+import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
+import { useProfileForm } from '../hooks/useProfileForm';
 
-export function ProfileScreen() {
-  return <Screen />;
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation('settings', { keyPrefix: 'profile' });
+  const { email } = useAccount();
+  const { getFieldProps, saveProfile, hasEdits, isSaving, isSaved } = useProfileForm();
+  const phoneInputRef = useRef(null);
+
+  // An effect runs after the render that turns the guard off, so leaving asks no question.
+  useEffect(() => {
+    if (!isSaved) return;
+    showToast('success', t('saved'));
+    navigation.goBack();
+  }, [isSaved, navigation, t]);
+
+  return (
+    <Screen title={t('title')} exit="back">
+      <FormLayout
+        footer={
+          <Button label={t('save')} disabled={!hasEdits} isBusy={isSaving} onPress={saveProfile} />
+        }
+      >
+        <TextField
+          {...getFieldProps('fullName')}
+          autoComplete="name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => phoneInputRef.current.focus()}
+        />
+        <TextField
+          {...getFieldProps('phone')}
+          ref={phoneInputRef}
+          placeholder={t('phone.placeholder')}
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={saveProfile}
+        />
+        <View>
+          <SectionLabel label={t('email.label')} />
+          <RowGroup>
+            <ListRow
+              title={email}
+              subtitle={t('email.hint')}
+              trailing={<Icon name="lock-outline" color="tertiaryText" />}
+            />
+          </RowGroup>
+        </View>
+      </FormLayout>
+      <DiscardChangesGuard hasUnsavedChanges={hasEdits && !isSaved} />
+    </Screen>
+  );
 }

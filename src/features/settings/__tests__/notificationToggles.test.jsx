@@ -1,0 +1,87 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { network } from '../../../../test/app/network';
+import { pressControl } from '../../../../test/app/renderApp';
+import { openSettings } from '../../../../test/app/settings';
+
+function findSwitch(name, checked) {
+  return screen.findByRole('switch', { name, checked });
+}
+
+async function setSwitch(name, isOn) {
+  await pressControl('switch', name);
+  await findSwitch(name, isOn);
+}
+
+/** Holds every save until the returned function is called. */
+function holdSaves() {
+  let releaseSaves;
+  const release = new Promise((resolve) => {
+    releaseSaves = resolve;
+  });
+  network.intercept('PATCH /me', (sendRequest) => release.then(sendRequest));
+  return releaseSaves;
+}
+
+async function getSavedPreferences(tenant) {
+  const account = await tenant.api.get('/me');
+  return account.notificationPreferences;
+}
+
+it('moves before the server answers', async () => {
+  await openSettings();
+  holdSaves();
+
+  await pressControl('switch', 'Replies');
+
+  expect(await findSwitch('Replies', false)).toBeOnTheScreen();
+});
+
+it('saves the last state of each toggle after quick taps', async () => {
+  const { tenant } = await openSettings();
+  const releaseSaves = holdSaves();
+
+  await setSwitch('Replies', false);
+  await setSwitch('Documents', false);
+  await setSwitch('Replies', true);
+  await setSwitch('Announcements', false);
+  releaseSaves();
+
+  await waitFor(() =>
+    expect(getSavedPreferences(tenant)).resolves.toEqual({
+      due_soon: true,
+      reply: true,
+      document: false,
+      status: true,
+      announcement: false,
+    }),
+  );
+});
+
+it('rolls back with a message when the save fails', async () => {
+  await openSettings();
+  network.answerWithProblem('PATCH /me', { status: 500, code: 'internal_error' });
+
+  await pressControl('switch', 'Replies');
+
+  await screen.findByText('Something went wrong. Please try again.');
+  expect(await findSwitch('Replies', true)).toBeOnTheScreen();
+});
+
+it('rolls back with a message while offline', async () => {
+  await openSettings();
+  network.setConnected(false);
+
+  await pressControl('switch', 'Replies');
+
+  await screen.findByText('You’re offline');
+  expect(await findSwitch('Replies', true)).toBeOnTheScreen();
+});
+
+it('follows a change made on another phone', async () => {
+  const { tenant } = await openSettings();
+  await waitFor(() => expect(network.hasOpenSocket()).toBe(true));
+
+  await tenant.api.patch('/me', { notificationPreferences: { reply: false } });
+
+  expect(await findSwitch('Replies', false)).toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+
+export function RequestDeletionButton() {
+  const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
+  const { accountApi, sessionManager } = useServices();
+  const { showErrorToast } = useErrorMessages();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const mutation = useMutation({
+    mutationFn: accountApi.requestDeletion,
+    onSuccess: handleSuccess,
+    onError: showErrorToast,
+  });
+
+  function handleSuccess() {
+    playSuccessHaptic();
+    showToast('success', t('sent'));
+    // The server has already ended every session of the account.
+    return sessionManager.clearLocalSession();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('request')}
+        variant="danger"
+        isBusy={mutation.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        icon="trash-can-outline"
+        title={t('confirmation.title')}
+        message={t('confirmation.message')}
+        confirmLabel={t('confirmation.confirm')}
+        cancelLabel={t('confirmation.cancel')}
+        isDestructive
+        isVisible={isConfirming}
+        onConfirm={() => mutation.mutate()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
