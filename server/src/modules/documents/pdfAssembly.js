@@ -1,4 +1,4 @@
-import { runDecoder } from '../files/decoderPool.js';
+import { runFileTask } from '../files/fileWorker.js';
 
 const WORKER_URL = new URL('./pdfAssembly.worker.js', import.meta.url);
 
@@ -7,5 +7,5 @@ const WORKER_URL = new URL('./pdfAssembly.worker.js', import.meta.url);
  * empty PDF, off the event loop. Resolves to `{ content, pageCount }`.
  */
 export function assemblePdf({ original, files }) {
-  return runDecoder(WORKER_URL, { original, files });
+  return runFileTask(WORKER_URL, { original, files });
 }

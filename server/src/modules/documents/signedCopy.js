@@ -1,7 +1,7 @@
 import { getTranslator } from '../../locales/index.js';
 import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
-import { runDecoder } from '../files/decoderPool.js';
 import { readFileContent } from '../files/fileContent.js';
+import { runFileTask } from '../files/fileWorker.js';
 import { loadLetterhead, storeGeneratedPdf } from './documentFiles.js';
 import { findFileDigest } from './documentFiles.repository.js';
 import { assemblePdf } from './pdfAssembly.js';
@@ -13,7 +13,7 @@ const CERTIFICATE_WORKER_URL = new URL('./certificatePdf.worker.js', import.meta
 export async function storeSignedCopy(dependencies, { document, signatures }) {
   const { landlordId, fileKey, title } = document;
   const letterhead = await loadLetterhead(dependencies, { landlordId });
-  const certificate = await runDecoder(CERTIFICATE_WORKER_URL, {
+  const certificate = await runFileTask(CERTIFICATE_WORKER_URL, {
     letterhead,
     document: { ...document, ...(await findFileDigest(dependencies.db, { fileKey })) },
     signatures: await Promise.all(

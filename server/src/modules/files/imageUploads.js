@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { ContentTooLargeError } from '../../errors.js';
 import { JPEG_CONTENT_TYPE, PNG_CONTENT_TYPE } from './contentTypes.js';
-import { runDecoder } from './decoderPool.js';
+import { runFileTask } from './fileWorker.js';
 
 const MAX_PIXEL_COUNT = 120_000_000;
 const MAX_IMAGE_EDGE_PIXELS = 2000;
@@ -61,7 +61,7 @@ export async function preparePng(path) {
 /** Prebuilt sharp reads a HEIC header but has no HEVC decoder. */
 export async function prepareHeic(path) {
   const header = await readValidHeader(path);
-  const png = await runDecoder(HEIC_WORKER_URL, {
+  const png = await runFileTask(HEIC_WORKER_URL, {
     path,
     iccProfile: header.icc,
     resizeOptions: buildResizeOptions(MAX_IMAGE_EDGE_PIXELS),

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { UnsupportedMediaError } from '../../errors.js';
 import { PDF_CONTENT_TYPE } from './contentTypes.js';
-import { runDecoder } from './decoderPool.js';
+import { runFileTask } from './fileWorker.js';
 
 const PDF_WORKER_URL = new URL('./pdf.worker.js', import.meta.url);
 // pdf-lib inflates object streams without a limit, and one megabyte can inflate to a gigabyte.
@@ -16,7 +16,7 @@ function convertPasswordError(error) {
 
 /** Checks that the PDF at `path` opens, and returns its unchanged content. */
 export async function preparePdf(path) {
-  const pageCount = await runDecoder(PDF_WORKER_URL, { path }, PDF_LIMITS).catch(
+  const pageCount = await runFileTask(PDF_WORKER_URL, { path }, PDF_LIMITS).catch(
     convertPasswordError,
   );
   return { contentType: PDF_CONTENT_TYPE, content: await readFile(path), pageCount };

@@ -5,7 +5,7 @@ import {
   republishDocument,
 } from '../documents/documentLifecycle.js';
 import { insertDocument } from '../documents/documents.repository.js';
-import { runDecoder } from '../files/decoderPool.js';
+import { runFileTask } from '../files/fileWorker.js';
 import { readPrintablePhotos } from './inspectionPhotos.js';
 import { findDwelling } from './inspectionQueries.js';
 import { saveInspection } from './inspections.repository.js';
@@ -18,7 +18,7 @@ async function storeReport(dependencies, inspection) {
   // Publication checks this too, but only after the costly rendering.
   assertHasSigners({ leaseId, signerCount: dwelling.tenantNames.length });
 
-  const report = await runDecoder(REPORT_WORKER_URL, {
+  const report = await runFileTask(REPORT_WORKER_URL, {
     inspection,
     dwelling,
     letterhead: await loadLetterhead(dependencies, { landlordId }),

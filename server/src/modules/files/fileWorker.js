@@ -36,7 +36,7 @@ async function runTask(workerUrl, task, { maxMemoryGrowthBytes = Infinity }) {
 }
 
 /** Calls the default export of the module at `workerUrl` with `task`, off the event loop. */
-export function runDecoder(workerUrl, task, limits = {}) {
+export function runFileTask(workerUrl, task, limits = {}) {
   // Tasks queue outside the pool, so that their limits exclude the time spent waiting.
   return limitConcurrency(() => runTask(workerUrl, task, limits));
 }
