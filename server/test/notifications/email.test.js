@@ -1,11 +1,10 @@
 import { expect, it } from 'vitest';
 import { createTenant, inviteTenant } from '../support/accounts.js';
-import { runQueuedJobs, runScheduledJob } from '../support/jobs.js';
+import { retryFailedJobs, runQueuedJobs, runScheduledJob } from '../support/jobs.js';
 import {
   disableKind,
   notifyOfDocument,
   notifyUser,
-  retryFailedJobs,
   spyOnAdapter,
 } from '../support/notifications.js';
 import { postCharge, recordPayment } from '../support/payments.js';

@@ -1,13 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createTenant, signIn } from '../support/accounts.js';
 import { listInvalidFields } from '../support/client.js';
-import { runQueuedJobs } from '../support/jobs.js';
+import { retryFailedJobs, runQueuedJobs } from '../support/jobs.js';
 import {
   disableKind,
   listNotifications,
   notifyUser,
   registerDevice,
-  retryFailedJobs,
   spyOnAdapter,
 } from '../support/notifications.js';
 import { connectRealtime } from '../support/realtime.js';

@@ -1,7 +1,20 @@
 import { runOnce } from 'graphile-worker';
+import { expect, vi } from 'vitest';
 import { jobs, QUEUED_JOB_NAMES } from '../../src/jobs/jobs.js';
 import { buildWorkerOptions } from '../../src/jobs/worker.js';
 import { server } from './testServer.js';
+
+const JOB_UNLOCK_TIMEOUT_MS = 10_000;
+
+/** The worker records a failure after it returns, and a job that is still locked cannot run. */
+function waitUntilJobsAreUnlocked() {
+  return vi.waitFor(async () => {
+    const { rows } = await server.dependencies.db.query(
+      'SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+    );
+    expect(rows).toEqual([]);
+  }, JOB_UNLOCK_TIMEOUT_MS);
+}
 
 /** Runs the queued jobs that are due within `afterMinutes`, retries of failed jobs included. */
 export async function runQueuedJobs({ afterMinutes = 0 } = {}) {
@@ -13,6 +26,11 @@ export async function runQueuedJobs({ afterMinutes = 0 } = {}) {
     [afterMinutes],
   );
   await runOnce(buildWorkerOptions(server.dependencies));
+  await waitUntilJobsAreUnlocked();
+}
+
+export function retryFailedJobs() {
+  return runQueuedJobs({ afterMinutes: 60 });
 }
 
 export function runScheduledJob(name) {
