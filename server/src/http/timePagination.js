@@ -10,7 +10,7 @@ export const timePageQuerySchema = pageQuerySchema.extend({
     .optional(),
 });
 
-/** The `cursor` column for `paginateByTime`. `timeColumn` must have millisecond precision. */
+/** The `cursor` column for `paginateByTime`. `timeColumn` is a date or a millisecond timestamp. */
 export function buildTimeCursor(timeColumn) {
   return sql`concat((extract(epoch FROM ${timeColumn}) * 1000)::bigint, '_', sequence_number)`;
 }
@@ -21,7 +21,9 @@ export function paginateByTime(timeColumn, { cursor, limit }) {
   if (!cursor) return orderAndLimit;
 
   const [epochMs, sequenceNumber] = cursor.split('_').map(Number);
+  // pg sends a Date in the process's time zone, where midnight UTC can be the previous day.
+  const cursorTime = new Date(epochMs).toISOString();
   return sql`
-    AND (${timeColumn}, sequence_number) < (${new Date(epochMs)}, ${sequenceNumber})
+    AND (${timeColumn}, sequence_number) < (${cursorTime}, ${sequenceNumber})
     ${orderAndLimit}`;
 }

@@ -1,6 +1,6 @@
 import { empty } from 'sql-template-tag';
 import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
-import { paginateByDate } from './datePagination.js';
+import { buildTimeCursor, paginateByTime } from '../../http/timePagination.js';
 
 /** The end of what `userId` can read of a lease. Without `userId`, the reader is the landlord. */
 export function buildVisibleUntil({ leaseId, userId }) {
@@ -32,7 +32,7 @@ export function selectLedgerEntries(db, { leaseId, userId, entryId, year, ...pag
       page AS (
         SELECT * FROM entries
         WHERE true ${filterBy(sql`id`, entryId)} ${filterByYear(year)}
-        ${paginateByDate(sql`entries`, page)}
+        ${paginateByTime(sql`date`, page)}
       ),
       opening AS (
         SELECT coalesce(sum(amount_cents), 0) AS balance_cents FROM entries
@@ -47,7 +47,7 @@ export function selectLedgerEntries(db, { leaseId, userId, entryId, year, ...pag
         kind = 'payment' AND EXISTS (
           SELECT FROM entries WHERE payment_id = page.payment_id AND kind = 'adjustment'
         ) AS is_reversed,
-        sequence_number AS cursor
+        ${buildTimeCursor(sql`date`)} AS cursor
       FROM page
       ORDER BY date DESC, sequence_number DESC`,
   );

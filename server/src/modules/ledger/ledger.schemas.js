@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, labelSchema, MAX_AMOUNT_CENTS } from '../../http/fieldSchemas.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema } from '../../http/pagination.js';
+import { timePageQuerySchema } from '../../http/timePagination.js';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
@@ -46,7 +47,7 @@ export const balanceSchema = z
   })
   .meta({ id: 'Balance' });
 
-export const ledgerQuerySchema = pageQuerySchema.extend({
+export const ledgerQuerySchema = timePageQuerySchema.extend({
   year: z.coerce.number().int().min(MIN_YEAR).max(MAX_YEAR).optional(),
 });
 

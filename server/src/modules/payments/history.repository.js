@@ -1,5 +1,5 @@
 import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
-import { paginateByDate } from '../ledger/datePagination.js';
+import { buildTimeCursor, paginateByTime } from '../../http/timePagination.js';
 import { buildVisibleUntil } from '../ledger/ledger.repository.js';
 import { buildReceiptJson } from '../receipts/receipts.repository.js';
 import { buildInProgressCondition, PAYMENT_COLUMNS } from './payments.repository.js';
@@ -24,10 +24,10 @@ function selectPaymentsWhere(db, { landlordId, userId, leaseId, cursor, limit },
   return queryRows(
     db,
     sql`
-      SELECT ${API_COLUMNS}, sequence_number AS cursor
+      SELECT ${API_COLUMNS}, ${buildTimeCursor(sql`date`)} AS cursor
       ${buildVisiblePaymentsSource({ landlordId, userId })}
         AND (${condition}) ${filterBy(sql`lease_id`, leaseId)}
-      ${paginateByDate(sql`payments`, { cursor, limit })}`,
+      ${paginateByTime(sql`date`, { cursor, limit })}`,
   );
 }
 

@@ -1,5 +1,5 @@
 import { idParamsSchema } from '../../http/fieldSchemas.js';
-import { pageQuerySchema } from '../../http/pagination.js';
+import { timePageQuerySchema } from '../../http/timePagination.js';
 import { recordPayment, reversePayment } from './booking.service.js';
 import { closeCheckout, startCheckout } from './checkout.service.js';
 import {
@@ -35,7 +35,7 @@ export const paymentRoutes = [
     operationId: 'listPayments',
     summary: 'List the payment history, newest first',
     access: 'tenant',
-    query: pageQuerySchema,
+    query: timePageQuerySchema,
     response: { status: 200, schema: paymentPageSchema },
     handle: (dependencies, { caller, query }) =>
       listTenantPayments(dependencies, { ...query, ...caller }),
@@ -114,7 +114,7 @@ export const paymentRoutes = [
     summary: "List a lease's payments, newest first",
     access: 'admin',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: timePageQuerySchema,
     response: { status: 200, schema: paymentPageSchema },
     handle: (dependencies, { caller, params, query }) =>
       listLeasePayments(dependencies, { ...query, ...caller, leaseId: params.id }),
@@ -125,7 +125,7 @@ export const paymentRoutes = [
     operationId: 'adminListPayments',
     summary: 'List the payments of every lease, newest first',
     access: 'admin',
-    query: pageQuerySchema,
+    query: timePageQuerySchema,
     response: { status: 200, schema: paymentPageSchema },
     handle: (dependencies, { caller, query }) =>
       listLandlordPayments(dependencies, { ...query, ...caller }),
