@@ -6,6 +6,7 @@ import {
   replaceDocumentFile,
   requestDocument,
   sendDocument,
+  sendDocumentToCoTenants,
   signDocument,
   submitDocument,
 } from '../support/documents.js';
@@ -175,6 +176,25 @@ describe('DELETE /admin/documents/:id', () => {
     await runQueuedJobs();
 
     expect(await isFileStored(document.fileKey)).toBe(true);
+  });
+
+  it('withdraws a document that one of two tenants has signed', async () => {
+    const { tenant, document } = await sendDocumentToCoTenants();
+    await signDocument(tenant, document);
+
+    await deleteDocument(tenant, document).expect(204);
+
+    expect(await listItems(tenant.api, '/documents')).toEqual([]);
+  });
+
+  it('erases the drawn signature of a partly signed document', async () => {
+    const { tenant, document } = await sendDocumentToCoTenants();
+    const { signatures } = await signDocument(tenant, document);
+
+    await deleteDocument(tenant, document).expect(204);
+    await runQueuedJobs();
+
+    expect(await isFileStored(signatures[0].imageKey)).toBe(false);
   });
 
   it('refuses a signed document', async () => {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createCoTenant, createTenant } from '../support/accounts.js';
-import { getBody, listInvalidFields } from '../support/client.js';
+import { getBody, listInvalidFields, listItems } from '../support/client.js';
 import { downloadPdfPages } from '../support/documents.js';
 import { createInspection, signInspection } from '../support/inspections.js';
 
@@ -87,14 +87,30 @@ it('refuses a second signature from the same tenant', async () => {
   expect(response.body).toMatchObject({ status: 409, code: 'already_signed' });
 });
 
-it.each(['patch', 'delete'])(
-  "refuses the landlord's %s after the first signature",
-  async (method) => {
-    const { tenant, inspection } = await createSharedInspection();
-    await signInspection(tenant, inspection);
+it("refuses the landlord's change after the first signature", async () => {
+  const { tenant, inspection } = await createSharedInspection();
+  await signInspection(tenant, inspection);
 
-    const response = await tenant.landlord.api[method](`/admin/inspections/${inspection.id}`);
+  const response = await tenant.landlord.api.patch(`/admin/inspections/${inspection.id}`);
 
-    expect(response.body).toMatchObject({ status: 409, code: 'document_frozen' });
-  },
-);
+  expect(response.body).toMatchObject({ status: 409, code: 'document_frozen' });
+});
+
+it('lets the landlord delete an inspection that one of two tenants has signed', async () => {
+  const { tenant, inspection } = await createSharedInspection();
+  await signInspection(tenant, inspection);
+
+  await tenant.landlord.api.delete(`/admin/inspections/${inspection.id}`).expect(204);
+
+  expect(await listItems(tenant.api, '/inspections')).toEqual([]);
+});
+
+it('refuses to delete a fully signed inspection', async () => {
+  const { tenant, coTenant, inspection } = await createSharedInspection();
+  await signInspection(tenant, inspection);
+  await signInspection(coTenant, inspection);
+
+  const response = await tenant.landlord.api.delete(`/admin/inspections/${inspection.id}`);
+
+  expect(response.body).toMatchObject({ status: 409, code: 'document_frozen' });
+});

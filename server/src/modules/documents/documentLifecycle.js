@@ -55,9 +55,14 @@ async function withdrawDocumentNotifications(transaction, document) {
   await withdrawNotifications(transaction, getNotificationTarget(document));
 }
 
-/** Deletes a locked document with its file and its notifications. */
+/** Deletes a locked document that is not fully signed, with its files and notifications. */
 export async function removeDocument(transaction, document, { deletedAt }) {
-  await assertHasNoSignature(transaction, document);
+  if (document.status === 'signed') {
+    throw new ConflictError('document_frozen', 'document is fully signed and cannot be deleted');
+  }
+  const signatures = await selectSignatures(transaction, { documentId: document.id });
+  const fileKeys = [document.fileKey, ...signatures.map((signature) => signature.imageKey)];
+
   // The readers are known only while the row exists.
   await recordDocumentChange(
     transaction,
@@ -66,5 +71,5 @@ export async function removeDocument(transaction, document, { deletedAt }) {
   );
   await withdrawDocumentNotifications(transaction, document);
   await deleteDocumentRow(transaction, { documentId: document.id });
-  await deleteUnreferencedFiles(transaction, { fileKeys: [document.fileKey] });
+  await deleteUnreferencedFiles(transaction, { fileKeys });
 }
