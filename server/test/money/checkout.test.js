@@ -8,6 +8,7 @@ import {
   createPayingTenant,
   getPayment,
   listLedgerAmounts,
+  postCharge,
   recordPayment,
   setProviderStatus,
   startOnlinePayment,
@@ -72,6 +73,13 @@ describe('starting a payment', () => {
     await recordPayment(tenant);
 
     expect(await requestProblemCode(tenant)).toBe('nothing_to_pay');
+  });
+
+  it('is refused when the balance exceeds 1,000,000.00 €', async () => {
+    const tenant = await createPayingTenant();
+    await postCharge(tenant, { amountCents: 100_000_000 });
+
+    expect(await requestProblemCode(tenant)).toBe('balance_too_large');
   });
 
   it('is refused on an ended lease', async () => {

@@ -50,7 +50,13 @@ export const paymentRoutes = [
     access: 'tenant',
     response: { status: 201, schema: checkoutSchema },
     errors: {
-      409: ['online_payment_disabled', 'nothing_to_pay', 'lease_ended', 'payment_in_progress'],
+      409: [
+        'online_payment_disabled',
+        'nothing_to_pay',
+        'balance_too_large',
+        'lease_ended',
+        'payment_in_progress',
+      ],
       503: ['payment_provider_unavailable'],
     },
     handle: (dependencies, { caller }) => startCheckout(dependencies, caller),
