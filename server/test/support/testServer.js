@@ -49,12 +49,13 @@ async function startTestServer() {
 /** The server of the current test file. It runs no job until the test asks for it. */
 export const server = await startTestServer();
 
-beforeEach(async () => {
+export async function resetServer() {
   server.clock.setTime(START_TIME);
   server.logLines.length = 0;
   await server.dependencies.db.query(`
     DELETE FROM rate_limits;
     SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`);
-});
+}
 
+beforeEach(resetServer);
 afterAll(() => server.stop());
