@@ -1,5 +1,5 @@
-import { STATUS_CODES } from 'node:http';
 import { ContentTooLargeError, ProblemError, ValidationError } from '../errors.js';
+import { buildProblemResponse } from './problemResponse.js';
 
 function convertToProblem(error) {
   if (error instanceof ProblemError) return error;
@@ -23,14 +23,7 @@ export function createErrorHandler({ logger }) {
       return;
     }
 
-    if (problem.status === 401) response.set('WWW-Authenticate', 'Bearer');
-    if (problem.retryAfterSeconds) response.set('Retry-After', String(problem.retryAfterSeconds));
-    response.status(problem.status).type('application/problem+json').json({
-      title: STATUS_CODES[problem.status],
-      status: problem.status,
-      code: problem.code,
-      detail: problem.message,
-      errors: problem.invalidFields,
-    });
+    const { status, headers, body } = buildProblemResponse(problem);
+    response.status(status).set(headers).json(body);
   };
 }

@@ -2,8 +2,10 @@ import express from 'express';
 import { requireAccess } from './authentication.js';
 import { sendDownload } from './download.js';
 import { idempotencyHeadersSchema, runIdempotently } from './idempotency.js';
+import { queuePdfRequest } from './pdfQueue.js';
 import { createUploadParser } from './upload.js';
 import { parseInput } from './validation.js';
+import { createWriteLimiter, hasWriteLimit } from './writeLimits.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -22,6 +24,7 @@ const MAX_BODY_BYTES = 256 * 1024;
  * @property {import('zod').ZodType} [body]
  * @property {'multipart' | 'raw'} [bodyFormat] Passes `file` or `rawBody` to `handle`. Default: JSON.
  * @property {boolean} [acceptsIdempotencyKey] With a key, all of `handle` runs in one transaction.
+ * @property {boolean} [writesPdf] Set it when `handle` can use the file worker in a transaction.
  * @property {{ status: number, schema?: import('zod').ZodType, contentTypes?: string[] }} response
  *   With `contentTypes`, `handle` returns the argument of `sendDownload`.
  * @property {Record<number, string[]>} [errors] The operation's own problem codes, by status.
@@ -68,10 +71,12 @@ export function mountRoute(app, dependencies, route) {
   app[route.method](
     route.path,
     requireAccess(dependencies, route.access),
+    ...(hasWriteLimit(route) ? [createWriteLimiter(dependencies)] : []),
     ...listBodyParsers(dependencies, route),
     async (request, response) => {
       const input = readInput(route, request, response);
-      const result = await runHandler(dependencies, { route, request, input });
+      const handleRequest = () => runHandler(dependencies, { route, request, input });
+      const result = await (route.writesPdf ? queuePdfRequest(handleRequest) : handleRequest());
 
       response.status(route.response.status).set('Cache-Control', 'no-store');
       if (route.response.contentTypes) await sendDownload(response, result);

@@ -4,12 +4,25 @@ import { mapValues, mergeWith, union } from 'es-toolkit';
 import { z } from 'zod';
 import { leaseQuerySchema } from './fieldSchemas.js';
 import { idempotencyHeadersSchema } from './idempotency.js';
+import { hasWriteLimit } from './writeLimits.js';
 
 const SECURITY_BY_ACCESS = {
   public: [],
   user: [{ sessionToken: [] }],
   tenant: [{ sessionToken: [] }],
   admin: [{ apiKey: [] }],
+};
+
+// The realtime server answers this upgrade request, so it has no Express route.
+const SOCKET_ROUTE = {
+  method: 'get',
+  path: '/ws',
+  operationId: 'openSocket',
+  summary: 'Open the WebSocket, whose frames are `{ type, data }`',
+  access: 'public',
+  query: z.object({ token: z.string().meta({ description: 'From `POST /auth/realtime-token`.' }) }),
+  response: { status: 101 },
+  errors: { 401: ['unauthorized'], 429: ['rate_limited'], 503: ['realtime_unavailable'] },
 };
 
 const binarySchema = z.string().meta({ format: 'binary' });
@@ -31,6 +44,7 @@ function collectProblemCodes(route) {
   if (route.access === 'tenant') codeMaps.push({ 403: ['tenant_required'] });
   if (route.body || route.bodyFormat === 'raw') codeMaps.push({ 413: ['body_too_large'] });
   if (route.acceptsIdempotencyKey) codeMaps.push({ 409: ['idempotency_key_reused'] });
+  if (hasWriteLimit(route)) codeMaps.push({ 429: ['rate_limited'] });
 
   const codesByStatus = {};
   for (const codeMap of codeMaps) {
@@ -95,6 +109,7 @@ export function buildOpenApiDocument({ routesByTag, version }) {
   for (const [tag, routes] of Object.entries(routesByTag)) {
     routes.forEach((route) => registry.registerPath(describeOperation(route, tag)));
   }
+  registry.registerPath(describeOperation(SOCKET_ROUTE, 'Realtime'));
 
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',

@@ -1,15 +1,18 @@
 import { EventEmitter } from 'node:events';
 import { WebSocketServer } from 'ws';
+import { RateLimitError, UnauthorizedError, UnavailableError } from '../errors.js';
+import { refuseUpgrade } from '../http/problemResponse.js';
 import { redeemRealtimeToken } from '../modules/sessions/sessions.service.js';
 import { EventListener } from './eventListener.js';
 import { SESSION_ENDED_EVENT } from './events.js';
-import { startHeartbeat } from './heartbeat.js';
+import { HEARTBEAT_INTERVAL_MS, startHeartbeat } from './heartbeat.js';
 
 const CLOSE_CODE_SERVICE_RESTART = 1012;
 const CLOSE_CODE_SESSION_ENDED = 4401;
 // A suspended phone never answers a close frame, and would delay the shutdown.
 const CLOSE_TIMEOUT_MS = 2000;
 const MAX_INCOMING_FRAME_BYTES = 1024;
+const MAX_SOCKET_COUNT_PER_USER = 20;
 
 /** Serves `/ws` on `httpServer` and forwards the events that any replica publishes. */
 export async function startRealtimeServer(dependencies, httpServer) {
@@ -36,17 +39,31 @@ export async function startRealtimeServer(dependencies, httpServer) {
     startHeartbeat(socket);
   }
 
+  /** Returns the problem that refuses the socket, or null. */
+  function findUpgradeProblem(subscriber) {
+    if (!subscriber) return new UnauthorizedError('token is unknown, used or expired');
+    if (!eventListener.isConnected) {
+      return new UnavailableError('realtime_unavailable', 'event listener is disconnected');
+    }
+    if (subscriptions.listenerCount(subscriber.userId) >= MAX_SOCKET_COUNT_PER_USER) {
+      const detail = `user already has ${MAX_SOCKET_COUNT_PER_USER} open sockets`;
+      return new RateLimitError('rate_limited', detail, HEARTBEAT_INTERVAL_MS);
+    }
+    return null;
+  }
+
   async function upgradeConnection(request, connection, head) {
     const token = new URLSearchParams(request.url.split('?')[1]).get('token');
     const subscriber = token && (await redeemRealtimeToken(dependencies, { token }));
 
-    if (!subscriber) connection.end('HTTP/1.1 401 Unauthorized\r\n\r\n');
-    else if (!eventListener.isConnected) connection.end('HTTP/1.1 503 Service Unavailable\r\n\r\n');
-    else {
-      socketServer.handleUpgrade(request, connection, head, (socket) => {
-        subscribeSocket(socket, subscriber);
-      });
+    const problem = findUpgradeProblem(subscriber);
+    if (problem) {
+      refuseUpgrade(connection, problem);
+      return;
     }
+    socketServer.handleUpgrade(request, connection, head, (socket) => {
+      subscribeSocket(socket, subscriber);
+    });
   }
 
   function closeAllSockets() {

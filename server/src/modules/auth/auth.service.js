@@ -1,6 +1,6 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError, requireRecord, ValidationError } from '../../errors.js';
-import { enforceRateLimit } from '../../http/rateLimits.js';
+import { enforceRateLimit, getClientNetwork } from '../../http/rateLimits.js';
 import { acceptInvites } from '../invites/invites.service.js';
 import { issueSessionToken, startSession } from '../sessions/sessions.service.js';
 import { getMailRecipient } from '../users/users.service.js';
@@ -8,9 +8,14 @@ import { selectSignInAccounts } from './auth.repository.js';
 import { sendSignInCodeEmail } from './signInCodeEmail.js';
 import { issueSignInCode, redeemSignInCode } from './signInCodes.js';
 
-const CODES_PER_EMAIL = { name: 'codes_per_email', requestCount: 10, windowSeconds: 3600 };
+const CODES_PER_EMAIL = { name: 'codes_per_email', quota: 10, windowSeconds: 3600 };
 // A whole building can share one IP address, and a sign-in takes two requests.
-const SIGN_IN_REQUESTS_PER_IP = { name: 'sign_in_per_ip', requestCount: 600, windowSeconds: 3600 };
+const SIGN_IN_REQUESTS_PER_IP = { name: 'sign_in_per_ip', quota: 600, windowSeconds: 3600 };
+
+function enforceIpLimit(dependencies, clientIp) {
+  const subject = getClientNetwork(clientIp);
+  return enforceRateLimit(dependencies, { limit: SIGN_IN_REQUESTS_PER_IP, subject });
+}
 
 async function requireSignInAccounts({ db, clock }, { email }) {
   const accounts = await selectSignInAccounts(db, { email, currentTime: clock.getCurrentTime() });
@@ -21,7 +26,7 @@ async function requireSignInAccounts({ db, clock }, { email }) {
 }
 
 export async function requestSignInCode(dependencies, { email, locale, clientIp }) {
-  await enforceRateLimit(dependencies, { limit: SIGN_IN_REQUESTS_PER_IP, subject: clientIp });
+  await enforceIpLimit(dependencies, clientIp);
   const [defaultAccount] = await requireSignInAccounts(dependencies, { email });
   await enforceRateLimit(dependencies, { limit: CODES_PER_EMAIL, subject: email });
 
@@ -35,7 +40,7 @@ export async function requestSignInCode(dependencies, { email, locale, clientIp 
 }
 
 export async function verifySignInCode(dependencies, { email, code, clientIp }) {
-  await enforceRateLimit(dependencies, { limit: SIGN_IN_REQUESTS_PER_IP, subject: clientIp });
+  await enforceIpLimit(dependencies, clientIp);
   const accounts = await requireSignInAccounts(dependencies, { email });
 
   const outcome = await redeemSignInCode(dependencies, { email, code });

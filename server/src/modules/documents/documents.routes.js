@@ -58,6 +58,7 @@ export const documentRoutes = [
     params: idParamsSchema,
     body: newSignatureSchema,
     acceptsIdempotencyKey: true,
+    writesPdf: true,
     response: { status: 201, schema: documentSchema },
     errors: SIGNATURE_ERRORS,
     handle: (dependencies, { caller: { landlordId, userId }, params, body }) =>
@@ -118,7 +119,7 @@ export const documentRoutes = [
     method: 'delete',
     path: '/admin/documents/:id',
     operationId: 'adminDeleteDocument',
-    summary: 'Delete a document that has no signature',
+    summary: 'Delete a document that is not fully signed',
     access: 'admin',
     params: idParamsSchema,
     response: { status: 204 },

@@ -17,6 +17,7 @@ const uploadRoute = {
     uploadFile(dependencies, {
       uploader: caller,
       path: file.path,
+      byteCount: file.size,
       name: body.name ?? file.originalname,
     }),
 };

@@ -52,6 +52,7 @@ export const inspectionRoutes = [
     params: idParamsSchema,
     body: inspectionSignatureSchema,
     acceptsIdempotencyKey: true,
+    writesPdf: true,
     response: { status: 201, schema: inspectionSchema },
     errors: SIGNATURE_ERRORS,
     handle: (dependencies, { caller: { landlordId, userId }, params, body }) =>
@@ -65,6 +66,7 @@ export const inspectionRoutes = [
     access: 'admin',
     body: newInspectionSchema,
     acceptsIdempotencyKey: true,
+    writesPdf: true,
     response: { status: 201, schema: inspectionSchema },
     errors: { 404: ['file_not_found'], 409: ['no_signers'], 503: ['file_store_unavailable'] },
     handle: (dependencies, { caller, body }) =>
@@ -100,6 +102,7 @@ export const inspectionRoutes = [
     access: 'admin',
     params: idParamsSchema,
     body: inspectionChangesSchema,
+    writesPdf: true,
     response: { status: 200, schema: inspectionSchema },
     errors: {
       404: ['file_not_found'],
@@ -116,6 +119,7 @@ export const inspectionRoutes = [
     summary: "Render a draft's report and send it to the tenants for signature",
     access: 'admin',
     params: idParamsSchema,
+    writesPdf: true,
     response: { status: 200, schema: inspectionSchema },
     errors: {
       409: ['inspection_already_published', 'no_signers'],
@@ -128,7 +132,7 @@ export const inspectionRoutes = [
     method: 'delete',
     path: '/admin/inspections/:id',
     operationId: 'adminDeleteInspection',
-    summary: 'Delete an inspection that has no signature',
+    summary: 'Delete an inspection that is not fully signed',
     access: 'admin',
     params: idParamsSchema,
     response: { status: 204 },

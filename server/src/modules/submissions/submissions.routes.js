@@ -13,6 +13,7 @@ export const submissionRoutes = [
     params: idParamsSchema,
     body: submissionSchema,
     acceptsIdempotencyKey: true,
+    writesPdf: true,
     response: { status: 201, schema: documentSchema },
     errors: {
       404: ['file_not_found'],

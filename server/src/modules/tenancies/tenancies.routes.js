@@ -9,6 +9,7 @@ export const tenancyRoutes = [
     summary: 'Withdraw an invite sent by mistake, with all access to its lease',
     access: 'admin',
     params: idParamsSchema,
+    writesPdf: true,
     response: { status: 204 },
     errors: { 503: ['file_store_unavailable'] },
     handle: (dependencies, { caller, params }) =>
@@ -21,6 +22,7 @@ export const tenancyRoutes = [
     summary: 'Remove a tenant, who keeps read access to earlier records',
     access: 'admin',
     params: idParamsSchema.extend({ userId: idSchema }),
+    writesPdf: true,
     response: { status: 204 },
     errors: { 503: ['file_store_unavailable'] },
     handle: (dependencies, { caller, params }) =>
