@@ -2,6 +2,12 @@ import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 8000;
 
+// A reply can quote the recipient, or a subject that holds a sign-in code, and errors are logged.
+function throwWithoutReplyText(error) {
+  if (!error.response) throw error;
+  throw new Error(`SMTP server answered ${error.responseCode} to ${error.command}`);
+}
+
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
@@ -12,7 +18,9 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
 
   return {
     async sendMail({ to, subject, text, html }) {
-      await transport.sendMail({ from: mailFrom, to, subject, text, html });
+      await transport
+        .sendMail({ from: mailFrom, to, subject, text, html })
+        .catch(throwWithoutReplyText);
     },
   };
 }
