@@ -47,6 +47,7 @@ export const deletionRoutes = [
     summary: 'Erase the account, its records and its files; a repeat changes nothing',
     access: 'admin',
     params: idParamsSchema,
+    writesPdf: true,
     response: { status: 200, schema: deletionRequestSchema },
     errors: { 409: ['payment_in_progress'], 503: ['file_store_unavailable'] },
     handle: (dependencies, { caller, params }) =>
