@@ -12,12 +12,22 @@ async function downloadFile({ fileKey, url, name, isKeptOffline }) {
   return uri;
 }
 
-async function readBase64(uri) {
+async function readBlob(uri) {
+  if (!uri.startsWith('blob:')) return readLocalFile(uri);
   const response = await fetch(uri);
+  return response.blob();
+}
+
+async function readBase64(uri) {
   const reader = new FileReader();
-  reader.readAsDataURL(await response.blob());
+  reader.readAsDataURL(await readBlob(uri));
   await new Promise((resolve) => reader.addEventListener('load', resolve));
   return reader.result.split(',')[1];
+}
+
+async function readBytes(uri) {
+  const blob = await readBlob(uri);
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 async function saveFile(uri) {
@@ -45,6 +55,9 @@ async function writeTemporaryFile(base64) {
 }
 
 async function deleteFile(uri) {
+  for (const [fileKey, keptUri] of keptUris) {
+    if (keptUri === uri) keptUris.delete(fileKey);
+  }
   if (uri.startsWith('blob:')) URL.revokeObjectURL(uri.split('#')[0]);
   else await deleteLocalFile(uri);
 }
@@ -58,6 +71,7 @@ export const fileTransfer = {
   findKeptFile: async (fileKey) => keptUris.get(fileKey) ?? null,
   downloadFile,
   readBase64,
+  readBytes,
   saveFile,
   shareFile: saveFile,
   uploadFile,

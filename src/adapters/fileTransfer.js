@@ -80,6 +80,7 @@ export const fileTransfer = {
   deleteAllFiles,
   hasFile: async (uri) => new File(uri).exists,
   readBase64: (uri) => new File(uri).base64(),
+  readBytes: (uri) => new File(uri).bytes(),
   shareFile: (uri) => shareAsync(uri, { mimeType: new File(uri).type }),
   deleteFile: async (uri) => deleteIfPresent(new File(uri)),
   deleteTemporaryFiles: async () => deleteIfPresent(getAppDirectory('temporary')),

@@ -44,6 +44,7 @@ function createMemoryFileTransfer() {
     },
     hasFile: async (uri) => files.has(uri),
     readBase64: async (uri) => files.get(uri).toString('base64'),
+    readBytes: async (uri) => files.get(uri),
     saveFile: jest.fn(async () => true),
     shareFile: jest.fn(),
     deleteFile: async (uri) => files.delete(uri),
