@@ -9,6 +9,8 @@ import { loadDocument } from './loadDocument';
 import './viewer.css';
 
 const MAX_ZOOM = 5;
+// Matches --paper-margin in viewer.css.
+const PAPER_MARGIN_PIXELS = 10;
 const REDRAW_DELAY_MS = 300;
 // pdf.js keeps ten rendered pages, and iOS limits the total canvas memory of a page.
 const MAX_CANVAS_PIXELS = 5 * 1024 * 1024;
@@ -22,7 +24,8 @@ const viewer = new PDFViewer({
   linkService,
   removePageBorders: true,
   maxCanvasPixels: MAX_CANVAS_PIXELS,
-  annotationMode: AnnotationMode.ENABLE,
+  // On the canvas, pdf.js omits the value of a multiline field that is lower than its font size.
+  annotationMode: AnnotationMode.ENABLE_FORMS,
   annotationEditorMode: AnnotationEditorType.DISABLE,
 });
 linkService.externalLinkEnabled = false;
@@ -30,6 +33,7 @@ linkService.setViewer(viewer);
 
 const chunks = [];
 let fitWidthScale = 1;
+let screenOffset = { x: 0, y: 0 };
 
 function sendMessage(message) {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
@@ -61,7 +65,7 @@ async function openDocument({ backgroundColor }) {
     linkService.setDocument(pdfDocument);
     await viewer.firstPagePromise;
   } catch (error) {
-    sendMessage({ type: 'failed', reason: error.message });
+    sendMessage({ type: 'failed', errorName: error.name });
   }
 }
 
@@ -74,8 +78,34 @@ function handleMessage(event) {
 
 function fitPageWidth() {
   viewer.currentScaleValue = 'page-width';
+  const paperWidthRatio = 1 - (2 * PAPER_MARGIN_PIXELS) / container.clientWidth;
   // pdf.js rounds a zoomed scale to hundredths, and rounding up would overflow the screen.
-  fitWidthScale = Math.floor(viewer.currentScale * 100) / 100;
+  fitWidthScale = Math.floor(viewer.currentScale * paperWidthRatio * 100) / 100;
+  viewer.currentScale = fitWidthScale;
+  container.scrollTo(0, 0);
+}
+
+// A file can load while another screen covers this one, and the container then has no width.
+function fitPageWidthOnceVisible() {
+  const observer = new ResizeObserver(() => {
+    if (container.clientWidth === 0) return;
+    observer.disconnect();
+    fitPageWidth();
+  });
+  observer.observe(container);
+}
+
+function disableFormFields() {
+  for (const field of container.querySelectorAll('input, textarea, select')) field.disabled = true;
+}
+
+// pdf.js reports a pinch in screen coordinates, and the app's header moves this page down the screen.
+function measureScreenOffset({ touches: [touch] }) {
+  screenOffset = { x: touch.screenX - touch.clientX, y: touch.screenY - touch.clientY };
+}
+
+function handlePinch([screenX, screenY], previousDistance, distance) {
+  zoomBy(distance / previousDistance, [screenX - screenOffset.x, screenY - screenOffset.y]);
 }
 
 function reportFirstPage() {
@@ -83,14 +113,16 @@ function reportFirstPage() {
   sendMessage({ type: 'loaded' });
 }
 
-eventBus.on('pagesinit', fitPageWidth);
+eventBus.on('pagesinit', fitPageWidthOnceVisible);
 eventBus.on('pagerendered', reportFirstPage, { once: true });
 eventBus.on('pagechanging', sendPosition);
+eventBus.on('annotationlayerrendered', disableFormFields);
 
+container.addEventListener('touchstart', measureScreenOffset, { passive: true });
 new TouchManager({
   container,
   signal: new AbortController().signal,
-  onPinching: (origin, previousDistance, distance) => zoomBy(distance / previousDistance, origin),
+  onPinching: handlePinch,
 });
 
 // Android dispatches messages on `document` and iOS on `window`. The capture phase sees both.

@@ -4,11 +4,17 @@ import { useRef, useState } from 'react';
 // A multiple of 4 keeps each part valid base64.
 const CHUNK_LENGTH = 512 * 1024;
 
+/** The problem code of each pdf.js exception that the file itself causes. */
+const ERROR_CODES = {
+  PasswordException: 'pdf_password_protected',
+  InvalidPDFException: 'file_unreadable',
+};
+
 /** Speaks the message protocol of the page in `pdf-viewer/`. */
 export function usePdfBridge({ base64, backgroundColor, onLoad }) {
   const webViewRef = useRef(null);
   const [position, setPosition] = useState(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState(null);
 
   function sendMessage(message) {
     webViewRef.current.postMessage(JSON.stringify(message));
@@ -21,9 +27,9 @@ export function usePdfBridge({ base64, backgroundColor, onLoad }) {
     sendMessage({ type: 'open', backgroundColor });
   }
 
-  function handleFailure() {
+  function handleFailure(errorName) {
     setPosition(null);
-    setHasFailed(true);
+    setFailure({ code: ERROR_CODES[errorName] ?? 'unknown' });
   }
 
   function handleMessage(text) {
@@ -31,14 +37,14 @@ export function usePdfBridge({ base64, backgroundColor, onLoad }) {
     if (message.type === 'ready') sendDocument();
     if (message.type === 'position') setPosition(message);
     if (message.type === 'loaded') onLoad?.();
-    if (message.type === 'failed') handleFailure();
+    if (message.type === 'failed') handleFailure(message.errorName);
   }
 
   return {
-    webViewProps: { ref: webViewRef, onMessage: handleMessage, onError: handleFailure },
+    webViewProps: { ref: webViewRef, onMessage: handleMessage, onError: () => handleFailure() },
     position,
-    hasFailed,
-    retry: () => setHasFailed(false),
+    failure,
+    retry: () => setFailure(null),
     zoom: (scaleFactor) => sendMessage({ type: 'zoom', scaleFactor }),
   };
 }
