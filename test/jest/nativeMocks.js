@@ -1,3 +1,4 @@
+import '@shopify/react-native-skia/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

@@ -1,5 +1,59 @@
-import { Screen } from '../../../components/Screen';
+import { useTranslation } from 'react-i18next';
+import { AsOfTag } from '../../../components/AsOfTag';
+import { BrandBackdrop, BrandScreen } from '../../../components/BrandScreen';
+import { CenteredContent } from '../../../components/CenteredContent';
+import { QueryContent } from '../../../components/QueryContent';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { StateMessage } from '../../../components/StateMessage';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { ApplicationCard } from '../components/ApplicationCard';
+import { ApplicationSkeleton } from '../components/ApplicationSkeleton';
+import { DecisionCard } from '../components/DecisionCard';
+import { MessageLandlordButton } from '../components/MessageLandlordButton';
+import { PieceList } from '../components/PieceList';
+import { useApplicationQuery } from '../hooks/useApplicationQuery';
 
-export function ApplicationScreen() {
-  return <Screen />;
+export function ApplicationScreen({ navigation }) {
+  const { t } = useTranslation('application');
+  const applicationQuery = useApplicationQuery();
+  const refreshControl = useRefreshControl(applicationQuery);
+
+  const notificationsAction = {
+    icon: 'bell-outline',
+    label: t('common:notifications'),
+    onPress: () => navigation.navigate('Notifications'),
+  };
+
+  function renderContent(application) {
+    if (!application) {
+      return (
+        <CenteredContent refreshControl={refreshControl}>
+          <AsOfTag query={applicationQuery} />
+          <StateMessage
+            icon="clipboard-text-clock-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          >
+            <MessageLandlordButton />
+          </StateMessage>
+        </CenteredContent>
+      );
+    }
+    return (
+      <ScrollContent refreshControl={refreshControl}>
+        <BrandBackdrop />
+        <DecisionCard status={application.status} />
+        <ApplicationCard applicationQuery={applicationQuery} />
+        <PieceList application={application} />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <BrandScreen actions={[notificationsAction]}>
+      <QueryContent query={applicationQuery} skeleton={<ApplicationSkeleton />}>
+        {renderContent}
+      </QueryContent>
+    </BrandScreen>
+  );
 }

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PermissionSheet } from '../../../components/attachments/PermissionSheet';
+import { Button } from '../../../components/Button';
+import { FieldError } from '../../../components/FieldError';
+import { FormLayout } from '../../../components/FormLayout';
+import { useCanSubmit } from '../hooks/useCanSubmit';
+import { useSubmission } from '../hooks/useSubmission';
+import { NoActionState } from './NoActionState';
+import { PageList } from './PageList';
+import { PageSources } from './PageSources';
+import { RequestSummary } from './RequestSummary';
+
+export function SubmissionForm({ document }) {
+  const { t } = useTranslation('documents');
+  const canSubmit = useCanSubmit(document);
+  const { pages, isSending, sendPages } = useSubmission(document.id);
+  const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
+  const isEmpty = pages.attachments.length === 0;
+
+  function handleSubmit() {
+    setWasSubmittedEmpty(isEmpty);
+    if (!isEmpty) sendPages();
+  }
+
+  if (!canSubmit) {
+    return (
+      <NoActionState title={t('submit.nothingToSend')} message={t('viewer.noLongerRequested')} />
+    );
+  }
+
+  const footer = (
+    <>
+      {wasSubmittedEmpty && isEmpty && <FieldError message={t('submit.noPages')} />}
+      <Button
+        label={t('submit.send')}
+        icon="send-outline"
+        isBusy={isSending}
+        onPress={handleSubmit}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FormLayout footer={footer}>
+        <RequestSummary document={document} />
+        {!isEmpty && <PageList pages={pages} disabled={isSending} />}
+        <PageSources pages={pages} disabled={isSending} />
+      </FormLayout>
+      <PermissionSheet {...pages.permissionSheetProps} />
+    </>
+  );
+}
