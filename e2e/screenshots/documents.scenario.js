@@ -1,0 +1,110 @@
+import { LOGINS } from '../../server/dev/seed/logins';
+import { buildScanPdf } from '../../server/test/support/scanPdf';
+import { inviteTenant } from '../../test/server/backOffice';
+import { chooseFiles, drawSignature } from '../support/documents';
+import { getSeededUser, test } from './fixtures';
+
+test('signing', async ({ app, page, captureScreen, captureQueryStates }) => {
+  const { t } = app;
+  await app.signIn(LOGINS.camille.email);
+  await captureQueryStates('documents', {
+    path: '/documents',
+    openScreen: () => app.pressTab(t('common.tabs.Documents')),
+  });
+  await captureScreen('documents', app.getText('Energy certificate'));
+
+  await app.pressButton(/^Parking amendment/);
+  await captureScreen('document-to-sign', app.getText(t('files.pagePosition')));
+
+  await app.pressButton(t('documents.action.sign'));
+  await app.getControl('button', t('documents.sign.openDocument')).waitFor();
+  await app.pressButton(t('documents.sign.submit'));
+  await captureScreen('sign-invalid', page.getByRole('alert'));
+
+  await page.getByRole('checkbox').click();
+  await drawSignature({ app, page });
+  await captureScreen('sign', page.getByRole('checkbox'));
+
+  await app.pressButton(t('documents.sign.typeInstead'));
+  await page.getByRole('textbox').fill(LOGINS.lukasz.fullName);
+  await captureScreen('sign-typed', page.getByRole('textbox'));
+
+  await app.pressButton(t('documents.sign.submit'));
+  await app.getText(t('documents.banner.signed')).waitFor();
+  await page.frameLocator('iframe').locator('.page').last().scrollIntoViewIfNeeded();
+  await captureScreen('document-signed', app.getText(t('files.pagePosition')));
+
+  await page.context().setOffline(true);
+  await app.waitForToastToHide();
+  await captureScreen('document-offline', app.getText(t('common.asOfTime')));
+});
+
+test('sending a requested document', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const { admin, userId } = await getSeededUser('tilleul', 'camille');
+  const { items } = await admin.get(`/admin/documents?ownerUserId=${userId}&status=submitted`);
+  await app.signIn(LOGINS.camille.email);
+  await app.pressTab(t('common.tabs.Documents'));
+  await app.pressButton(/^Identity card/);
+  await captureScreen('document-submitted', app.getText(t('files.pagePosition')));
+  const photo = await page.frameLocator('iframe').locator('.page').screenshot();
+
+  await admin.post(`/admin/documents/${items[0].id}/rejection`, {
+    note: 'The back of the card is missing.',
+  });
+  await captureScreen('document-rejected', app.getText(t('documents.banner.requested_again')));
+
+  await app.pressButton(t('documents.action.upload'));
+  await app.pressButton(t('documents.submit.send'));
+  await captureScreen('submit-empty', page.getByRole('alert'));
+
+  await app.pressButton(t('uploads.sources.camera'));
+  await captureScreen('submit-camera-denied', app.getText(t('uploads.cameraDenied.title')));
+
+  await chooseFiles({ app, page }, [
+    { name: 'front.png', mimeType: 'image/png', buffer: photo },
+    { name: 'back.pdf', mimeType: 'application/pdf', buffer: await buildScanPdf() },
+    { name: 'notes.pdf', mimeType: 'application/pdf', buffer: Buffer.from('plain text') },
+  ]);
+  await captureScreen('submit-pages', app.getText(t('documents.submit.pages')));
+
+  await app.pressButton(t('documents.submit.preview'));
+  await captureScreen('submit-preview', page.getByRole('dialog'));
+  await app.pressButton(t('documents.submit.closePreview'));
+
+  const heldRoutes = [];
+  await page.route('**/files', (route) => heldRoutes.push(route));
+  await app.pressButton(t('documents.submit.send'));
+  await captureScreen('submit-sending', page.getByRole('progressbar'));
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await app.getText(t('errors.unsupported_file_type')).waitFor();
+  await captureScreen('submit-refused', page.getByRole('alert'));
+});
+
+test('an inspection', async ({ app, page, captureScreen, captureQueryStates }) => {
+  const { t } = app;
+  await app.signIn(LOGINS.lukasz.email);
+  await app.pressTab(t('common.tabs.Documents'));
+  await captureQueryStates('inspection', {
+    path: '/inspections/.+',
+    openScreen: () => app.getText(t('inspections.kind.move_in')).last().click(),
+  });
+  await captureScreen('inspection', page.getByTestId('stored-image'));
+
+  await page.getByRole('textbox').fill('The bathroom fan is noisy.');
+  await captureScreen('inspection-remarks', page.getByRole('textbox'));
+
+  await app.pressButton(t('documents.action.sign'));
+  await captureScreen(
+    'inspection-sign',
+    app.getControl('button', t('documents.sign.openDocument')),
+  );
+});
+
+test('no documents', async ({ app, captureScreen }) => {
+  const { admin } = await getSeededUser('tilleul', 'camille');
+  const { email } = await inviteTenant({ admin });
+  await app.signIn(email);
+  await app.pressTab(app.t('common.tabs.Documents'));
+  await captureScreen('documents-empty', app.getText(app.t('documents.empty.title')));
+});
