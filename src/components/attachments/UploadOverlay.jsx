@@ -55,7 +55,13 @@ const createStyles = ({ colors }) =>
       justifyContent: 'center',
       backgroundColor: colors.scrim,
     },
-    track: { width: '70%', borderRadius: RADII.pill, backgroundColor: colors.overlay },
+    track: {
+      width: '70%',
+      padding: 1,
+      borderWidth: 1,
+      borderColor: colors.white,
+      borderRadius: RADII.pill,
+    },
     bar: { minWidth: 6, height: 6, borderRadius: RADII.pill, backgroundColor: colors.white },
     badge: { padding: 6, borderRadius: RADII.pill, backgroundColor: colors.alert },
   });

@@ -10,6 +10,7 @@ import { RADII } from '../../../styles/metrics';
 import { joinDetails } from '../../../utils/text';
 import { useIncidentLabels } from '../hooks/useIncidentLabels';
 import { CATEGORY_ICONS } from '../incidentOptions';
+import { getIncidentTitle } from '../incidentTitle';
 import { IncidentStatusChip } from './IncidentStatusChip';
 
 function IncidentPicture({ incident, isSmall }) {
@@ -26,7 +27,7 @@ export function IncidentRow({ incident, isSmall }) {
   const { getRoomLabel } = useIncidentLabels();
   const { room, status, unreadCount } = incident;
 
-  const title = incident.text.replace(/\s+/g, ' ');
+  const title = getIncidentTitle(incident.text);
   const subtitle = joinDetails(
     room !== 'other' && getRoomLabel(room),
     formatRelativeDate(incident.createdAt),
