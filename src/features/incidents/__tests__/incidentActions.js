@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, openApp, pressButton, pressTab } from '../../../../test/app/renderApp';
 import { createPhotoFile } from '../../../../test/app/sampleFiles';
 import { createTenant } from '../../../../test/server/backOffice';
@@ -40,6 +40,7 @@ export async function openFilledForm({ text = 'The tap leaks', files = [createPh
 export async function sendReport() {
   await pressButton('Send report');
   await screen.findByText('Report sent to your landlord');
+  await waitFor(() => expect(screen.queryByLabelText(TEXT_LABEL)).not.toBeOnTheScreen());
 }
 
 export async function listIncidents(tenant) {

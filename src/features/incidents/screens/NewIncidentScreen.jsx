@@ -48,7 +48,7 @@ export function NewIncidentScreen({ navigation }) {
     // The photos, at the top, show either their error or the progress of their uploads.
     Keyboard.dismiss();
     scrollViewRef.current.scrollTo({ y: 0 });
-    if (isValid) sendReport({ onSuccess: () => navigation.popTo('Tabs', { screen: 'Incidents' }) });
+    if (isValid) sendReport({ onSuccess: () => navigation.goBack() });
   }
 
   return (
