@@ -76,7 +76,9 @@ export function mountRoute(app, dependencies, route) {
     async (request, response) => {
       const input = readInput(route, request, response);
       const handleRequest = () => runHandler(dependencies, { route, request, input });
-      const result = await (route.writesPdf ? queuePdfRequest(handleRequest) : handleRequest());
+      const result = route.writesPdf
+        ? await queuePdfRequest(input.caller, handleRequest)
+        : await handleRequest();
 
       response.status(route.response.status).set('Cache-Control', 'no-store');
       if (route.response.contentTypes) await sendDownload(response, result);
