@@ -6,6 +6,8 @@ const MAX_LABEL_LENGTH = 200;
 const MAX_ADDRESS_LENGTH = 300;
 const MAX_EMAIL_LENGTH = 254;
 const SUPPORTED_YEAR_PATTERN = /^(19|20|21)/;
+// ISO 8601 allows fractions and offsets that PostgreSQL refuses.
+const SUPPORTED_TIME_PATTERN = /T[\d:]+(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 
 // PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
 function isStorableText(text) {
@@ -14,6 +16,10 @@ function isStorableText(text) {
 
 function hasSupportedYear(isoText) {
   return SUPPORTED_YEAR_PATTERN.test(isoText);
+}
+
+function hasSupportedTime(isoText) {
+  return SUPPORTED_TIME_PATTERN.test(isoText);
 }
 
 /** Trimmed text whose length is counted in Unicode code points. */
@@ -53,8 +59,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const dateSchema = z.iso.date().refine(hasSupportedYear, 'year must be 1900 to 2199');
 
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .refine(hasSupportedYear, 'year must be 1900 to 2199');
+  .datetime({ offset: true, abort: true })
+  .refine(hasSupportedYear, 'year must be 1900 to 2199')
+  .refine(hasSupportedTime, 'must have at most 9 decimals and an offset under 15 hours');
 
 export const centsSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createLandlord, createResidence } from '../support/accounts.js';
+import { createLandlord, createResidence, inviteTenant } from '../support/accounts.js';
 import { anonymousApi, getBody, listInvalidFields } from '../support/client.js';
+import { buildEventBody } from '../support/residence.js';
 
 describe('problem responses', () => {
   it('describes an unknown route', async () => {
@@ -27,6 +28,19 @@ describe('problem responses', () => {
 
     expect(listInvalidFields(response)).toEqual(['name', 'city']);
   });
+
+  it.each(['2027-01-08T10:00:00-16:00', '2027-01-08T10:00:00.0123456789Z', 'tomorrow'])(
+    'names a field whose time is %s',
+    async (startAt) => {
+      const tenant = await inviteTenant();
+
+      const response = await tenant.landlord.api
+        .post('/admin/events')
+        .send(buildEventBody(tenant, { startAt }));
+
+      expect(listInvalidFields(response)).toEqual(['startAt']);
+    },
+  );
 
   it('refuses a body over 256 KiB', async () => {
     const landlord = await createLandlord();
