@@ -20,6 +20,10 @@ export const operations = Object.entries(paths).flatMap(([path, operationsByMeth
   })),
 );
 
+export function resolveSchema(schema) {
+  return schema.$ref ? components.schemas[schema.$ref.split('/').at(-1)] : schema;
+}
+
 const ajv = addFormats(new Ajv2020({ strict: false }));
 const compileSchema = memoize((schema) => ajv.compile({ ...schema, components }));
 
