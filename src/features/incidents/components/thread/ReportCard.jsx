@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Card } from '../../../../components/Card';
+import { PhotoThumbnail } from '../../../../components/PhotoThumbnail';
+import { useAccount } from '../../../../contexts/AccountContext';
+import { IncidentStatusChip } from '../IncidentStatusChip';
+import { StatusProgress } from './StatusProgress';
+
+const PHOTO_SIZE = 75;
+
+export function ReportCard({ incident }) {
+  const { t } = useTranslation('messages');
+  const { photos, reporterName } = incident;
+  const isByCoTenant = incident.userId !== useAccount().id && reporterName !== null;
+  const isPhotoBesideText = photos.length === 1;
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.report, isPhotoBesideText && styles.sideBySide]}>
+        {photos.length > 0 && (
+          <View style={styles.photos}>
+            {photos.map((photo, index) => (
+              <PhotoThumbnail key={photo.fileKey} files={photos} index={index} size={PHOTO_SIZE} />
+            ))}
+          </View>
+        )}
+        <View style={styles.description}>
+          <IncidentStatusChip status={incident.status} style={styles.chip} />
+          <AppText selectable>{incident.text}</AppText>
+          {isByCoTenant && (
+            <AppText variant="caption" color="tertiaryText">
+              {t('incident.reportedBy', { name: reporterName })}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <StatusProgress status={incident.status} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 18 },
+  report: { gap: 12 },
+  sideBySide: { flexDirection: 'row' },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  description: { flexShrink: 1, gap: 8 },
+  chip: { alignSelf: 'flex-start' },
+});

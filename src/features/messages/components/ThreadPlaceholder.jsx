@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { ErrorMessage } from '../../../components/ErrorState';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { SCREEN_PADDING } from '../../../styles/metrics';
+import { ThreadSkeleton } from './ThreadSkeleton';
+
+/** Keeps `header` readable while the messages of `query` load, and when they cannot. */
+export function ThreadPlaceholder({ query, header }) {
+  return (
+    <ScrollContent tabIndex={0}>
+      {header}
+      {query.isError ? (
+        <View style={styles.error}>
+          <ErrorMessage error={query.error} onRetry={query.refetch} />
+        </View>
+      ) : (
+        <ThreadSkeleton isInline />
+      )}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { padding: SCREEN_PADDING },
+});

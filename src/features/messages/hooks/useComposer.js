@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useAttachments } from '../../../hooks/useAttachments';
+import { useDraft } from '../../../hooks/useDraft';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { countCharacters } from '../../../utils/text';
+import { useMessageSender } from './useMessageSender';
+
+export const MAX_CHARACTER_COUNT = 4000;
+const MAX_ATTACHMENT_COUNT = 5;
+const EMPTY_DRAFT = { text: '' };
+
+/**
+ * The thread's draft. Text alone goes to `onSendText` at once. A draft with attachments stays here
+ * until it is stored, so that a refused file can be removed and a failed upload retried.
+ */
+export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, onSent }) {
+  const draftName = `message:${thread.id}`;
+  const isOffline = useIsOffline();
+  const { showErrorToast } = useErrorMessages();
+  const sendMessage = useMessageSender(thread);
+  const { draft, updateDraft, deleteDraft } = useDraft(draftName, EMPTY_DRAFT);
+  const files = useAttachments({ draftName, maxCount: MAX_ATTACHMENT_COUNT, acceptsPdf });
+  const { getIdempotencyKey, clearIdempotencyKey } = useIdempotencyKey(draftName);
+
+  const attachmentMutation = useMutation({
+    async mutationFn(text) {
+      const body = { text, attachmentKeys: await files.uploadAll() };
+      await sendMessage({ ...body, clientId: getIdempotencyKey(body) });
+    },
+    onSuccess() {
+      deleteDraft();
+      files.clearAttachments();
+      clearIdempotencyKey();
+      onSent();
+    },
+    onError(error) {
+      if (error.code === 'file_not_found') files.resetUploads();
+      showErrorToast(error);
+    },
+  });
+
+  const hasAttachments = files.attachments.length > 0;
+  const characterCount = countCharacters(draft.text);
+  const isValid = (characterCount > 0 || hasAttachments) && characterCount <= MAX_CHARACTER_COUNT;
+
+  function submitDraft() {
+    if (isOffline) {
+      showErrorToast({ code: 'offline' });
+    } else if (hasAttachments) {
+      attachmentMutation.mutate(draft.text.trim());
+    } else {
+      onSendText(draft.text.trim());
+      deleteDraft();
+      onSent();
+    }
+  }
+
+  return {
+    text: draft.text,
+    setText: (text) => updateDraft({ text }),
+    characterCount,
+    files,
+    // An unloaded thread could not show the message. Offline, Send stays on to give its reason.
+    canSubmit: isValid && (isThreadLoaded || isOffline),
+    isUploading: attachmentMutation.isPending,
+    submitDraft,
+  };
+}
