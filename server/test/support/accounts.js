@@ -7,7 +7,7 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** Returns `{ id, api }`, where `api` calls the admin routes. */
+/** Returns `{ id, apiKey, api }`, where `api` calls the admin routes. */
 export async function createLandlord(changes) {
   const { landlordId, apiKey } = await landlordsService.createLandlord(server.dependencies, {
     name: 'Tilleul Gestion',
@@ -15,7 +15,7 @@ export async function createLandlord(changes) {
   });
   const api = createClient(apiKey);
   if (changes) await api.patch('/admin/landlord').send(changes).expect(200);
-  return { id: landlordId, api };
+  return { id: landlordId, apiKey, api };
 }
 
 export function createResidence(landlord, fields) {
@@ -58,7 +58,7 @@ export async function inviteTenant({ landlord, lease, ...fields } = {}) {
 
 export async function requestSignInCode(email) {
   await anonymousApi.post('/auth/code').send({ email }).expect(204);
-  return server.inbox.listMessages(email)[0].signInCode;
+  return server.inbox.listMessages(email).find((message) => message.signInCode).signInCode;
 }
 
 export function verifySignInCode(email, code) {
