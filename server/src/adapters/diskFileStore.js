@@ -1,12 +1,10 @@
 import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { getRelativeObjectPath } from './objectPath.js';
 
-const SHARD_NAME_LENGTH = 2;
-
-/** Stores each object at `<rootDirectory>/<first two characters of its key>/<key>`. */
 export function createDiskFileStore(rootDirectory) {
   function getObjectPath(objectKey) {
-    return path.join(rootDirectory, objectKey.slice(0, SHARD_NAME_LENGTH), objectKey);
+    return path.join(rootDirectory, getRelativeObjectPath(objectKey));
   }
 
   return {

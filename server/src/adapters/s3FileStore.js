@@ -1,12 +1,13 @@
 import { AwsV4Signer } from 'aws4fetch';
 import { Agent, request as sendHttpRequest, RetryAgent } from 'undici';
 import { computeSha256 } from '../crypto.js';
+import { getRelativeObjectPath } from './objectPath.js';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 // S3 expects clients to retry an occasional 500 or 503. The delays are in milliseconds.
 const RETRY_OPTIONS = { maxRetries: 2, minTimeout: 200, maxTimeout: 1000 };
 
-/** Stores each object at `<endpoint>/<bucket>/<key>`, with the contract of the disk store. */
+/** Implements the disk store's contract with path-style S3 requests. */
 export function createS3FileStore(options) {
   const { endpoint, bucket, region, credentials, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   // bodyTimeout limits the wait for each chunk, so it never interrupts a slow phone's download.
@@ -22,7 +23,7 @@ export function createS3FileStore(options) {
       service: 's3',
       region,
       method,
-      url: `${endpoint}/${bucket}/${objectKey}`,
+      url: `${endpoint}/${bucket}/${getRelativeObjectPath(objectKey)}`,
       // With a signed hash, the store refuses content that was altered in transit.
       headers: { 'X-Amz-Content-Sha256': computeSha256(content ?? '').toString('hex') },
     });

@@ -70,7 +70,7 @@ describe.each([
   });
 });
 
-describe('S3 file store failures', () => {
+describe('S3 requests', () => {
   async function createStoreWithHandler(handleRequest, options) {
     const httpServer = createServer(handleRequest).listen(0, '127.0.0.1');
     await once(httpServer, 'listening');
@@ -78,6 +78,17 @@ describe('S3 file store failures', () => {
     const endpoint = `http://127.0.0.1:${httpServer.address().port}`;
     return createS3FileStore({ ...config.s3, endpoint, ...options });
   }
+
+  it("uses the disk store's layout under the bucket", async () => {
+    const fileStore = await createStoreWithHandler(
+      (request, response) => response.end(request.url),
+      { bucket: 'documents' },
+    );
+
+    const requestPath = await readText(await fileStore.openObject('7f3a.original'));
+
+    expect(requestPath).toBe('/documents/7f/7f3a.original');
+  });
 
   it('names the error code of a refused access key', async () => {
     const credentials = { accessKeyId: 'unknown', secretAccessKey: 'unknown' };
