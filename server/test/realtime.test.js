@@ -2,10 +2,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { HEARTBEAT_INTERVAL_MS } from '../src/realtime/heartbeat.js';
 import { createNeighbor, createTenant, updateLease } from './support/accounts.js';
 import { runScheduledJob } from './support/jobs.js';
-import { connectRealtime, createRealtimeToken, openSocket } from './support/realtime.js';
+import {
+  connectRealtime,
+  createRealtimeToken,
+  openSocket,
+  reconnectRealtime,
+} from './support/realtime.js';
 import { server } from './support/testServer.js';
-
-const RECONNECT_WAIT_OPTIONS = { timeout: 20_000, interval: 500 };
 
 function installFakeIntervals() {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
@@ -75,10 +78,7 @@ describe('/ws delivery', () => {
       WHERE application_name = 'palier-events' AND datname = current_database()`);
     await firstConnection.waitForClose();
 
-    const secondConnection = await vi.waitFor(
-      () => connectRealtime(tenant),
-      RECONNECT_WAIT_OPTIONS,
-    );
+    const secondConnection = await reconnectRealtime(tenant);
     await updateLease(tenant, { rentDueDay: 5 });
 
     expect(await secondConnection.waitForFrame('account.updated')).toMatchObject({

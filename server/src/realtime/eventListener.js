@@ -55,7 +55,7 @@ export class EventListener extends EventEmitter {
     try {
       await this.connect();
     } catch (error) {
-      this.#logError(error);
+      this.#logger.warn(`event listener reconnection failed: ${error.message}`);
       // During a failover, a standby accepts the connection and refuses LISTEN.
       await this.#client.end();
     }

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startFakePaymentProvider } from '../../dev/paymentProvider/fakePaymentProvider.js';
 import { startServerProcess } from '../support/serverProcess.js';
+import { startTcpProxy } from '../support/tcpProxy.js';
 import { createRetryingClient } from './retryingClient.js';
-import { startTcpProxy } from './tcpProxy.js';
 
 /**
  * Prepares the replica that a scenario breaks: the production entry behind a proxy. The test server

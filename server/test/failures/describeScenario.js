@@ -1,12 +1,12 @@
 import { readdir } from 'node:fs/promises';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { queryColumn, sql } from '../../src/db/queries.js';
 import { listItems } from '../support/client.js';
 import { downloadPdfPages, getDocument } from '../support/documents.js';
 import { downloadFile } from '../support/files.js';
 import { countQueuedJobs, runScheduledJob } from '../support/jobs.js';
 import { listLedgerAmounts, recordPayment } from '../support/payments.js';
-import { connectRealtime } from '../support/realtime.js';
+import { reconnectRealtime } from '../support/realtime.js';
 import { synchronizeClock } from '../support/serverProcess.js';
 import { server } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -14,7 +14,6 @@ import { createDeployment } from './deployment.js';
 import { runWorkloads } from './workloads.js';
 
 const JOB_RECOVERY_TIMEOUT_MS = 3 * 60 * 1000;
-const RECONNECT_OPTIONS = { timeout: 20_000, interval: 500 };
 const FILE_KEY_PATTERN = /[\da-f-]{36}/g;
 
 function waitForEmptyQueue() {
@@ -131,10 +130,7 @@ export function describeScenario(title, scenario) {
 
     it('delivers realtime events again', async () => {
       const [{ tenant }] = results.signatures;
-      const connection = await vi.waitFor(
-        () => connectRealtime(tenant, { baseUrl: deployment.url }),
-        RECONNECT_OPTIONS,
-      );
+      const connection = await reconnectRealtime(tenant, { baseUrl: deployment.url });
 
       const payment = await recordPayment(tenant);
 

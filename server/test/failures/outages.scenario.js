@@ -3,10 +3,10 @@ import { startS3Simulator } from '../../dev/s3Simulator.js';
 import { readConfig } from '../../src/config.js';
 import { queryRow, sql } from '../../src/db/queries.js';
 import { createFileStore } from '../../src/dependencies.js';
+import { startTcpProxy } from '../support/tcpProxy.js';
 import { server } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { describeScenario } from './describeScenario.js';
-import { startTcpProxy } from './tcpProxy.js';
 
 const INTERRUPTED_OPERATIONS = ['checkout', 'upload', 'signature'];
 const OUTAGE_COUNT = 9;

@@ -4,6 +4,7 @@ import { WebSocket } from 'ws';
 import { server } from './testServer.js';
 
 const FRAME_TIMEOUT_MS = 10_000;
+const RECONNECT_OPTIONS = { timeout: 20_000, interval: 500 };
 
 export async function createRealtimeToken(user) {
   const response = await user.api.post('/auth/realtime-token').expect(200);
@@ -33,4 +34,9 @@ export async function openSocket(token, { baseUrl = server.url, ...options } = {
 
 export async function connectRealtime(user, options) {
   return openSocket(await createRealtimeToken(user), options);
+}
+
+/** Retries until the server accepts the socket. */
+export function reconnectRealtime(user, options) {
+  return vi.waitFor(() => connectRealtime(user, options), RECONNECT_OPTIONS);
 }

@@ -19,7 +19,7 @@ export async function startServerProcess(settings) {
     return new Promise((resolve, reject) => {
       logReader.on('line', (line) => {
         const entry = JSON.parse(line);
-        if (entry.msg === message) resolve(entry);
+        if (entry.msg?.startsWith(message)) resolve(entry);
       });
       exitCode.then((code) => reject(new Error(`exit code ${code} before log "${message}"`)));
     });
@@ -28,6 +28,7 @@ export async function startServerProcess(settings) {
   const { port } = await waitForLogEntry('listening');
   return {
     url: `http://127.0.0.1:${port}`,
+    waitForLogEntry,
     waitForExit: () => exitCode,
     /** Resolves once the process has begun to stop. */
     async sendSigterm() {

@@ -18,7 +18,8 @@ export async function startTcpProxy() {
       socket.resetAndDestroy();
       return;
     }
-    const targetSocket = connect(new URL(targetUrl).port, '127.0.0.1');
+    const { hostname, port } = new URL(targetUrl);
+    const targetSocket = connect(port, hostname);
     forwardData(socket, targetSocket);
     forwardData(targetSocket, socket);
   });
