@@ -1,5 +1,6 @@
 import { LOGINS } from '../../server/dev/seed/logins';
-import { inviteTenant } from '../../test/server/backOffice';
+import { createTenant, inviteTenant } from '../../test/server/backOffice';
+import { reportIncident } from '../../test/server/reportIncident';
 import { pickFiles } from '../support/pickFiles';
 import { getSeededUser, test } from './fixtures';
 
@@ -97,4 +98,26 @@ test('the incident list of an ended lease', async ({ app, captureScreen }) => {
   await app.signIn(email);
   await app.pressTab(t('common.tabs.Incidents'));
   await captureScreen('incidents-ended-lease', app.getText(t('incidents.empty.ended.title')));
+});
+
+test('the photo viewer', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const { admin } = await getSeededUser('tilleul', 'camille');
+  const tenant = await createTenant({ admin });
+  const photos = await downloadSeededPhotos(admin);
+  const uploads = await Promise.all(photos.map((photo) => tenant.api.upload('/files', photo)));
+  const photoKeys = uploads.map((upload) => upload.fileKey);
+  const { text } = await reportIncident(tenant, { photoCount: 0, photoKeys });
+  await page.route(
+    (url) => url.pathname.includes(photoKeys[1]),
+    (route) => route.fulfill({ status: 404 }),
+  );
+
+  await app.signIn(tenant.email);
+  await app.getText(text).click();
+  await app.pressButton(t('files.openPhoto'));
+  await captureScreen('photo-viewer', app.getText(t('files.photoPosition')));
+
+  await app.pressButton(t('files.nextPhoto'));
+  await captureScreen('photo-viewer-error', app.getText(t('files.photoUnavailable')));
 });
