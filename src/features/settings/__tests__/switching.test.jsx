@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { network } from '../../../../test/app/network';
 import {
+  fillField,
   openApp,
   pressButton,
+  pressTab,
   renderApp,
   restartApp,
   waitForCachedText,
@@ -15,6 +17,7 @@ import {
   createTenant,
   inviteTenant,
 } from '../../../../test/server/backOffice';
+import { navigateToForm, TEXT_LABEL } from '../../incidents/__tests__/incidentActions';
 
 const createOtherLandlord = () => createLandlord({ name: 'Quai Nord' });
 const getSameLandlord = (tenant) => tenant.admin;
@@ -38,6 +41,13 @@ async function switchHome(name) {
   await pressButton('Settings');
   await pressButton('Switch home');
   await pressButton(name);
+}
+
+async function writeIncidentDraft(text) {
+  await navigateToForm();
+  await fillField(TEXT_LABEL, text);
+  await pressButton('Close');
+  await pressTab('Home');
 }
 
 describe('the chooser after sign-in', () => {
@@ -80,6 +90,27 @@ describe.each([
 
     await screen.findByText('Les Acacias · Parking 7');
     expect(screen.queryByText(/750\.00|Apt 3B/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("hides the previous home's draft", async () => {
+    await openFirstHome(getSecondLandlord);
+    await writeIncidentDraft('The tap leaks');
+
+    await switchHome(/Parking 7/);
+
+    await navigateToForm();
+    expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('');
+  });
+
+  it('keeps that draft for the switch back', async () => {
+    await openFirstHome(getSecondLandlord);
+    await writeIncidentDraft('The tap leaks');
+
+    await switchHome(/Parking 7/);
+    await switchHome(/Apt 3B/);
+
+    await navigateToForm();
+    expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('The tap leaks');
   });
 
   it('lasts across a restart without a network', async () => {

@@ -36,7 +36,7 @@ export function SettingsScreen({ navigation }) {
           <RowGroup>
             <ListRow
               aria-label={t('common:switchHome')}
-              leading={<Icon name="home-switch-outline" color="brandText" />}
+              leading={<Icon name="swap-horizontal" color="brandText" />}
               title={t('common:switchHome')}
               subtitle={lease ? formatLeaseName(lease) : landlord.name}
               hasChevron
