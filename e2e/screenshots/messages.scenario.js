@@ -85,6 +85,8 @@ test('threads without messages', async ({ app, captureScreen }) => {
   await app.pressButton(/^Leak under the sink/);
   await captureScreen('incident-empty', app.getText(t('messages.empty.noReplies')));
 
+  await app.goBack();
   await admin.delete(`/admin/leases/${tenant.lease.id}/tenants/${tenant.userId}`);
+  await app.pressButton(/^Leak under the sink/);
   await captureScreen('incident-read-only', app.getText(t('messages.incident.readOnly')));
 });
