@@ -3,11 +3,13 @@ import { activityRoutes } from './modules/activity/activity.routes.js';
 import { announcementRoutes } from './modules/announcements/announcements.routes.js';
 import { applicationRoutes } from './modules/applications/applications.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
+import { bankTransferRoutes } from './modules/bankTransfers/bankTransfers.routes.js';
 import { deletionRoutes } from './modules/deletion/deletion.routes.js';
 import { deviceRoutes } from './modules/devices/devices.routes.js';
 import { documentRoutes } from './modules/documents/documents.routes.js';
 import { downloadRoutes } from './modules/downloads/downloads.routes.js';
 import { eventRoutes } from './modules/events/events.routes.js';
+import { exportRoutes } from './modules/exports/exports.routes.js';
 import { fileRoutes } from './modules/files/files.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { homeRoutes } from './modules/home/home.routes.js';
@@ -35,7 +37,7 @@ export const routesByTag = {
   Home: homeRoutes,
   Account: accountRoutes,
   Ledger: ledgerRoutes,
-  Payments: paymentRoutes,
+  Payments: [...paymentRoutes, ...bankTransferRoutes],
   Incidents: incidentRoutes,
   Messages: messageRoutes,
   Notifications: [...notificationRoutes, ...deviceRoutes],
@@ -49,6 +51,7 @@ export const routesByTag = {
     ...announcementRoutes,
     ...eventRoutes,
   ],
+  Exports: exportRoutes,
   Authentication: authRoutes,
   Landlord: landlordRoutes,
   Leases: leaseRoutes,

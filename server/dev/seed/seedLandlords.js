@@ -30,6 +30,7 @@ export async function seedLandlords(server) {
     primaryColor: '#0F6E56',
     accentColor: '#F2B544',
     onlinePaymentEnabled: true,
+    bankAccount: { iban: 'FR76 3000 6000 0112 3456 7890 189', bic: 'AGRIFRPP' },
   });
   const quaiNord = await seedLandlord(server, {
     apiKey: API_KEYS.quaiNord,
@@ -39,6 +40,7 @@ export async function seedLandlords(server) {
     primaryColor: '#4338CA',
     accentColor: '#FB923C',
     locale: 'fr',
+    bankAccount: { iban: 'FR14 2004 1010 0505 0001 3M02 606', beneficiaryName: 'SCI Quai Nord' },
   });
   return { tilleul, quaiNord };
 }

@@ -42,6 +42,7 @@ export async function seedLeases({ tilleul, quaiNord }) {
       logins: [LOGINS.camille],
       residenceId: acacias.id,
       unitLabel: 'Apt 3B',
+      paymentReference: 'ACACIAS-3B',
       startDate: getStartDate(16),
       rentDueDay: getUpcomingDueDay(),
       rentCents: 68_000,

@@ -18,6 +18,11 @@ export function formatDate(isoDate, locale) {
   return format(parseISO(isoDate), 'd MMMM yyyy', { locale: DATE_LOCALES[locale] });
 }
 
+/** Formats the calendar date "2027-01-08" as "08/01/2027". */
+export function formatShortDate(isoDate, locale) {
+  return format(parseISO(isoDate), 'P', { locale: DATE_LOCALES[locale] });
+}
+
 /** Formats "2027-01" or a calendar date as "January 2027". */
 export function formatMonth(isoMonth, locale) {
   return format(parseISO(isoMonth), 'MMMM yyyy', { locale: DATE_LOCALES[locale] });

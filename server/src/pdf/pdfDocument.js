@@ -1,15 +1,17 @@
 import { createRequire } from 'node:module';
 import { buffer as readStream } from 'node:stream/consumers';
+import { openSync as openFont } from 'fontkit';
 import { PDFDocument } from 'pdfkit';
 
 const { resolve: resolvePackageFile } = createRequire(import.meta.url);
 
 // The standard PDF fonts lack letters such as "Ł" and "ễ". Noto Sans has Latin, Greek and Cyrillic.
-const REGULAR_FONT_PATH = resolvePackageFile(
-  '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
+// Parsing a font's tables costs more than drawing a page, so every document shares these two.
+const REGULAR_FONT = openFont(
+  resolvePackageFile('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
 );
-const BOLD_FONT_PATH = resolvePackageFile(
-  '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',
+const BOLD_FONT = openFont(
+  resolvePackageFile('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
 );
 
 const A4_WIDTH_POINTS = 595.28;
@@ -28,6 +30,7 @@ const TEXT_STYLES = {
   heading: { font: 'bold', size: 13, color: PDF_COLORS.text },
   strong: { font: 'bold', size: 10, color: PDF_COLORS.text },
   body: { font: 'regular', size: 10, color: PDF_COLORS.text },
+  cell: { font: 'regular', size: 9, color: PDF_COLORS.text },
   label: { font: 'bold', size: 8, color: PDF_COLORS.secondaryText },
   caption: { font: 'regular', size: 8.5, color: PDF_COLORS.secondaryText },
 };
@@ -53,7 +56,7 @@ export function renderPdf({ title, author, locale, createdAt }, drawContent) {
     bufferPages: true,
     info: { Title: title, Author: author, Creator: 'Palier', CreationDate: new Date(createdAt) },
   });
-  pdf.registerFont('regular', REGULAR_FONT_PATH).registerFont('bold', BOLD_FONT_PATH);
+  pdf.registerFont('regular', REGULAR_FONT).registerFont('bold', BOLD_FONT);
 
   drawContent(pdf);
   pdf.end();

@@ -1,4 +1,5 @@
 import { executeStatement, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
+import { STORED_CONTENT_TYPES } from '../files/contentTypes.js';
 
 export function findFileDigest(db, { fileKey }) {
   return queryRow(db, sql`SELECT sha256, page_count FROM files WHERE key = ${fileKey}`);
@@ -9,7 +10,8 @@ export function selectUserUploads(db, { userId, fileKeys }) {
     db,
     sql`
       SELECT key AS file_key, content_type, byte_count FROM files
-      WHERE key = ANY(${fileKeys}) AND uploader_user_id = ${userId}`,
+      WHERE key = ANY(${fileKeys}) AND uploader_user_id = ${userId}
+        AND content_type = ANY(${STORED_CONTENT_TYPES})`,
   );
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { IMAGE_CONTENT_TYPES, STORED_CONTENT_TYPES } from '../files/contentTypes.js';
+import { DOWNLOAD_CONTENT_TYPES, IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
 import { FILE_VARIANTS } from '../files/fileContent.js';
 import { fileParamsSchema } from '../files/files.schemas.js';
 import { openLogoDownload, openSignedDownload } from './downloads.service.js';
@@ -19,7 +19,7 @@ export const downloadRoutes = [
     access: 'public',
     params: fileParamsSchema,
     query: signedUrlQuerySchema,
-    response: { status: 200, contentTypes: STORED_CONTENT_TYPES },
+    response: { status: 200, contentTypes: DOWNLOAD_CONTENT_TYPES },
     errors: {
       403: ['url_signature_invalid', 'url_expired'],
       404: ['not_found'],

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../http/fieldSchemas.js';
-import { STORED_CONTENT_TYPES } from './contentTypes.js';
+import { DOWNLOAD_CONTENT_TYPES } from './contentTypes.js';
 
 export const fileSchema = z
   .object({
     fileKey: idSchema,
     name: z.string(),
-    contentType: z.enum(STORED_CONTENT_TYPES),
+    contentType: z.enum(DOWNLOAD_CONTENT_TYPES),
     byteCount: z.int().nullable(),
     pageCount: z.int().nullable(),
     width: z.int().nullable(),

@@ -18,7 +18,8 @@ export function buildLandlordToday(currentTime) {
 function buildLandlordQuery(landlordId) {
   return sql`
     SELECT id, name, address, logo_file_key, primary_color, accent_color, currency,
-      online_payment_enabled, time_zone, locale, payment_profile_id
+      online_payment_enabled, time_zone, locale, payment_profile_id, bank_account, last_iban,
+      iban_changed_at
     FROM landlords
     WHERE id = ${landlordId}`;
 }
@@ -72,7 +73,9 @@ export function saveLandlord(db, landlord) {
       SET name = ${landlord.name}, address = ${landlord.address},
         logo_file_key = ${landlord.logoFileKey}, primary_color = ${landlord.primaryColor},
         accent_color = ${landlord.accentColor}, time_zone = ${landlord.timeZone},
-        locale = ${landlord.locale}, online_payment_enabled = ${landlord.onlinePaymentEnabled}
+        locale = ${landlord.locale}, online_payment_enabled = ${landlord.onlinePaymentEnabled},
+        bank_account = ${landlord.bankAccount}, last_iban = ${landlord.lastIban},
+        iban_changed_at = ${landlord.ibanChangedAt}
       WHERE id = ${landlord.id}`,
   );
 }

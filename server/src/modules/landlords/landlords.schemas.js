@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { addressSchema, idSchema, labelSchema, localeSchema } from '../../http/fieldSchemas.js';
+import {
+  addressSchema,
+  idSchema,
+  labelSchema,
+  localeSchema,
+  timestampSchema,
+} from '../../http/fieldSchemas.js';
+import { bankAccountSchema, newBankAccountSchema } from './bankAccount.schemas.js';
 
 const colorSchema = z
   .string()
@@ -28,6 +35,16 @@ export const landlordSchema = z
   })
   .meta({ id: 'Landlord' });
 
+export const adminLandlordSchema = z
+  .object({
+    ...landlordSchema.shape,
+    bankAccount: bankAccountSchema.nullable(),
+    ibanChangedAt: timestampSchema
+      .nullable()
+      .meta({ description: 'When an IBAN last replaced a different one.' }),
+  })
+  .meta({ id: 'AdminLandlord' });
+
 export const landlordChangesSchema = z
   .strictObject({
     name: labelSchema,
@@ -38,5 +55,8 @@ export const landlordChangesSchema = z
     onlinePaymentEnabled: z.boolean(),
     timeZone: labelSchema.meta({ description: 'An IANA name, such as `Europe/Paris`.' }),
     locale: localeSchema,
+    bankAccount: newBankAccountSchema
+      .nullable()
+      .meta({ description: 'Replaces the whole account. Null turns bank transfers off.' }),
   })
   .partial();

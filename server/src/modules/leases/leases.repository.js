@@ -22,7 +22,8 @@ function buildTenantIdsQuery(leaseId) {
 
 const LEASE_COLUMNS = sql`
   id, residence_id, unit_label, start_date, end_date, rent_due_day, rent_cents,
-  service_charges_cents, status, ARRAY(${buildTenantIdsQuery(sql`leases.id`)}) AS tenant_ids`;
+  service_charges_cents, payment_reference, status,
+  ARRAY(${buildTenantIdsQuery(sql`leases.id`)}) AS tenant_ids`;
 
 export function findLease(db, { landlordId, leaseId }) {
   return queryRow(
@@ -58,11 +59,12 @@ export function insertLease(db, lease) {
     sql`
       INSERT INTO leases (
         landlord_id, residence_id, unit_label, start_date, end_date, rent_due_day, rent_cents,
-        service_charges_cents
+        service_charges_cents, payment_reference
       )
       VALUES (
         ${lease.landlordId}, ${lease.residenceId}, ${lease.unitLabel}, ${lease.startDate},
-        ${lease.endDate}, ${lease.rentDueDay}, ${lease.rentCents}, ${lease.serviceChargesCents}
+        ${lease.endDate}, ${lease.rentDueDay}, ${lease.rentCents}, ${lease.serviceChargesCents},
+        ${lease.paymentReference ?? sql`DEFAULT`}
       )
       RETURNING ${LEASE_COLUMNS}`,
   );
@@ -76,7 +78,8 @@ export function saveLease(db, lease) {
       SET residence_id = ${lease.residenceId}, unit_label = ${lease.unitLabel},
         start_date = ${lease.startDate}, end_date = ${lease.endDate},
         rent_due_day = ${lease.rentDueDay}, rent_cents = ${lease.rentCents},
-        service_charges_cents = ${lease.serviceChargesCents}, status = ${lease.status}
+        service_charges_cents = ${lease.serviceChargesCents}, status = ${lease.status},
+        payment_reference = ${lease.paymentReference}
       WHERE id = ${lease.id}`,
   );
 }

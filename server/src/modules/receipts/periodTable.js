@@ -15,10 +15,17 @@ const AMOUNT_WIDTH_POINTS = 105;
 const TABLE_GAP_POINTS = 16;
 const RIGHT_EDGE_POINTS = MARGIN_POINTS + CONTENT_WIDTH_POINTS;
 
+/** Draws the line under a row, and moves to the start of the next one. */
+export function endTableRow(pdf, bottom) {
+  pdf.moveTo(MARGIN_POINTS, bottom).lineTo(RIGHT_EDGE_POINTS, bottom);
+  pdf.lineWidth(0.5).stroke(PDF_COLORS.border);
+  pdf.x = MARGIN_POINTS;
+  pdf.y = bottom;
+}
+
 function drawRow(pdf, { label, values, style = 'body', valueStyle = style }) {
   const top = pdf.y;
   const middle = top + ROW_HEIGHT_POINTS / 2;
-  const bottom = top + ROW_HEIGHT_POINTS;
 
   setTextStyle(pdf, style);
   pdf.text(label, MARGIN_POINTS + CELL_PADDING_POINTS, middle, { baseline: 'middle' });
@@ -28,15 +35,11 @@ function drawRow(pdf, { label, values, style = 'body', valueStyle = style }) {
     const options = { width: AMOUNT_WIDTH_POINTS, align: 'right', baseline: 'middle' };
     pdf.text(value, firstValueX + index * AMOUNT_WIDTH_POINTS, middle, options);
   });
-
-  pdf.moveTo(MARGIN_POINTS, bottom).lineTo(RIGHT_EDGE_POINTS, bottom);
-  pdf.lineWidth(0.5).stroke(PDF_COLORS.border);
-  pdf.x = MARGIN_POINTS;
-  pdf.y = bottom;
+  endTableRow(pdf, top + ROW_HEIGHT_POINTS);
 }
 
-/** Each row's `amounts` fill the columns "Amount" and "This payment". */
-function listAmountRows({ lines, waivedCents, remainingCents }, t) {
+/** Each row's `amounts` fill the columns "Amount" and `paidLabel`. */
+function listAmountRows({ lines, waivedCents, remainingCents }, { t, paidLabel }) {
   const chargedCents = sumBy(lines, (line) => line.chargedCents);
   const paidCents = sumBy(lines, (line) => line.paidCents);
   const otherPaymentsCents = chargedCents - paidCents - waivedCents - remainingCents;
@@ -52,22 +55,22 @@ function listAmountRows({ lines, waivedCents, remainingCents }, t) {
   if (otherPaymentsCents > 0) {
     rows.push({ label: t('table.otherPayments'), amounts: [-otherPaymentsCents] });
   }
-  rows.push({ label: t('table.thisPayment'), amounts: [-paidCents] });
+  rows.push({ label: paidLabel, amounts: [-paidCents] });
   rows.push({ label: t('table.remaining'), amounts: [remainingCents], style: 'strong' });
   return rows;
 }
 
 /** Draws what one month charged and what settled it. A table is never split across pages. */
-export function drawPeriodTable(pdf, { period, locale }) {
+export function drawPeriodTable(pdf, { period, locale, paidLabel }) {
   const t = getTranslator(locale, 'receipts');
-  const rows = listAmountRows(period, t);
+  const rows = listAmountRows(period, { t, paidLabel });
   reserveHeight(pdf, (rows.length + 1) * ROW_HEIGHT_POINTS + TABLE_GAP_POINTS);
 
   const month = upperFirst(formatMonth(period.month, locale));
   pdf.rect(MARGIN_POINTS, pdf.y, CONTENT_WIDTH_POINTS, ROW_HEIGHT_POINTS).fill(PDF_COLORS.fill);
   drawRow(pdf, {
     label: t(period.isPaidInFull ? 'table.paidInFull' : 'table.partlyPaid', { month }),
-    values: [t('table.amount'), t('table.thisPayment')],
+    values: [t('table.amount'), paidLabel],
     style: 'strong',
     valueStyle: 'label',
   });

@@ -1,0 +1,88 @@
+import { executeStatement, queryColumn, queryRows, sql } from '../../db/queries.js';
+
+function buildVisibleEntries({ userId, leaseId }) {
+  return sql`
+    (SELECT visible_until FROM lease_access WHERE user_id = ${userId} AND lease_id = ${leaseId})
+      AS reader
+    CROSS JOIN LATERAL list_ledger_entries(${leaseId}, visible_until) AS entries`;
+}
+
+/** Returns every entry that `tenant` can read, oldest first. */
+export function selectStatementEntries(db, tenant) {
+  return queryRows(
+    db,
+    sql`
+      SELECT date, label, amount_cents,
+        sum(amount_cents) OVER (ORDER BY date, sequence_number) AS running_balance_cents
+      FROM ${buildVisibleEntries(tenant)}
+      ORDER BY date, sequence_number`,
+  );
+}
+
+/**
+ * Returns the debits that `tenant` can read, oldest first, with what settles each one. A reversed
+ * payment settles nothing, even when the reversal came after the tenant's removal.
+ */
+export function selectDebitSettlements(db, tenant) {
+  return queryRows(
+    db,
+    sql`
+      SELECT to_char(date, 'YYYY-MM') AS month, category, amount_cents, settlement.*,
+        amount_cents - paid_cents - waived_cents AS remaining_cents
+      FROM ${buildVisibleEntries(tenant)}
+      CROSS JOIN LATERAL (
+        SELECT
+          coalesce(sum(allocation.amount_cents) FILTER (WHERE credit.kind = 'payment'), 0)
+            AS paid_cents,
+          coalesce(sum(allocation.amount_cents) FILTER (WHERE credit.kind = 'adjustment'), 0)
+            AS waived_cents,
+          max(allocation.created_at) AS settled_at,
+          coalesce(
+            json_agg(
+              json_build_object('date', payments.date, 'method', method, 'source', source)
+            ) FILTER (WHERE credit.kind = 'payment'),
+            '[]'
+          ) AS payments
+        FROM ledger_allocations AS allocation
+        JOIN ledger_entries AS credit ON credit.id = credit_entry_id
+        LEFT JOIN payments ON payments.id = credit.payment_id
+        WHERE debit_entry_id = entries.id AND released_at IS NULL
+          AND allocation.created_at < visible_until
+      ) AS settlement
+      WHERE amount_cents > 0 AND payment_id IS NULL
+      ORDER BY date, sequence_number`,
+  );
+}
+
+/** Returns the lease's tenants, past ones included, as of the end of the reader's access. */
+export function selectTenancies(db, { userId, leaseId }) {
+  return queryRows(
+    db,
+    sql`
+      SELECT full_name, added_at,
+        CASE WHEN removed_at < visible_until THEN removed_at END AS removed_at
+      FROM lease_access
+      JOIN lease_tenants USING (lease_id)
+      JOIN users ON users.id = lease_tenants.user_id
+      WHERE lease_access.user_id = ${userId} AND lease_id = ${leaseId} AND added_at < visible_until
+      ORDER BY added_at`,
+  );
+}
+
+export function insertExport(db, { fileKey }) {
+  return executeStatement(db, sql`INSERT INTO exports (file_key) VALUES (${fileKey})`);
+}
+
+/** An export that the user has attached to a record belongs to that record, and is left out. */
+export function lockOlderExportKeys(transaction, { userId, keptCount }) {
+  return queryColumn(
+    transaction,
+    sql`
+      SELECT key FROM files
+      JOIN exports ON exports.file_key = files.key
+      WHERE uploader_user_id = ${userId} AND NOT is_attached
+      ORDER BY sequence_number DESC
+      OFFSET ${keptCount}
+      FOR UPDATE OF files`,
+  );
+}
