@@ -38,6 +38,7 @@ export async function loadBrowserAdapters({ apiUrl = window.location.origin }) {
     secureStorage: AsyncStorage,
     setNativeAppearance,
     networkMonitor,
+    copyText: (text) => navigator.clipboard.writeText(text),
     fileTransfer,
     mediaPicker,
     CheckoutWebView: CheckoutFrame,

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { trimEnd } from 'es-toolkit/string';
 import { createURL } from 'expo-linking';
 import { CheckoutWebView } from './CheckoutWebView';
+import { copyText } from './copyText';
 import { fileTransfer } from './fileTransfer';
 import { mediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
@@ -20,6 +21,7 @@ export function createDeviceAdapters(settings) {
     secureStorage,
     setNativeAppearance,
     networkMonitor: createNetworkMonitor({ apiUrl }),
+    copyText,
     fileTransfer,
     mediaPicker,
     pushGateway: createPushGateway(AsyncStorage),

@@ -5,6 +5,8 @@ export const queryKeys = {
   unreadCounts: () => ['home', 'unreadCounts'],
   balance: (leaseId) => ['ledger', 'balance', leaseId],
   ledger: (leaseId, year) => ['ledger', 'entries', leaseId, year],
+  paidMonths: (leaseId) => ['ledger', 'paidMonths', leaseId],
+  bankTransfer: (leaseId) => ['payments', 'bankTransfer', leaseId],
   payments: (leaseId) => ['payments', 'list', leaseId],
   payment: (paymentId) => ['payments', 'detail', paymentId],
   incidents: (leaseId, status) => ['incidents', 'list', leaseId, status],
@@ -23,7 +25,7 @@ export const queryKeys = {
 
 /** The resources that each realtime event makes stale. */
 export const RESOURCES_BY_EVENT = {
-  'account.updated': ['account', 'home'],
+  'account.updated': ['account', 'home', 'payments'],
   'application.updated': ['application'],
   'document.updated': ['home', 'documents', 'inspections', 'application'],
   'incident.updated': ['home', 'incidents'],

@@ -10,8 +10,11 @@ import { IncidentScreen } from '../features/incidents/screens/IncidentScreen';
 import { NewIncidentScreen } from '../features/incidents/screens/NewIncidentScreen';
 import { InspectionScreen } from '../features/inspections/screens/InspectionScreen';
 import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
+import { BankTransferScreen } from '../features/payments/screens/BankTransferScreen';
 import { PaymentScreen } from '../features/payments/screens/PaymentScreen';
 import { PayScreen } from '../features/payments/screens/PayScreen';
+import { RentProofScreen } from '../features/payments/screens/RentProofScreen';
+import { StatementExportScreen } from '../features/payments/screens/StatementExportScreen';
 import { ResidenceScreen } from '../features/residence/screens/ResidenceScreen';
 import { AccountChooserScreen } from '../features/settings/screens/AccountChooserScreen';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen';
@@ -62,6 +65,9 @@ export const TENANT_SCREENS = [
   { name: 'Tabs', component: TenantTabs, options: { animation: 'fade' } },
   { name: 'Pay', component: PayScreen, options: FORM_OPTIONS },
   { name: 'Payment', component: PaymentScreen },
+  { name: 'BankTransfer', component: BankTransferScreen },
+  { name: 'RentProof', component: RentProofScreen },
+  { name: 'StatementExport', component: StatementExportScreen },
   { name: 'NewIncident', component: NewIncidentScreen, options: FORM_OPTIONS },
   { name: 'Incident', component: IncidentScreen },
   { name: 'Inspection', component: InspectionScreen },

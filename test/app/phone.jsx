@@ -72,6 +72,7 @@ export function createPhone() {
     secureStorage: createMemoryStorage(),
     setNativeAppearance: jest.fn(),
     networkMonitor: network,
+    copyText: jest.fn(),
     fileTransfer,
     mediaPicker: createMemoryMediaPicker(fileTransfer.files),
     CheckoutWebView: (props) => <View testID="checkout-web-view" {...props} />,

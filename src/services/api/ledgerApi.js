@@ -1,4 +1,4 @@
-/** @import { Balance, LedgerPage } from '../apiTypes' */
+/** @import { Balance, File, LedgerPage, PaidMonths } from '../apiTypes' */
 
 export function createLedgerApi(httpClient) {
   return {
@@ -8,5 +8,19 @@ export function createLedgerApi(httpClient) {
     /** @returns {Promise<LedgerPage>} */
     listEntries: ({ leaseId, year, cursor }) =>
       httpClient.get('/ledger', { params: { leaseId, year, cursor } }),
+
+    /** @returns {Promise<PaidMonths>} */
+    listPaidMonths: (leaseId) => httpClient.get('/paid-months', { params: { leaseId } }),
+
+    /** @returns {Promise<File>} */
+    createRentProof: ({ leaseId, monthCount }) =>
+      httpClient.post('/rent-proofs', { monthCount }, { params: { leaseId } }),
+
+    /**
+     * A null `year` exports every year.
+     * @returns {Promise<File>}
+     */
+    createStatementExport: ({ leaseId, format, year, locale }) =>
+      httpClient.post('/statement-exports', { format, year, locale }, { params: { leaseId } }),
   };
 }

@@ -1,4 +1,4 @@
-/** @import { Checkout, Payment, PaymentPage } from '../apiTypes' */
+/** @import { BankTransfer, Checkout, Payment, PaymentPage } from '../apiTypes' */
 
 export function createPaymentsApi(httpClient) {
   return {
@@ -8,6 +8,9 @@ export function createPaymentsApi(httpClient) {
 
     /** @returns {Promise<Payment>} */
     getPayment: (paymentId) => httpClient.get(`/payments/${encodeURIComponent(paymentId)}`),
+
+    /** @returns {Promise<BankTransfer>} */
+    getBankTransfer: (leaseId) => httpClient.get('/bank-transfer', { params: { leaseId } }),
 
     /** @returns {Promise<Checkout>} */
     startCheckout: (leaseId) => httpClient.post('/payments', undefined, { params: { leaseId } }),

@@ -12,6 +12,9 @@ const RESULT_STYLES = {
   coTenantPending: { tone: 'warning', icon: 'account-clock-outline' },
   nothingDue: PAYMENT_STATUS_STYLES.succeeded,
   unavailable: { tone: 'neutral', icon: 'credit-card-off-outline' },
+  transferUnavailable: { tone: 'neutral', icon: 'bank-off-outline' },
+  noPaidMonth: { icon: 'file-certificate-outline' },
+  noEntry: { icon: 'file-table-outline' },
 };
 
 export function PayResult({ result, amountCents = 0, children }) {

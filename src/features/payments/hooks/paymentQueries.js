@@ -17,6 +17,26 @@ export function useBalanceQuery() {
   });
 }
 
+export function useBankTransferQuery() {
+  const { paymentsApi } = useServices();
+  const { id: leaseId } = useLease();
+  return useQuery({
+    queryKey: queryKeys.bankTransfer(leaseId),
+    queryFn: () => paymentsApi.getBankTransfer(leaseId),
+    // A transfer cannot be recalled, so its details are checked each time that they are shown.
+    refetchOnMount: 'always',
+  });
+}
+
+export function usePaidMonthsQuery() {
+  const { ledgerApi } = useServices();
+  const { id: leaseId } = useLease();
+  return useQuery({
+    queryKey: queryKeys.paidMonths(leaseId),
+    queryFn: () => ledgerApi.listPaidMonths(leaseId),
+  });
+}
+
 /** A null `year` lists every year. */
 export function useLedgerQuery(year) {
   const { ledgerApi } = useServices();

@@ -9,6 +9,8 @@ import { useHomeQuery } from '../../../hooks/useHomeQuery';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { CARD_GAP } from '../../../styles/metrics';
 import { BalanceSummary } from '../components/BalanceSummary';
+import { BankTransferRow } from '../components/BankTransferRow';
+import { ExportSheet } from '../components/ExportSheet';
 import { LedgerRow } from '../components/LedgerRow';
 import { PaymentRow } from '../components/PaymentRow';
 import { YearFilter } from '../components/YearFilter';
@@ -19,6 +21,7 @@ export function PaymentsScreen() {
   const { formatMonth, formatPattern } = useFormatters();
   const [viewName, setViewName] = useState('statement');
   const [year, setYear] = useState(null);
+  const [isExportSheetVisible, setIsExportSheetVisible] = useState(false);
   const homeQuery = useHomeQuery();
   const years = useLedgerQuery(null).data?.years ?? [];
 
@@ -36,10 +39,16 @@ export function PaymentsScreen() {
   };
   const viewOptions = Object.keys(views).map((value) => ({ value, label: t(`${value}.title`) }));
   const refreshControl = useRefreshControl(homeQuery, views[viewName].query);
+  const exportAction = {
+    icon: 'tray-arrow-down',
+    label: t('exports.title'),
+    onPress: () => setIsExportSheetVisible(true),
+  };
 
   const header = (
     <View style={styles.header}>
       <BalanceSummary homeQuery={homeQuery} />
+      <BankTransferRow />
       <SegmentedControl options={viewOptions} value={viewName} onChange={setViewName} />
       {viewName === 'statement' && years.length > 0 && (
         <YearFilter years={years} selectedYear={year} onChange={setYear} />
@@ -48,7 +57,7 @@ export function PaymentsScreen() {
   );
 
   return (
-    <Screen title={t('common:tabs.Payments')}>
+    <Screen title={t('common:tabs.Payments')} actions={[exportAction]}>
       <GroupedList
         {...views[viewName]}
         header={header}
@@ -58,6 +67,10 @@ export function PaymentsScreen() {
           message: t(`${viewName}.empty.message`),
         }}
         refreshControl={refreshControl}
+      />
+      <ExportSheet
+        isVisible={isExportSheetVisible}
+        onClose={() => setIsExportSheetVisible(false)}
       />
     </Screen>
   );

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { useBankTransferQuery } from '../hooks/paymentQueries';
+
+/** Absent when the landlord has no bank account or the lease has ended. */
+export function BankTransferRow() {
+  const { t } = useTranslation('payments');
+  const navigation = useNavigation();
+  const transferQuery = useBankTransferQuery();
+  if (!transferQuery.data?.details) return null;
+
+  return (
+    <RowGroup>
+      <ListRow
+        aria-label={t('transfer.open')}
+        leading={<Icon name="bank-outline" color="brandText" />}
+        title={t('transfer.open')}
+        hasChevron
+        onPress={() => navigation.navigate('BankTransfer')}
+      />
+    </RowGroup>
+  );
+}
