@@ -23,6 +23,7 @@ export const downloadRoutes = [
     errors: {
       403: ['url_signature_invalid', 'url_expired'],
       404: ['not_found'],
+      429: ['rate_limited'],
       503: ['file_store_unavailable'],
     },
     handle: (dependencies, { params, query }) =>

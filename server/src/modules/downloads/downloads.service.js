@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { NotFoundError, requireRecord } from '../../errors.js';
+import { queuePdfRequest } from '../../http/pdfQueue.js';
 import { IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
 import { openFileContent } from '../files/fileContent.js';
 import { findFile, findLogoFile } from '../files/files.repository.js';
@@ -20,7 +21,8 @@ async function openOriginal(dependencies, file) {
   const receipt = await findReceiptByFile(dependencies.db, { fileKey });
   if (!receipt) return { ...file, stream: await openFileContent(dependencies, { fileKey }) };
 
-  const content = await renderReceiptPdf(dependencies, receipt);
+  // A signed URL identifies no user, so only the limit of the whole queue applies.
+  const content = await queuePdfRequest({}, () => renderReceiptPdf(dependencies, receipt));
   return { ...file, byteCount: content.length, stream: Readable.from(content) };
 }
 

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { recordPayment, startOnlinePayment } from '../../support/payments.js';
+import { postCharge, recordPayment, startOnlinePayment } from '../../support/payments.js';
 import { server } from '../../support/testServer.js';
 import { ANY_LANDLORD, LANDLORD_ONLY, LEASE_ROUTE, LEASE_TENANTS, PUBLIC } from '../policies.js';
 import { nameRecord, queryLease } from './inputs.js';
@@ -8,6 +8,15 @@ const NEW_CHARGE = { date: '2027-01-10', label: 'Rent', kind: 'charge', amountCe
 
 const withCheckout = { createTarget: ({ tenant }) => startOnlinePayment(tenant) };
 const withPayment = { createTarget: ({ tenant }) => recordPayment(tenant, { amountCents: 100 }) };
+
+async function payEarlierMonth({ tenant }) {
+  await postCharge(tenant, { date: '2026-01-10', amountCents: 100 });
+  return recordPayment(tenant, { amountCents: 100 });
+}
+
+function postToLease(body) {
+  return (fixture) => ({ ...queryLease(fixture), body });
+}
 
 function buildSignedWebhook() {
   const body = { event_type: 'mandate_active' };
@@ -22,6 +31,15 @@ export const moneyRows = [
   ['getBalance', LEASE_ROUTE, queryLease],
   ['listLedgerEntries', LEASE_ROUTE, queryLease],
   ['listPayments', LEASE_ROUTE, queryLease],
+  ['getBankTransfer', LEASE_ROUTE, queryLease],
+  ['listPaidMonths', LEASE_ROUTE, queryLease],
+  [
+    'createRentProof',
+    LEASE_ROUTE,
+    postToLease({ monthCount: 3 }),
+    { createTarget: payEarlierMonth },
+  ],
+  ['createStatementExport', LEASE_ROUTE, postToLease({ format: 'csv' })],
   ['getPayment', LEASE_TENANTS, nameRecord('payment')],
   ['startCheckout', { ...LEASE_ROUTE, coTenant: 'payment_in_progress' }, queryLease, withCheckout],
   [

@@ -3,14 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { useBankTransferQuery } from '../hooks/paymentQueries';
 
-/** Absent when the landlord has no bank account or the lease has ended. */
 export function BankTransferRow() {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
-  const transferQuery = useBankTransferQuery();
-  if (!transferQuery.data?.details) return null;
 
   return (
     <RowGroup>

@@ -14,7 +14,7 @@ import { ExportSheet } from '../components/ExportSheet';
 import { LedgerRow } from '../components/LedgerRow';
 import { PaymentRow } from '../components/PaymentRow';
 import { YearFilter } from '../components/YearFilter';
-import { useLedgerQuery, usePaymentsQuery } from '../hooks/paymentQueries';
+import { useBankTransferQuery, useLedgerQuery, usePaymentsQuery } from '../hooks/paymentQueries';
 
 export function PaymentsScreen() {
   const { t } = useTranslation('payments');
@@ -23,6 +23,7 @@ export function PaymentsScreen() {
   const [year, setYear] = useState(null);
   const [isExportSheetVisible, setIsExportSheetVisible] = useState(false);
   const homeQuery = useHomeQuery();
+  const transferQuery = useBankTransferQuery();
   const years = useLedgerQuery(null).data?.years ?? [];
 
   const views = {
@@ -38,7 +39,7 @@ export function PaymentsScreen() {
     },
   };
   const viewOptions = Object.keys(views).map((value) => ({ value, label: t(`${value}.title`) }));
-  const refreshControl = useRefreshControl(homeQuery, views[viewName].query);
+  const refreshControl = useRefreshControl(homeQuery, transferQuery, views[viewName].query);
   const exportAction = {
     icon: 'tray-arrow-down',
     label: t('exports.title'),
@@ -48,7 +49,7 @@ export function PaymentsScreen() {
   const header = (
     <View style={styles.header}>
       <BalanceSummary homeQuery={homeQuery} />
-      <BankTransferRow />
+      {transferQuery.data?.details && <BankTransferRow />}
       <SegmentedControl options={viewOptions} value={viewName} onChange={setViewName} />
       {viewName === 'statement' && years.length > 0 && (
         <YearFilter years={years} selectedYear={year} onChange={setYear} />
