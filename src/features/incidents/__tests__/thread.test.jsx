@@ -18,7 +18,7 @@ async function openThread({ tenant }) {
   const phone = await openApp(tenant);
   await pressTab(/^Incidents/);
   await pressButton(/^Leak under the sink/);
-  await screen.findByLabelText(/^Step \d of 3/);
+  await screen.findByText(/^Report received/);
   return phone;
 }
 
