@@ -1,6 +1,7 @@
 import { LOGINS } from '../../server/dev/seed/logins';
 import { buildScanPdf } from '../../server/test/support/scanPdf';
 import { inviteTenant } from '../../test/server/backOffice';
+import { requestDocument } from '../../test/server/documents';
 import { chooseFiles, drawSignature } from '../support/documents';
 import { getSeededUser, test } from './fixtures';
 
@@ -89,7 +90,7 @@ test('an inspection', async ({ app, page, captureScreen, captureQueryStates }) =
     path: '/inspections/.+',
     openScreen: () => app.getText(t('inspections.kind.move_in')).last().click(),
   });
-  await captureScreen('inspection', page.getByTestId('stored-image'));
+  await captureScreen('inspection', app.getText('Living room'));
 
   await page.getByRole('textbox').fill('The bathroom fan is noisy.');
   await captureScreen('inspection-remarks', page.getByRole('textbox'));
@@ -101,10 +102,16 @@ test('an inspection', async ({ app, page, captureScreen, captureQueryStates }) =
   );
 });
 
-test('no documents', async ({ app, captureScreen }) => {
+test('a new lease and its first request', async ({ app, captureScreen }) => {
   const { admin } = await getSeededUser('tilleul', 'camille');
-  const { email } = await inviteTenant({ admin });
-  await app.signIn(email);
+  const tenant = await inviteTenant({ admin });
+  await app.signIn(tenant.email);
   await app.pressTab(app.t('common.tabs.Documents'));
   await captureScreen('documents-empty', app.getText(app.t('documents.empty.title')));
+
+  await requestDocument(tenant);
+  await app.pressTab(app.t('common.tabs.Home'));
+  await app.pressButton(app.t('common.notifications'));
+  await app.getText(app.t('notifications.document.requested')).first().click();
+  await captureScreen('document-requested', app.getText(app.t('documents.viewer.requested')));
 });

@@ -106,3 +106,9 @@ describe('shareFile', () => {
     expect(shareAsync.mock.lastCall[0]).toBe(uri);
   });
 });
+
+it('reads the bytes of a downloaded file', async () => {
+  const uri = await downloadReceipt();
+
+  expect([...(await fileTransfer.readBytes(uri))]).toEqual([37, 80, 68, 70]);
+});

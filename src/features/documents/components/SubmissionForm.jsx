@@ -43,7 +43,8 @@ export function SubmissionForm({ document }) {
 
   return (
     <>
-      <FormLayout footer={footer}>
+      {/* Sending disables every control, and a keyboard needs a focus stop to scroll. */}
+      <FormLayout footer={footer} tabIndex={isSending ? 0 : undefined}>
         <RequestSummary document={document} />
         {!isEmpty && <PageList pages={pages} disabled={isSending} />}
         <PageSources pages={pages} disabled={isSending} />
