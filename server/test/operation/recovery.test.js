@@ -2,7 +2,8 @@ import { mkdir, mkdtemp, readdir, rm, utimes } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { subMinutes } from 'date-fns/subMinutes';
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { executeStatement, queryColumn, sql } from '../../src/db/queries.js';
 import { runInTransaction } from '../../src/db/transaction.js';
 import { startJobWorker } from '../../src/jobs/worker.js';
 import { storeGeneratedPdf } from '../../src/modules/documents/documentFiles.js';
@@ -13,6 +14,16 @@ import { startReplica, synchronizeClock } from '../support/serverProcess.js';
 import { lockTable } from '../support/tableLocks.js';
 import { server } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
+
+const LOCK_HOLDERS_QUERY = sql`
+  SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_by IS NOT NULL`;
+
+function unlockAllJobs() {
+  return executeStatement(
+    server.dependencies.db,
+    sql`SELECT graphile_worker.force_unlock_workers(ARRAY(${LOCK_HOLDERS_QUERY}))`,
+  );
+}
 
 /** Kills a replica during an invitation's job, and returns the invited address. */
 async function abandonInvitationJob() {
@@ -48,6 +59,7 @@ async function createDirectories(agesInMinutesByName) {
 }
 
 beforeEach(synchronizeClock);
+afterEach(unlockAllJobs);
 
 describe('job recovery', () => {
   it('runs the job of a killed replica once its lock is a minute old', async () => {
@@ -61,12 +73,11 @@ describe('job recovery', () => {
   });
 
   it('leaves a job that another replica locked less than a minute ago', async () => {
-    const email = await abandonInvitationJob();
+    await abandonInvitationJob();
 
     await runScheduledJob('unlock_abandoned_jobs');
-    await runQueuedJobs();
 
-    expect(server.inbox.listMessages(email)).toEqual([]);
+    expect(await queryColumn(server.dependencies.db, LOCK_HOLDERS_QUERY)).toHaveLength(1);
   });
 
   it("runs later jobs after it fails to save a job's outcome", async () => {
