@@ -51,7 +51,8 @@ export const test = appTest.extend({
 
   seededServer: [
     async ({ hasExtremeData }, provide) => {
-      const { apiUrl, stopServer } = await startServer({ isSeeded: true });
+      const template = JSON.parse(process.env.SEED_TEMPLATE);
+      const { apiUrl, stopServer } = await startServer({ template });
       process.env.TEST_API_URL = apiUrl;
       if (hasExtremeData) await applyExtremeData();
       await provide();

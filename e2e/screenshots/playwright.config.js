@@ -5,6 +5,7 @@ const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 export default defineConfig({
   testMatch: '*.scenario.js',
+  globalSetup: './globalSetup.js',
   outputDir: '../../test-results',
   reporter: 'list',
   fullyParallel: true,

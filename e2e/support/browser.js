@@ -11,7 +11,10 @@ function findChromium() {
 }
 
 export const BROWSER_OPTIONS = {
-  launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+  launchOptions: {
+    executablePath: findChromium(),
+    args: ['--disable-quic', '--disable-gpu-compositing'],
+  },
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   locale: 'en-GB',

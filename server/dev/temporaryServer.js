@@ -1,46 +1,57 @@
 // Runs the dev server on a temporary database for the app's tests, until its parent disconnects.
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 import express from 'express';
+import { runOnce as runQueuedJobs } from 'graphile-worker';
 import { runCommand } from '../src/cli/runCommand.js';
 import { migrateDatabase } from '../src/db/migrate.js';
+import { buildWorkerOptions } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
 import { createLandlord } from '../src/modules/landlords/landlords.service.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevServer } from './devServer.js';
 import { seedDatabaseIfEmpty } from './seed/seedDatabase.js';
 
-const { values: options } = parseArgs({
-  options: {
-    port: { type: 'string' },
-    'preview-directory': { type: 'string' },
-    seed: { type: 'boolean' },
-  },
-});
+const { port, previewDirectory, template, createsTemplate } = JSON.parse(process.argv[2]);
+
+function addTestRoutes({ devRouter, dependencies }) {
+  devRouter.use(express.static(previewDirectory));
+  devRouter.post('/dev/landlords', async (_request, response) => {
+    const fields = { name: 'Tilleul Gestion', paymentProfileId: 'pro_test' };
+    response.json(await createLandlord(dependencies, fields));
+  });
+}
 
 await runCommand(async () => {
-  const settings = {
-    DATABASE_URL: await createTemporaryDatabase(),
-    PUBLIC_URL: `http://127.0.0.1:${options.port}`,
-    PORT: options.port,
-    STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'palier-test-')),
-  };
-  await migrateDatabase(settings.DATABASE_URL);
-  const server = await startDevServer({ settings, logger: createLogger({ level: 'error' }) });
+  const apiUrl = `http://127.0.0.1:${port}`;
+  const databaseUrl = await createTemporaryDatabase({ templateUrl: template?.databaseUrl });
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'palier-test-'));
+  if (template) await cp(template.storageDirectory, storageDirectory, { recursive: true });
+  else await migrateDatabase(databaseUrl);
 
-  server.devRouter.use(express.static(options['preview-directory']));
-  server.devRouter.post('/dev/landlords', async (_request, response) => {
-    const fields = { name: 'Tilleul Gestion', paymentProfileId: 'pro_test' };
-    response.json(await createLandlord(server.dependencies, fields));
+  const server = await startDevServer({
+    settings: {
+      DATABASE_URL: databaseUrl,
+      PUBLIC_URL: apiUrl,
+      PORT: port,
+      STORAGE_DIRECTORY: storageDirectory,
+    },
+    logger: createLogger({ level: 'error' }),
   });
-  if (options.seed) await seedDatabaseIfEmpty(server);
+  addTestRoutes(server);
+
+  if (createsTemplate) {
+    await seedDatabaseIfEmpty(server);
+    await runQueuedJobs(buildWorkerOptions(server.dependencies));
+    // PostgreSQL copies only a database that has no connection.
+    await server.stop();
+  }
 
   process.once('disconnect', async () => {
-    await server.stop();
-    await dropDatabase(settings.DATABASE_URL);
-    await rm(settings.STORAGE_DIRECTORY, { recursive: true });
+    if (!createsTemplate) await server.stop();
+    await dropDatabase(databaseUrl);
+    await rm(storageDirectory, { recursive: true });
   });
-  process.send({ apiUrl: settings.PUBLIC_URL });
+  process.send({ apiUrl, databaseUrl, storageDirectory });
 });

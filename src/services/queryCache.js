@@ -4,12 +4,14 @@ import { RESOURCES_BY_EVENT } from '../config/queryKeys';
 // Realtime events refetch what changes, so this only bounds staleness when the socket is down.
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
+// A mutation's variables can hold a sign-in code or a signature.
+const MUTATION_RETENTION_MS = 500;
 
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       // "always" fails a request offline instead of pausing it, so that nothing is sent later.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_RETENTION_MS },
       queries: {
         networkMode: 'always',
         staleTime: STALE_TIME_MS,

@@ -2,13 +2,20 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import getPort from 'get-port';
 
-/** Starts the real server, with its stand-ins, on a temporary database. It also serves the preview. */
-export async function startServer({ isSeeded = false } = {}) {
-  const serverArguments = [`--port=${await getPort()}`, '--preview-directory=dev/dist'];
-  if (isSeeded) serverArguments.push('--seed');
-  const child = fork('server/dev/temporaryServer.js', serverArguments, { execArgv: [] });
+/**
+ * Starts the real server, with its stand-ins, on a temporary database. It also serves the preview.
+ * With `createsTemplate` it only seeds, and its result is the `template` that other servers copy.
+ */
+export async function startServer({ template, createsTemplate } = {}) {
+  const options = {
+    port: await getPort(),
+    previewDirectory: 'dev/dist',
+    template,
+    createsTemplate,
+  };
+  const child = fork('server/dev/temporaryServer.js', [JSON.stringify(options)], { execArgv: [] });
 
-  const { apiUrl } = await new Promise((resolve, reject) => {
+  const locations = await new Promise((resolve, reject) => {
     child.once('message', resolve);
     child.once('exit', (exitCode) => reject(new Error(`server exited with status ${exitCode}`)));
   });
@@ -17,5 +24,5 @@ export async function startServer({ isSeeded = false } = {}) {
     child.disconnect();
     await once(child, 'exit');
   }
-  return { apiUrl, stopServer };
+  return { ...locations, stopServer };
 }

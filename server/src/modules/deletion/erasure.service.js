@@ -18,7 +18,6 @@ import {
   deleteProfileActivities,
   deleteUser,
   deleteUserIdempotencyKeys,
-  deleteUserJobs,
   detachUploadsFromThreads,
   lockUserForDeletion,
   selectUserFileKeys,
@@ -45,7 +44,6 @@ async function eraseUser(transaction, { landlordId, userId }) {
   await deleteSignInCodeWithoutAccount(transaction, { email });
   await deleteProfileActivities(transaction, { landlordId, userId });
   await deleteUserIdempotencyKeys(transaction, { landlordId, userId });
-  await deleteUserJobs(transaction, { userId });
   await deleteUnreferencedFiles(transaction, { fileKeys });
 }
 

@@ -63,14 +63,3 @@ export function deleteUserIdempotencyKeys(db, { landlordId, userId }) {
       )`,
   );
 }
-
-export function deleteUserJobs(db, { userId }) {
-  // The public view graphile_worker.jobs has no payload column.
-  return executeStatement(
-    db,
-    sql`
-      SELECT count(*) FROM graphile_worker.complete_jobs(ARRAY(
-        SELECT id FROM graphile_worker._private_jobs WHERE payload ->> 'userId' = ${userId}
-      ))`,
-  );
-}

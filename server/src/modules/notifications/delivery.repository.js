@@ -56,7 +56,7 @@ export function selectEmailNotifications(db, { notificationIds, currentTime }) {
 
 /**
  * Claims all pending notifications of each user who has one created by `maxCreatedAt`, and returns
- * `{ userId, notificationIds }` per user. A notification can be claimed only once.
+ * `{ notificationIds }` per user. A notification can be claimed only once.
  */
 export function claimPendingEmails(transaction, { maxCreatedAt }) {
   return queryRows(
@@ -70,6 +70,6 @@ export function claimPendingEmails(transaction, { maxCreatedAt }) {
         ))
         RETURNING id, user_id
       )
-      SELECT user_id, array_agg(id) AS notification_ids FROM claimed GROUP BY user_id`,
+      SELECT array_agg(id) AS notification_ids FROM claimed GROUP BY user_id`,
   );
 }

@@ -44,13 +44,13 @@ export function queueNotificationEmails({ db, clock }) {
   });
 }
 
-export async function sendNotificationEmail(dependencies, { userId, notificationIds }) {
+export async function sendNotificationEmail(dependencies, { notificationIds }) {
   const { db, clock, mailer } = dependencies;
   const currentTime = clock.getCurrentTime();
   const notifications = await selectEmailNotifications(db, { notificationIds, currentTime });
   if (notifications.length === 0) return;
 
-  const recipient = await getMailRecipient(dependencies, { userId });
+  const recipient = await getMailRecipient(dependencies, { userId: notifications[0].userId });
   await mailer.sendMail({
     to: recipient.email,
     ...renderNotificationEmail(notifications, recipient),

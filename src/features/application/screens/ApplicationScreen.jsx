@@ -6,6 +6,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StateMessage } from '../../../components/StateMessage';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { useNotificationsAction } from '../../notifications/hooks/useNotificationsAction';
 import { ApplicationCard } from '../components/ApplicationCard';
 import { ApplicationSkeleton } from '../components/ApplicationSkeleton';
 import { DecisionCard } from '../components/DecisionCard';
@@ -17,12 +18,7 @@ export function ApplicationScreen({ navigation }) {
   const { t } = useTranslation('application');
   const applicationQuery = useApplicationQuery();
   const refreshControl = useRefreshControl(applicationQuery);
-
-  const notificationsAction = {
-    icon: 'bell-outline',
-    label: t('common:notifications'),
-    onPress: () => navigation.navigate('Notifications'),
-  };
+  const notificationsAction = useNotificationsAction();
 
   function renderContent(application) {
     if (!application) {

@@ -18,8 +18,6 @@ export function useUpdateAccountMutation({ onError } = {}) {
   return useMutation({
     mutationKey: MUTATION_KEY,
     scope: { id: 'account' },
-    // With a gcTime of 0, a queued call that has no observer would poll a timer continuously.
-    gcTime: Infinity,
     mutationFn: accountApi.updateAccount,
     onSuccess: cacheAccount,
     onError,

@@ -10,6 +10,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { useAccount, useLease } from '../../../contexts/AccountContext';
 import { listAccountChoices } from '../../../utils/accountChoices';
 import { formatLeaseName } from '../../../utils/text';
+import { PushPermissionRow } from '../../notifications/components/PushPermissionRow';
 import { AccountScrollContent } from '../components/AccountScrollContent';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { NotificationSection } from '../components/NotificationSection';
@@ -45,6 +46,7 @@ export function SettingsScreen({ navigation }) {
           </RowGroup>
         )}
         <NotificationSection />
+        <PushPermissionRow />
         <View>
           <SectionLabel label={t('app')} />
           <RowGroup>
