@@ -31,6 +31,9 @@ async function loadCanvasKit() {
 /** Without `apiUrl`, as in the exported preview, the API is the server that serves the page. */
 export async function loadBrowserAdapters({ apiUrl = window.location.origin }) {
   await loadCanvasKit();
+  // A multiline TextInput grows with its text on a phone, and a textarea does not by default.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+
   return {
     apiUrl,
     linkPrefixes: [],

@@ -4,14 +4,17 @@ import { readConfig } from '../src/config.js';
 import { createDependencies } from '../src/dependencies.js';
 import { startServer } from '../src/server.js';
 import { createDevRouter } from './devRouter.js';
+import { seedDatabaseIfEmpty } from './seed/seedDatabase.js';
 import { startStandIns } from './standIns.js';
 
 /** Starts the production app and adapters against the stand-in services. */
-export async function startDevServer({ settings, logger }) {
-  const baseUrl = `http://127.0.0.1:${settings.PORT}`;
-  const standIns = await startStandIns({ publicUrl: settings.PUBLIC_URL, loopbackUrl: baseUrl });
+export async function startDevServer({ settings, logger, shouldSeed }) {
+  const loopbackUrl = `http://127.0.0.1:${settings.PORT}`;
+  const standIns = await startStandIns({ publicUrl: settings.PUBLIC_URL, loopbackUrl });
   const config = readConfig({ ...settings, ...standIns.settings });
   const dependencies = createDependencies({ config, logger });
+  // The seed backdates its uploads, so it must end before the cleanup jobs start.
+  if (shouldSeed) await seedDatabaseIfEmpty({ dependencies, inbox: standIns.inbox });
 
   const devRouter = createDevRouter(standIns);
   const app = express().use(devRouter, createApp(dependencies));
@@ -20,7 +23,6 @@ export async function startDevServer({ settings, logger }) {
   return {
     ...standIns,
     dependencies,
-    baseUrl,
     devRouter,
     async stop() {
       await server.stop();

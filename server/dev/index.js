@@ -7,7 +7,6 @@ import { createLogger } from '../src/logger.js';
 import { createDatabaseIfAbsent, DEV_DATABASE_URL } from './databases.js';
 import { startDevServer } from './devServer.js';
 import { API_KEYS, LOGINS } from './seed/logins.js';
-import { seedDatabaseIfEmpty } from './seed/seedDatabase.js';
 
 const PORT = process.env.PORT ?? '4000';
 
@@ -40,6 +39,7 @@ await runCommand(async () => {
   // File and checkout URLs derive from this one, so it must be reachable from a phone.
   const publicUrl = process.env.PUBLIC_URL ?? `http://${getLanAddress()}:${PORT}`;
   const server = await startDevServer({
+    shouldSeed: true,
     logger: createLogger({ level: 'warn', destination: createPrettyStream() }),
     settings: {
       DATABASE_URL: DEV_DATABASE_URL,
@@ -49,7 +49,6 @@ await runCommand(async () => {
       STORAGE_DIRECTORY: path.join(import.meta.dirname, 'storage'),
     },
   });
-  await seedDatabaseIfEmpty(server);
 
   printSummary(publicUrl);
   server.inbox.events.on('message', printMessage);

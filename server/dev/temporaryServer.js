@@ -11,7 +11,6 @@ import { createLogger } from '../src/logger.js';
 import { createLandlord } from '../src/modules/landlords/landlords.service.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevServer } from './devServer.js';
-import { seedDatabaseIfEmpty } from './seed/seedDatabase.js';
 
 const { port, previewDirectory, template, createsTemplate } = JSON.parse(process.argv[2]);
 
@@ -37,12 +36,12 @@ await runCommand(async () => {
       PORT: port,
       STORAGE_DIRECTORY: storageDirectory,
     },
+    shouldSeed: createsTemplate,
     logger: createLogger({ level: 'error' }),
   });
   addTestRoutes(server);
 
   if (createsTemplate) {
-    await seedDatabaseIfEmpty(server);
     await runQueuedJobs(buildWorkerOptions(server.dependencies));
     // PostgreSQL copies only a database that has no connection.
     await server.stop();

@@ -25,7 +25,16 @@ export const queryKeys = {
 
 /** The resources that each realtime event makes stale. */
 export const RESOURCES_BY_EVENT = {
-  'account.updated': ['account', 'home', 'payments'],
+  // A change of tenants or of the lease's status affects what the user can read and do.
+  'account.updated': [
+    'account',
+    'home',
+    'incidents',
+    'documents',
+    'inspections',
+    'residence',
+    'payments',
+  ],
   'application.updated': ['application'],
   'document.updated': ['home', 'documents', 'inspections', 'application'],
   'incident.updated': ['home', 'incidents'],

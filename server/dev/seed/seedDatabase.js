@@ -1,4 +1,5 @@
 import { queryRow, sql } from '../../src/db/queries.js';
+import { runInTransaction } from '../../src/db/transaction.js';
 import { createApiClient } from '../apiClient.js';
 import { LOGINS } from './logins.js';
 import { seedConversations } from './seedConversations.js';
@@ -30,10 +31,7 @@ async function signInAllUsers(server) {
   return users;
 }
 
-export async function seedDatabaseIfEmpty(devServer) {
-  if (await queryRow(devServer.dependencies.db, sql`SELECT id FROM landlords LIMIT 1`)) return;
-
-  const server = await startSeedServer(devServer);
+async function seedThroughApi(server) {
   const admins = await seedLandlords(server);
   const leases = await seedLeases(admins);
   await inviteApplicant(admins.quaiNord, LOGINS.nora);
@@ -43,5 +41,19 @@ export async function seedDatabaseIfEmpty(devServer) {
     server.clock.setTime(new Date());
     await seedSubject({ clock: server.clock, admins, leases, users });
   }
-  await server.stop();
+}
+
+/** Runs in one transaction, so that an interrupted seed starts over. */
+export function seedDatabaseIfEmpty({ dependencies, inbox }) {
+  return runInTransaction(dependencies.db, async (transaction) => {
+    if (await queryRow(transaction, sql`SELECT id FROM landlords LIMIT 1`)) return;
+
+    const server = await startSeedServer({
+      ...dependencies,
+      db: transaction,
+      autocommitDb: transaction,
+    });
+    await seedThroughApi({ ...server, inbox, db: transaction });
+    await server.stop();
+  });
 }

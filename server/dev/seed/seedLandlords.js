@@ -6,7 +6,7 @@ import { renderImage } from './renderImage.js';
 
 async function seedLandlord(server, { apiKey, paymentProfileId, logoName, ...fields }) {
   // The operator command generates a random key, and the explorer needs a fixed one.
-  await insertLandlord(server.dependencies.db, {
+  await insertLandlord(server.db, {
     name: fields.name,
     paymentProfileId,
     apiKeyHash: computeSha256(apiKey),

@@ -14,7 +14,7 @@ import { MessageLandlordButton } from '../components/MessageLandlordButton';
 import { PieceList } from '../components/PieceList';
 import { useApplicationQuery } from '../hooks/useApplicationQuery';
 
-export function ApplicationScreen({ navigation }) {
+export function ApplicationScreen() {
   const { t } = useTranslation('application');
   const applicationQuery = useApplicationQuery();
   const refreshControl = useRefreshControl(applicationQuery);
