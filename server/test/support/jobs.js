@@ -7,10 +7,11 @@ import { server } from './testServer.js';
 const JOB_UNLOCK_TIMEOUT_MS = 10_000;
 
 /** The worker records a failure after it returns, and a job that is still locked cannot run. */
-function waitUntilJobsAreUnlocked() {
+function waitUntilJobsAreUnlocked({ lockedAfter }) {
   return vi.waitFor(async () => {
     const { rows } = await server.dependencies.db.query(
-      'SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+      'SELECT id FROM graphile_worker.jobs WHERE locked_at >= $1',
+      [lockedAfter],
     );
     expect(rows).toEqual([]);
   }, JOB_UNLOCK_TIMEOUT_MS);
@@ -25,8 +26,9 @@ export async function runQueuedJobs({ afterMinutes = 0 } = {}) {
     )`,
     [afterMinutes],
   );
+  const startTime = new Date();
   await runOnce(buildWorkerOptions(server.dependencies));
-  await waitUntilJobsAreUnlocked();
+  await waitUntilJobsAreUnlocked({ lockedAfter: startTime });
 }
 
 export function retryFailedJobs() {

@@ -7,7 +7,7 @@ const TASK_TIMEOUT_MS = 30_000;
 const MEMORY_CHECK_INTERVAL_MS = 50;
 const MAX_THREAD_HEAP_MEGABYTES = 256;
 // WebAssembly memory never shrinks: only the thread's exit releases it.
-const THREAD_IDLE_TIMEOUT_MS = 5000;
+const THREAD_IDLE_TIMEOUT_MS = 60_000;
 
 const limitConcurrency = pLimit(THREAD_COUNT);
 
