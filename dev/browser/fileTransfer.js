@@ -76,6 +76,7 @@ export const fileTransfer = {
   shareFile: saveFile,
   uploadFile,
   writeTemporaryFile,
+  resolveAttachmentUri: (storedUri) => storedUri,
   hasFile: async (uri) => Boolean(await readLocalFile(uri)),
   deleteFile,
   deleteTemporaryFiles: async () => {},

@@ -13,8 +13,18 @@ const MODULE_CACHE_DIRECTORY_NAMES = [
 ];
 
 // The cache directory is excluded from backups, and the system trims it when storage is low.
-export function getAppDirectory(...segments) {
+function getCacheDirectory(...segments) {
   return new Directory(Paths.cache, 'palier', ...segments);
+}
+
+// The system never trims the document directory. app.json excludes it from backups.
+export function getAttachmentDirectory() {
+  return new Directory(Paths.document, 'palier', 'attachments');
+}
+
+/** The current URI of a stored attachment. An iOS update changes the path of the app's container. */
+function resolveAttachmentUri(storedUri) {
+  return Paths.join(getAttachmentDirectory(), Paths.basename(storedUri));
 }
 
 function deleteIfPresent(entry) {
@@ -22,20 +32,20 @@ function deleteIfPresent(entry) {
 }
 
 async function findKeptFile(fileKey) {
-  const directory = getAppDirectory('kept', fileKey);
+  const directory = getCacheDirectory('kept', fileKey);
   const [file] = directory.exists ? directory.list() : [];
   return file?.uri ?? null;
 }
 
 async function downloadFile({ fileKey, url, name, isKeptOffline }) {
   // Android leaves a partial file after a failure, so only a complete one is moved to "kept".
-  const temporaryDirectory = getAppDirectory('temporary', randomUUID());
+  const temporaryDirectory = getCacheDirectory('temporary', randomUUID());
   temporaryDirectory.create({ intermediates: true });
   const file = new File(temporaryDirectory, name.replace(/[^\p{L}\p{N} ._-]/gu, '_'));
   await File.downloadFileAsync(url, file);
 
   if (isKeptOffline) {
-    const keptDirectory = getAppDirectory('kept', fileKey);
+    const keptDirectory = getCacheDirectory('kept', fileKey);
     keptDirectory.create({ intermediates: true, idempotent: true });
     await file.move(keptDirectory, { overwrite: true });
   }
@@ -57,14 +67,15 @@ async function uploadFile({ url, headers, file, onProgress }) {
 }
 
 async function writeTemporaryFile(base64) {
-  const file = new File(getAppDirectory('temporary'), randomUUID());
+  const file = new File(getCacheDirectory('temporary'), randomUUID());
   file.create({ intermediates: true });
   file.write(base64, { encoding: 'base64' });
   return { uri: file.uri, byteCount: file.size };
 }
 
 async function deleteAllFiles() {
-  deleteIfPresent(getAppDirectory());
+  deleteIfPresent(getAttachmentDirectory());
+  deleteIfPresent(getCacheDirectory());
   for (const name of MODULE_CACHE_DIRECTORY_NAMES) {
     deleteIfPresent(new Directory(Paths.cache, name));
   }
@@ -76,6 +87,7 @@ export const fileTransfer = {
   downloadFile,
   uploadFile,
   writeTemporaryFile,
+  resolveAttachmentUri,
   saveFile,
   deleteAllFiles,
   hasFile: async (uri) => new File(uri).exists,
@@ -83,5 +95,5 @@ export const fileTransfer = {
   readBytes: (uri) => new File(uri).bytes(),
   shareFile: (uri) => shareAsync(uri, { mimeType: new File(uri).type }),
   deleteFile: async (uri) => deleteIfPresent(new File(uri)),
-  deleteTemporaryFiles: async () => deleteIfPresent(getAppDirectory('temporary')),
+  deleteTemporaryFiles: async () => deleteIfPresent(getCacheDirectory('temporary')),
 };

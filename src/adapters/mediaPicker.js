@@ -8,7 +8,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { UPLOAD_CONTENT_TYPES } from '../config/uploads';
-import { getAppDirectory } from './fileTransfer';
+import { getAttachmentDirectory } from './fileTransfer';
 import { resizeImage } from './resizeImage';
 
 const DEFAULT_PHOTO_NAME = 'photo.jpg';
@@ -26,7 +26,7 @@ async function importAsset(asset, name) {
   const isImage = original.contentType.startsWith('image/');
   const { uri, contentType } = isImage ? await replaceWithResizedImage(original) : original;
 
-  const directory = getAppDirectory('attachments');
+  const directory = getAttachmentDirectory();
   directory.create({ intermediates: true, idempotent: true });
   const source = new File(uri);
   const destination = new File(directory, `${randomUUID()}${source.extension}`);
@@ -79,6 +79,6 @@ async function recoverPhotos() {
 
 /**
  * Each picker resolves to `{ uri, name, contentType, byteCount }[]`, empty after a cancellation.
- * The files are in the app's directory, and the caller deletes them.
+ * The files are in the attachment directory, and the caller deletes them.
  */
 export const mediaPicker = { requestCameraAccess, takePhoto, pickPhotos, pickFiles, recoverPhotos };

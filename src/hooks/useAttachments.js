@@ -25,7 +25,10 @@ export function useAttachments({ draftName, maxCount, acceptsPdf = false }) {
   const { t } = useTranslation('uploads');
   const { fileTransfer } = useServices();
   const { draft, updateDraft, deleteDraft } = useDraft(`${draftName}:attachments`, EMPTY_DRAFT);
-  const { attachments } = draft;
+  const attachments = draft.attachments.map((attachment) => ({
+    ...attachment,
+    uri: fileTransfer.resolveAttachmentUri(attachment.uri),
+  }));
   const remainingCount = maxCount - attachments.length;
 
   function updateAttachments(transform) {

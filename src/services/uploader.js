@@ -17,7 +17,7 @@ export function createUploader({ httpClient, fileTransfer }) {
   async function uploadFile(file, onProgress = noop) {
     const refusalCode = findRefusalCode(file);
     if (refusalCode) throw new ApiError({ code: refusalCode });
-    // The system trims the app's directory when storage is low.
+    // The upload adapter would report a missing file as a network failure.
     if (!(await fileTransfer.hasFile(file.uri))) throw new ApiError({ code: 'local_file_missing' });
 
     const adapter = createUploadAdapter({ fileTransfer, file, onProgress });

@@ -42,6 +42,7 @@ function createMemoryFileTransfer() {
       files.set(uri, Buffer.from(base64, 'base64'));
       return { uri, byteCount: files.get(uri).length };
     },
+    resolveAttachmentUri: (storedUri) => storedUri,
     hasFile: async (uri) => files.has(uri),
     readBase64: async (uri) => files.get(uri).toString('base64'),
     readBytes: async (uri) => files.get(uri),

@@ -15,6 +15,12 @@ function downloadReceipt(fields) {
   });
 }
 
+function createAttachmentFile(name) {
+  const file = new File(Paths.document, 'palier/attachments', name);
+  file.create({ intermediates: true });
+  return file;
+}
+
 function mockPickedDirectory(name) {
   const directory = new Directory(Paths.document, name);
   directory.create();
@@ -74,6 +80,14 @@ describe('deletion', () => {
 
     expect(await fileTransfer.findKeptFile('key-1')).toBeNull();
   });
+
+  it('of all files includes the attachments of drafts', async () => {
+    const file = createAttachmentFile('photo-1.jpg');
+
+    await fileTransfer.deleteAllFiles();
+
+    expect(file.exists).toBe(false);
+  });
 });
 
 describe('saveFile', () => {
@@ -111,4 +125,14 @@ it('reads the bytes of a downloaded file', async () => {
   const uri = await downloadReceipt();
 
   expect([...(await fileTransfer.readBytes(uri))]).toEqual([37, 80, 68, 70]);
+});
+
+it("finds an attachment after the path of the app's container has changed", async () => {
+  createAttachmentFile('photo-1.jpg');
+
+  const uri = fileTransfer.resolveAttachmentUri(
+    'file:///previous/Documents/palier/attachments/photo-1.jpg',
+  );
+
+  expect(await fileTransfer.hasFile(uri)).toBe(true);
 });

@@ -66,14 +66,14 @@ it('does not enlarge a small photo', async () => {
   expect(context.resize).not.toHaveBeenCalled();
 });
 
-it("moves the resized photo under the app's directory", async () => {
+it('moves the resized photo to the document directory', async () => {
   mockPickerResult(launchCameraAsync);
   mockDecodedImage();
 
   const [photo] = await mediaPicker.takePhoto();
 
   expect(photo).toEqual({
-    uri: expect.stringContaining('/palier/attachments/'),
+    uri: expect.stringContaining(Paths.join(Paths.document, 'palier/attachments')),
     name: 'photo.jpg',
     contentType: 'image/jpeg',
     byteCount: 7,
@@ -81,13 +81,13 @@ it("moves the resized photo under the app's directory", async () => {
   expect(await new File(photo.uri).text()).toBe('resized');
 });
 
-it("leaves no copy outside the app's directory", async () => {
+it('leaves no copy in the cache directory', async () => {
   mockPickerResult(launchCameraAsync);
   mockDecodedImage();
 
   await mediaPicker.takePhoto();
 
-  expect(Paths.cache.list().map((entry) => entry.name)).toEqual(['palier']);
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 it('keeps the original of an image that the phone cannot decode', async () => {
