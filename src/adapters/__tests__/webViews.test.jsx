@@ -37,6 +37,21 @@ describe('CheckoutWebView', () => {
     expect(openURL).toHaveBeenCalledWith('mybank://approve');
   });
 
+  it("opens the bank's app from an Android intent URL", () => {
+    renderCheckout().shouldLoad('intent://approve?id=1#Intent;package=com.bank;scheme=mybank;end');
+
+    expect(openURL).toHaveBeenCalledWith('mybank://approve?id=1');
+  });
+
+  it('reports a return once when the refused URL loads anyway', () => {
+    const { webView, shouldLoad, onReturn } = renderCheckout();
+
+    shouldLoad(RETURN_URL);
+    fireEvent(webView, 'load', { nativeEvent: { url: RETURN_URL } });
+
+    expect(onReturn).toHaveBeenCalledTimes(1);
+  });
+
   it("reports the return URL with the provider's query", () => {
     const { shouldLoad, onReturn } = renderCheckout();
 

@@ -56,8 +56,13 @@ export function CheckoutSheet({ checkout, onClose }) {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
         <SlideIn
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { marginTop: insets.top + TOP_GAP, paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
