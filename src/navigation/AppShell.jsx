@@ -9,7 +9,7 @@ import { ToastHost } from '../components/ToastHost';
 import { AccountProvider } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
-import { LINKING_CONFIG } from './linking';
+import { consumeInitialUrl, LINKING_CONFIG } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 function buildNavigationTheme({ isDark, colors }) {
@@ -38,6 +38,7 @@ export function AppShell() {
             enabled: linkPrefixes.length > 0,
             prefixes: linkPrefixes,
             config: LINKING_CONFIG,
+            getInitialURL: consumeInitialUrl,
           }}
         >
           <AccountProvider>
