@@ -13,5 +13,7 @@ export function Amount({ cents, ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  amount: { fontVariant: ['tabular-nums'] },
+  // Shrinking does not scale a fixed lineHeight. In a frame that is rounded to less than that
+  // height, no font size would fit, and the amount would be drawn at 4 points.
+  amount: { fontVariant: ['tabular-nums'], lineHeight: undefined },
 });

@@ -19,7 +19,7 @@ export function ChoiceChip({ label, icon, isSelected, onPress }) {
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -34,10 +34,12 @@ const createStyles = ({ colors }) =>
       gap: 6,
       minHeight: TOUCH_TARGET_SIZE,
       paddingHorizontal: 15,
+      paddingVertical: 4,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: RADII.pill,
       backgroundColor: colors.surface,
     },
+    label: { flexShrink: 1 },
     selected: { borderColor: colors.brandBorder, backgroundColor: colors.brand },
   });

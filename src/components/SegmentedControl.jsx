@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
 import { RADII, TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { AppText } from './AppText';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
@@ -11,7 +12,7 @@ export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,7 +34,7 @@ export function SegmentedControl({ options, value, onChange }) {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

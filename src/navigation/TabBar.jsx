@@ -1,6 +1,7 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { TabList } from '../components/TabList';
 import { useStyles } from '../contexts/ThemeContext';
 import { TabButton } from './TabButton';
 
@@ -14,8 +15,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
   }
 
   return (
-    <View
-      role="tablist"
+    <TabList
       onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
@@ -27,7 +27,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
           onPress={() => handlePress(route)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 

@@ -67,6 +67,11 @@ const createStyles = ({ colors }) =>
     },
     activeBox: { borderWidth: 2, borderColor: colors.brandText },
     invalidBox: { borderColor: colors.dangerText },
-    // iOS gives neither touches nor VoiceOver focus to a view whose opacity is below 0.01.
-    input: { opacity: 0.02, color: 'transparent' },
+    input: {
+      // iOS gives neither touches nor VoiceOver focus to a view whose opacity is below 0.01.
+      opacity: 0.02,
+      color: 'transparent',
+      // At a normal size, a tap on the first box would put the caret between the hidden digits.
+      fontSize: 1,
+    },
   });

@@ -36,7 +36,12 @@ export function PhotoViewerScreen({ navigation, route }) {
   }
 
   return (
-    <View style={styles.screen} onAccessibilityEscape={() => navigation.goBack()}>
+    // View flattening would mount the children outside the view that takes VoiceOver's escape.
+    <View
+      collapsable={false}
+      style={styles.screen}
+      onAccessibilityEscape={() => navigation.goBack()}
+    >
       <StatusBar style="light" />
       <Gallery
         ref={galleryRef}
