@@ -8,6 +8,8 @@ async function openSecondOfThreePhotos() {
   await reportIncident(tenant, { photoCount: 3 });
   await openApp(tenant);
   await pressButton(/^Leak under the sink/);
+  // The thumbnails remount when the thread has loaded.
+  await screen.findByText(/^No replies yet/);
   await pressButton('Open photo 2 of 3');
 }
 
