@@ -17,6 +17,12 @@ CREATE TABLE documents (
   signed_file_key uuid UNIQUE REFERENCES files,
   requested_note text,
   rejection_note text,
+  -- The last day on which a certificate is valid.
+  expiry_date date CHECK (expiry_date IS NULL OR type = 'certificate'),
+  -- The expiry_date for which a renewal was requested. It outlives a deleted request.
+  renewal_expiry_date date,
+  -- The certificate that this document renews.
+  renewed_document_id uuid UNIQUE REFERENCES documents ON DELETE SET NULL,
   created_at timestamptz NOT NULL,
   -- When the landlord created the document or last replaced its file.
   published_at timestamptz NOT NULL,
@@ -35,6 +41,7 @@ CREATE INDEX ON documents (personal_user_id);
 CREATE INDEX ON documents (lease_id);
 CREATE INDEX ON documents (application_id);
 CREATE INDEX ON documents (file_key);
+CREATE INDEX ON documents (expiry_date) WHERE expiry_date IS DISTINCT FROM renewal_expiry_date;
 
 -- A row is deleted when its user signs or is no longer awaited.
 CREATE TABLE awaited_signers (

@@ -29,6 +29,44 @@ FROM inspection_photos
 JOIN inspections ON inspections.id = inspection_photos.inspection_id
 JOIN document_access USING (document_id);
 
+-- What a tenant adds to a move-in inspection. Co-tenants keep the text of a deleted account.
+CREATE TABLE addenda (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  inspection_id uuid NOT NULL REFERENCES inspections ON DELETE CASCADE,
+  user_id uuid REFERENCES users ON DELETE SET NULL,
+  text text NOT NULL,
+  -- The date of created_at in the landlord's time zone.
+  date date NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON addenda (inspection_id, sequence_number);
+CREATE INDEX ON addenda (user_id);
+
+CREATE TABLE addendum_photos (
+  addendum_id uuid NOT NULL REFERENCES addenda ON DELETE CASCADE,
+  position integer NOT NULL,
+  file_key uuid NOT NULL REFERENCES files,
+  -- A photo is deleted with the account that uploaded it.
+  uploader_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (addendum_id, position)
+);
+CREATE INDEX ON addendum_photos (file_key);
+CREATE INDEX ON addendum_photos (uploader_user_id);
+
+-- The addenda that a user can read. A removed tenant reads those from before their removal.
+CREATE VIEW addendum_access AS
+SELECT addenda.id AS addendum_id, document_access.user_id
+FROM addenda
+JOIN inspections ON inspections.id = addenda.inspection_id
+JOIN document_access USING (document_id)
+JOIN lease_access
+  ON lease_access.lease_id = inspections.lease_id AND lease_access.user_id = document_access.user_id
+WHERE addenda.created_at < lease_access.visible_until;
+
+CREATE VIEW addendum_file_access AS
+SELECT file_key, user_id FROM addendum_photos JOIN addendum_access USING (addendum_id);
+
 -- The documents that a user has to sign or to send.
 CREATE VIEW pending_documents AS
 SELECT
@@ -63,6 +101,7 @@ SELECT file_key FROM documents
 UNION ALL SELECT signed_file_key FROM documents
 UNION ALL SELECT image_key FROM signatures
 UNION ALL SELECT file_key FROM inspection_photos
+UNION ALL SELECT file_key FROM addendum_photos
 UNION ALL SELECT logo_file_key FROM landlords
 UNION ALL SELECT file_key FROM receipts
 UNION ALL SELECT file_key FROM incident_photos

@@ -5,4 +5,5 @@ UNION ALL SELECT file_key, user_id FROM receipt_file_access
 UNION ALL SELECT file_key, user_id FROM incident_file_access
 UNION ALL SELECT file_key, user_id FROM message_file_access
 UNION ALL SELECT file_key, user_id FROM document_file_access
-UNION ALL SELECT file_key, user_id FROM inspection_file_access;
+UNION ALL SELECT file_key, user_id FROM inspection_file_access
+UNION ALL SELECT file_key, user_id FROM addendum_file_access;

@@ -24,6 +24,16 @@ export const LOGINS = {
     fullName: 'Hugo Lefèvre',
     description: 'tenant of the second landlord, with online payment off',
   },
+  lea: {
+    email: 'lea@example.com',
+    fullName: 'Léa Moreau',
+    description: 'former tenant with a move-out report to sign',
+  },
+  theo: {
+    email: 'theo@example.com',
+    fullName: 'Théo Garnier',
+    description: 'new tenant who can add an addendum, with insurance that expires soon',
+  },
   nora: {
     email: 'nora@example.com',
     fullName: 'Nora Haddad',

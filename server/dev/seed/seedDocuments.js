@@ -14,6 +14,8 @@ import {
 } from './documents/leaseTexts.js';
 import { publishMoveInInspection } from './documents/moveInInspection.js';
 import { seedApplication } from './documents/seedApplication.js';
+import { seedFormerTenant } from './documents/seedFormerTenant.js';
+import { seedNewTenant } from './documents/seedNewTenant.js';
 import { LOGINS } from './logins.js';
 import { renderImage } from './renderImage.js';
 
@@ -130,5 +132,7 @@ export async function seedDocuments(context) {
     text: buildFrenchLease(hugoTenancy),
   });
 
+  await seedFormerTenant(context);
+  await seedNewTenant(context);
   await seedApplication(context);
 }

@@ -1,4 +1,4 @@
-import { addDays, lightFormat, startOfMonth, subMonths } from 'date-fns';
+import { addDays, lightFormat, startOfMonth, subDays, subMonths } from 'date-fns';
 import { LOGINS } from './logins.js';
 
 const MAX_RENT_DUE_DAY = 28;
@@ -36,6 +36,13 @@ export async function seedLeases({ tilleul, quaiNord }) {
     city: 'Lille',
     address: '27 rue de Wazemmes\n59000 Lille',
   });
+  const reletUnit = {
+    residenceId: acacias.id,
+    unitLabel: 'Apt 2C',
+    rentDueDay: 5,
+    rentCents: 64_000,
+    serviceChargesCents: 6_000,
+  };
 
   return {
     camille: await seedLease(tilleul, {
@@ -56,6 +63,17 @@ export async function seedLeases({ tilleul, quaiNord }) {
       rentDueDay: 1,
       rentCents: 113_000,
       serviceChargesCents: 12_000,
+    }),
+    lea: await seedLease(tilleul, {
+      ...reletUnit,
+      logins: [LOGINS.lea],
+      startDate: getStartDate(14),
+      endDate: formatDate(subDays(new Date(), 4)),
+    }),
+    theo: await seedLease(tilleul, {
+      ...reletUnit,
+      logins: [LOGINS.theo],
+      startDate: formatDate(subDays(new Date(), 2)),
     }),
     hugo: await seedLease(quaiNord, {
       logins: [LOGINS.hugo],

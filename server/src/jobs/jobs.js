@@ -1,6 +1,7 @@
 import { deleteExpiredIdempotencyKeys } from '../http/idempotency.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
 import { authJobs } from '../modules/auth/auth.jobs.js';
+import { requestDueRenewals } from '../modules/documents/renewals.service.js';
 import { fileJobs } from '../modules/files/files.jobs.js';
 import { inviteJobs } from '../modules/invites/invites.jobs.js';
 import { notificationJobs } from '../modules/notifications/notifications.jobs.js';
@@ -20,6 +21,7 @@ export const jobs = [
   },
   { name: 'delete_expired_rate_limits', schedule: '15 * * * *', run: deleteExpiredRateLimits },
   { name: 'unlock_abandoned_jobs', schedule: '* * * * *', run: unlockAbandonedQueuedJobs },
+  { name: 'request_due_renewals', schedule: '*/15 * * * *', run: requestDueRenewals },
   ...authJobs,
   ...fileJobs,
   ...inviteJobs,

@@ -1,4 +1,4 @@
-import { createRecord } from './client.js';
+import { createRecord, getBody } from './client.js';
 import { buildSignatureBody } from './documents.js';
 import { uploadLandlordFile } from './files.js';
 
@@ -22,4 +22,14 @@ export async function createInspection({ landlord, lease }, fields) {
 export async function signInspection(tenant, inspection, remarks) {
   const body = await buildSignatureBody(tenant, inspection);
   return tenant.api.post(`/inspections/${inspection.id}/signatures`).send({ ...body, remarks });
+}
+
+export function getInspection(tenant, inspection) {
+  return getBody(tenant.api, `/inspections/${inspection.id}`);
+}
+
+export function postAddendum(tenant, inspection, fields) {
+  return tenant.api
+    .post(`/inspections/${inspection.id}/addenda`)
+    .send({ text: 'The blind sticks.', ...fields });
 }

@@ -33,7 +33,7 @@ const ROOMS = [
   },
 ];
 
-async function uploadRoomPhotos(admin, { imageNames, ...room }) {
+export async function uploadRoomPhotos(admin, { imageNames, ...room }) {
   const photoKeys = [];
   for (const imageName of imageNames) {
     const { fileKey } = await admin.upload('/admin/files', await renderImage(imageName));

@@ -1,5 +1,6 @@
 import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
 import { paginateNewestFirst } from '../../http/pagination.js';
+import { buildExpiryStatus } from './documentExpiry.js';
 
 // Added to the sequence number of a pending document, so that one cursor sorts those first.
 const PENDING_CURSOR_OFFSET = 10 ** 14;
@@ -45,8 +46,8 @@ function buildIsPendingCondition(userId) {
 
 const COMMON_COLUMNS = sql`
   id, owner_user_id, lease_id, application_id, type, title, created_at, published_at,
-  submitted_at, rejected_at, signed_at, updated_at, ${SIGNING_COLUMNS},
-  personal_user_id IS NOT NULL AS is_personal,
+  submitted_at, rejected_at, signed_at, updated_at, expiry_date, renewed_document_id,
+  ${SIGNING_COLUMNS}, personal_user_id IS NOT NULL AS is_personal,
   coalesce(rejection_note, requested_note) AS requested_note,
   (
     SELECT json_build_object(
@@ -55,48 +56,56 @@ const COMMON_COLUMNS = sql`
     FROM inspections WHERE document_id = documents.id
   ) AS inspection`;
 
-const LANDLORD_COLUMNS = sql`${COMMON_COLUMNS}, status, false AS needs_action`;
-
-function buildUserColumns(userId) {
+function buildLandlordColumns(currentTime) {
   return sql`
-    ${COMMON_COLUMNS}, ${buildUserStatus(userId)} AS status,
-    ${buildIsPendingCondition(userId)} AS needs_action`;
+    ${COMMON_COLUMNS}, status, false AS needs_action,
+    ${buildExpiryStatus(currentTime)} AS expiry_status`;
 }
 
-export function findDocument(db, { landlordId, documentId }) {
+function buildUserColumns(userId, currentTime) {
+  return sql`
+    ${COMMON_COLUMNS}, ${buildUserStatus(userId)} AS status,
+    ${buildIsPendingCondition(userId)} AS needs_action,
+    ${buildExpiryStatus(currentTime)} AS expiry_status`;
+}
+
+export function findDocument(db, { landlordId, documentId, currentTime }) {
   return queryRow(
     db,
     sql`
-      SELECT ${LANDLORD_COLUMNS} FROM documents
+      SELECT ${buildLandlordColumns(currentTime)} FROM documents
       WHERE id = ${documentId} AND landlord_id = ${landlordId}`,
   );
 }
 
-export function selectDocuments(db, { landlordId, ownerUserId, leaseId, status, ...page }) {
+export function selectDocuments(
+  db,
+  { landlordId, ownerUserId, leaseId, status, currentTime, ...page },
+) {
   return queryRows(
     db,
     sql`
-      SELECT ${LANDLORD_COLUMNS}, sequence_number AS cursor FROM documents
+      SELECT ${buildLandlordColumns(currentTime)}, sequence_number AS cursor FROM documents
       WHERE landlord_id = ${landlordId} ${filterBy(sql`owner_user_id`, ownerUserId)}
         ${filterBy(sql`lease_id`, leaseId)} ${filterBy(sql`status`, status)}
       ${paginateNewestFirst(sql`sequence_number`, page)}`,
   );
 }
 
-export function findUserDocument(db, { userId, documentId }) {
+export function findUserDocument(db, { userId, documentId, currentTime }) {
   return queryRow(
     db,
     sql`
-      SELECT ${buildUserColumns(userId)} FROM documents
+      SELECT ${buildUserColumns(userId, currentTime)} FROM documents
       WHERE id = ${documentId} AND ${buildIsReadableCondition(userId)}`,
   );
 }
 
-export function selectUserDocuments(db, { userId, leaseId, ...page }) {
+export function selectUserDocuments(db, { userId, leaseId, currentTime, ...page }) {
   return queryRows(
     db,
     sql`
-      SELECT ${buildUserColumns(userId)}, sort_key.cursor
+      SELECT ${buildUserColumns(userId, currentTime)}, sort_key.cursor
       FROM documents, LATERAL (
         SELECT sequence_number + CASE
           WHEN ${buildIsPendingCondition(userId)} THEN ${PENDING_CURSOR_OFFSET}::bigint ELSE 0

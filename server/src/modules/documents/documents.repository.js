@@ -1,9 +1,9 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../db/queries.js';
 
 const STORED_COLUMNS = sql`
-  id, landlord_id, owner_user_id, personal_user_id, lease_id, application_id, title, status,
-  file_key, signed_file_key, requested_note, rejection_note, published_at, submitted_at,
-  rejected_at, signed_at, updated_at,
+  id, landlord_id, owner_user_id, personal_user_id, lease_id, application_id, type, title, status,
+  file_key, signed_file_key, requested_note, rejection_note, expiry_date, published_at,
+  submitted_at, rejected_at, signed_at, updated_at,
   (SELECT id FROM inspections WHERE document_id = documents.id) AS inspection_id`;
 
 export function lockDocumentRow(transaction, { landlordId, documentId }) {
@@ -36,12 +36,14 @@ export function insertDocument(db, document) {
     sql`
       INSERT INTO documents (
         landlord_id, owner_user_id, personal_user_id, lease_id, application_id, type, title,
-        status, file_key, requested_note, created_at, published_at, updated_at
+        status, file_key, requested_note, expiry_date, renewed_document_id, created_at,
+        published_at, updated_at
       )
       VALUES (
         ${document.landlordId}, ${document.ownerUserId}, ${document.personalUserId},
         ${document.leaseId}, ${document.applicationId}, ${document.type}, ${document.title},
-        ${document.status}, ${document.fileKey}, ${document.requestedNote}, ${document.createdAt},
+        ${document.status}, ${document.fileKey}, ${document.requestedNote},
+        ${document.expiryDate}, ${document.renewedDocumentId}, ${document.createdAt},
         ${document.createdAt}, ${document.createdAt}
       )
       RETURNING ${STORED_COLUMNS}`,
@@ -58,7 +60,8 @@ export function saveDocument(db, document) {
         signed_file_key = ${document.signedFileKey}, requested_note = ${document.requestedNote},
         rejection_note = ${document.rejectionNote}, published_at = ${document.publishedAt},
         submitted_at = ${document.submittedAt}, rejected_at = ${document.rejectedAt},
-        signed_at = ${document.signedAt}, updated_at = ${document.updatedAt}
+        signed_at = ${document.signedAt}, expiry_date = ${document.expiryDate},
+        updated_at = ${document.updatedAt}
       WHERE id = ${document.id}`,
   );
 }

@@ -37,6 +37,10 @@ export const documentStatusSchema = z.enum([
 
 export const inspectionKindSchema = z.enum(['move_in', 'move_out']);
 
+export const expiryDateSchema = dateSchema.nullable().meta({
+  description: 'The last day on which a certificate is valid.',
+});
+
 const signatureSchema = z
   .object({
     id: idSchema,
@@ -66,6 +70,11 @@ export const documentSchema = z
     isPersonal: z.boolean().meta({ description: 'Only its owner and the landlord can read it.' }),
     requestedNote: z.string().nullable().meta({
       description: 'The reason for the rejection when `rejectedAt` is set, else the instructions.',
+    }),
+    expiryDate: expiryDateSchema,
+    expiryStatus: z.union([z.enum(['valid', 'expires_soon', 'expired']), z.null()]),
+    renewedDocumentId: idSchema.nullable().meta({
+      description: 'The expiring certificate for which the server requested this one.',
     }),
     fileKey: idSchema.nullable(),
     file: z.union([fileSchema, z.null()]),
@@ -101,6 +110,7 @@ export const newDocumentSchema = z
     status: documentStatusSchema.extract(['available', 'to_sign', 'requested']),
     fileKey: idSchema.nullish(),
     requestedNote: optionalNoteSchema,
+    expiryDate: expiryDateSchema.optional(),
   })
   .refine((document) => (document.status === 'requested') !== Boolean(document.fileKey), {
     path: ['fileKey'],
@@ -108,7 +118,12 @@ export const newDocumentSchema = z
   });
 
 export const documentChangesSchema = z
-  .strictObject({ title: labelSchema, fileKey: idSchema, requestedNote: optionalNoteSchema })
+  .strictObject({
+    title: labelSchema,
+    fileKey: idSchema,
+    requestedNote: optionalNoteSchema,
+    expiryDate: expiryDateSchema,
+  })
   .partial();
 
 export const newSignatureSchema = z.strictObject({

@@ -4,6 +4,7 @@ import { buildPage } from '../../http/pagination.js';
 import { lockLease } from '../leases/leases.service.js';
 import { getUser } from '../users/users.service.js';
 import { recordDocumentChange } from './documentEvents.js';
+import { validateExpiryDate } from './documentExpiry.js';
 import { attachPdf, presentDocumentFiles } from './documentFiles.js';
 import {
   assertHasNoSignature,
@@ -29,22 +30,26 @@ function buildDocumentPage(dependencies, rows, page) {
 }
 
 export async function getDocument(dependencies, { landlordId, documentId }) {
-  const row = await findDocument(dependencies.db, { landlordId, documentId });
+  const currentTime = dependencies.clock.getCurrentTime();
+  const row = await findDocument(dependencies.db, { landlordId, documentId, currentTime });
   return presentDocumentFiles(dependencies, requireRecord(row, 'document'));
 }
 
 export async function getUserDocument(dependencies, { userId, documentId }) {
-  const row = await findUserDocument(dependencies.db, { userId, documentId });
+  const currentTime = dependencies.clock.getCurrentTime();
+  const row = await findUserDocument(dependencies.db, { userId, documentId, currentTime });
   return presentDocumentFiles(dependencies, requireRecord(row, 'document'));
 }
 
 export async function listDocuments(dependencies, parameters) {
-  const rows = await selectDocuments(dependencies.db, parameters);
+  const currentTime = dependencies.clock.getCurrentTime();
+  const rows = await selectDocuments(dependencies.db, { ...parameters, currentTime });
   return buildDocumentPage(dependencies, rows, parameters);
 }
 
 export async function listUserDocuments(dependencies, parameters) {
-  const rows = await selectUserDocuments(dependencies.db, parameters);
+  const currentTime = dependencies.clock.getCurrentTime();
+  const rows = await selectUserDocuments(dependencies.db, { ...parameters, currentTime });
   return buildDocumentPage(dependencies, rows, parameters);
 }
 
@@ -70,6 +75,7 @@ async function validateOwner(db, { landlordId, ownerUserId: userId, leaseId, typ
 
 export function createDocument(dependencies, fields) {
   const { landlordId, leaseId, fileKey } = fields;
+  validateExpiryDate(fields);
   return runInTransaction(dependencies.db, async (transaction) => {
     // The lock keeps the tenants unchanged until they are recorded as signers.
     if (leaseId) await lockLease(transaction, { landlordId, leaseId });
@@ -99,16 +105,17 @@ function assertFileIsReplaceable({ status, submittedAt, inspectionId }) {
 }
 
 export function updateDocument(dependencies, { landlordId, documentId, changes }) {
-  const { fileKey, ...textChanges } = changes;
+  const { fileKey, ...fieldChanges } = changes;
   return runInTransaction(dependencies.db, async (transaction) => {
     const transactionDependencies = { ...dependencies, db: transaction };
     const { leaseId } = await getDocument(transactionDependencies, { landlordId, documentId });
     if (leaseId) await lockLease(transaction, { landlordId, leaseId });
     const document = {
       ...(await lockDocument(transaction, { landlordId, documentId })),
-      ...textChanges,
+      ...fieldChanges,
       updatedAt: dependencies.clock.getCurrentTime(),
     };
+    validateExpiryDate(document);
     await assertHasNoSignature(transaction, document);
 
     if (fileKey && fileKey !== document.fileKey) {

@@ -1,11 +1,14 @@
 import { idParamsSchema } from '../../http/fieldSchemas.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { SIGNATURE_ERRORS } from '../documents/documents.routes.js';
+import { createAddendum } from './addenda.service.js';
 import {
+  addendumSchema,
   inspectionChangesSchema,
   inspectionListQuerySchema,
   inspectionSchema,
   inspectionSignatureSchema,
+  newAddendumSchema,
   newInspectionSchema,
 } from './inspections.schemas.js';
 import {
@@ -60,6 +63,23 @@ export const inspectionRoutes = [
   },
   {
     method: 'post',
+    path: '/inspections/:id/addenda',
+    operationId: 'createAddendum',
+    summary: 'Add a dated addendum to a move-in inspection, until its `addendumDeadline`',
+    access: 'tenant',
+    params: idParamsSchema,
+    body: newAddendumSchema,
+    acceptsIdempotencyKey: true,
+    response: { status: 201, schema: addendumSchema },
+    errors: {
+      404: ['file_not_found'],
+      409: ['addendum_period_closed', 'addendum_limit_reached', 'lease_ended'],
+    },
+    handle: (dependencies, { caller: { landlordId, userId }, params, body }) =>
+      createAddendum(dependencies, { ...body, landlordId, userId, inspectionId: params.id }),
+  },
+  {
+    method: 'post',
     path: '/admin/inspections',
     operationId: 'adminCreateInspection',
     summary: 'Create an inspection, as a draft or published',
@@ -106,7 +126,7 @@ export const inspectionRoutes = [
     response: { status: 200, schema: inspectionSchema },
     errors: {
       404: ['file_not_found'],
-      409: ['document_frozen', 'no_signers'],
+      409: ['document_frozen', 'inspection_has_addenda', 'no_signers'],
       503: ['file_store_unavailable'],
     },
     handle: (dependencies, { caller: { landlordId }, params, body }) =>
@@ -132,11 +152,11 @@ export const inspectionRoutes = [
     method: 'delete',
     path: '/admin/inspections/:id',
     operationId: 'adminDeleteInspection',
-    summary: 'Delete an inspection that is not fully signed',
+    summary: 'Delete an inspection that is not fully signed and has no addendum',
     access: 'admin',
     params: idParamsSchema,
     response: { status: 204 },
-    errors: { 409: ['document_frozen'] },
+    errors: { 409: ['document_frozen', 'inspection_has_addenda'] },
     handle: (dependencies, { caller, params }) =>
       deleteInspection(dependencies, { landlordId: caller.landlordId, inspectionId: params.id }),
   },

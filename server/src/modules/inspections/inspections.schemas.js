@@ -1,10 +1,17 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { dateSchema, idSchema, labelSchema, timestampSchema } from '../../http/fieldSchemas.js';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  labelSchema,
+  timestampSchema,
+} from '../../http/fieldSchemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
   documentSchema,
   inspectionKindSchema,
+  MAX_NOTE_LENGTH,
   newSignatureSchema,
   optionalNoteSchema,
 } from '../documents/documents.schemas.js';
@@ -17,6 +24,7 @@ const MAX_METER_READING_COUNT = 20;
 const MAX_METER_VALUE = 999_999_999;
 const MAX_KEY_TYPE_COUNT = 20;
 const MAX_KEY_COUNT = 99;
+const MAX_ADDENDUM_PHOTO_COUNT = 10;
 
 const conditionSchema = z.enum(['new', 'good', 'worn', 'damaged']);
 
@@ -38,6 +46,39 @@ const roomSchema = z
     photos: z.array(fileSchema),
   })
   .meta({ id: 'InspectionRoom' });
+
+export const addendumSchema = z
+  .object({
+    id: idSchema,
+    userId: idSchema.nullable(),
+    fullName: z.string().nullable().meta({ description: 'Null once the account is deleted.' }),
+    text: z.string(),
+    photos: z.array(fileSchema),
+    date: dateSchema.meta({ description: "The date of `createdAt` in the landlord's time zone." }),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Addendum' });
+
+/** A side is null when its report does not have the item. */
+function createPairSchema(itemSchema) {
+  const sideSchema = z.union([itemSchema, z.null()]);
+  return z.object({ moveIn: sideSchema, moveOut: sideSchema });
+}
+
+const comparisonSchema = z
+  .object({
+    moveInId: idSchema,
+    moveInDate: dateSchema,
+    rooms: z.array(
+      createPairSchema(roomSchema).extend({
+        change: z.enum(['worse', 'better', 'same', 'only_move_in', 'only_move_out']),
+      }),
+    ),
+    meterReadings: z.array(createPairSchema(meterReadingSchema)),
+    keys: z.array(createPairSchema(keySchema)),
+    addenda: z.array(addendumSchema).meta({ description: 'Those of the move-in inspection.' }),
+  })
+  .meta({ id: 'InspectionComparison' });
 
 export const inspectionSchema = documentSchema
   .pick({
@@ -65,6 +106,14 @@ export const inspectionSchema = documentSchema
     keys: z.array(keySchema),
     tenantRemarks: z.string().nullable().meta({
       description: "The calling tenant's remarks. `signatures` has those of each signer.",
+    }),
+    addenda: z.array(addendumSchema),
+    addendumDeadline: dateSchema.nullable().meta({
+      description: 'The last day on which a move-in inspection takes an addendum.',
+    }),
+    canAddAddendum: z.boolean().meta({ description: 'The calling tenant can add one today.' }),
+    comparison: z.union([comparisonSchema, z.null()]).meta({
+      description: 'Set on a move-out when the caller can read a published move-in of the lease.',
     }),
     documentId: idSchema.nullable(),
     createdAt: timestampSchema,
@@ -107,5 +156,10 @@ export const newInspectionSchema = contentSchema.extend({
 export const inspectionChangesSchema = contentSchema.partial();
 
 export const inspectionSignatureSchema = newSignatureSchema.extend({ remarks: optionalNoteSchema });
+
+export const newAddendumSchema = z.strictObject({
+  text: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
+  photoKeys: z.array(idSchema).max(MAX_ADDENDUM_PHOTO_COUNT).default([]),
+});
 
 export const inspectionListQuerySchema = pageQuerySchema.extend({ leaseId: idSchema.optional() });

@@ -2,16 +2,16 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, requireRecord } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { recordActivity } from '../activity/activity.service.js';
-import { deleteUnreferencedFiles, presentDocumentFiles } from '../documents/documentFiles.js';
+import { deleteUnreferencedFiles } from '../documents/documentFiles.js';
 import {
   assertHasNoSignature,
   lockDocument,
   removeDocument,
 } from '../documents/documentLifecycle.js';
 import { signDocument } from '../documents/signatures.service.js';
-import { presentFile } from '../files/signedUrls.js';
 import { lockLease } from '../leases/leases.service.js';
 import { listPhotoKeys, saveInspectionPhotos } from './inspectionPhotos.js';
+import { presentInspection } from './inspectionPresenter.js';
 import {
   findInspection,
   findUserInspection,
@@ -20,14 +20,6 @@ import {
 } from './inspectionQueries.js';
 import { publishReport, republishReport } from './inspectionReport.js';
 import { deleteInspectionRow, insertInspection, saveInspection } from './inspections.repository.js';
-
-function presentInspection(dependencies, { photosByKey, ...row }) {
-  const rooms = row.rooms.map((room) => ({
-    ...room,
-    photos: room.photoKeys.map((fileKey) => presentFile(dependencies, photosByKey[fileKey])),
-  }));
-  return { ...presentDocumentFiles(dependencies, row), rooms };
-}
 
 function buildInspectionPage(dependencies, rows, page) {
   const inspections = rows.map((row) => presentInspection(dependencies, row));
@@ -40,7 +32,8 @@ export async function getInspection(dependencies, { landlordId, inspectionId }) 
 }
 
 export async function getUserInspection(dependencies, { userId, inspectionId }) {
-  const row = await findUserInspection(dependencies.db, { userId, inspectionId });
+  const currentTime = dependencies.clock.getCurrentTime();
+  const row = await findUserInspection(dependencies.db, { userId, inspectionId, currentTime });
   return presentInspection(dependencies, requireRecord(row, 'inspection'));
 }
 
@@ -50,7 +43,8 @@ export async function listInspections(dependencies, parameters) {
 }
 
 export async function listUserInspections(dependencies, parameters) {
-  const rows = await selectUserInspections(dependencies.db, parameters);
+  const currentTime = dependencies.clock.getCurrentTime();
+  const rows = await selectUserInspections(dependencies.db, { ...parameters, currentTime });
   return buildInspectionPage(dependencies, rows, parameters);
 }
 
@@ -70,7 +64,7 @@ function recordInspectionActivity({ db, clock }, { id: subjectId, landlordId, le
  * Runs `operation(transactionDependencies, { inspection, document })` under the lock of the lease,
  * which also keeps the signers unchanged. `document` is locked, or null for a draft.
  */
-function runWithLockedInspection(dependencies, { landlordId, inspectionId }, operation) {
+export function runWithLockedInspection(dependencies, { landlordId, inspectionId }, operation) {
   return runInTransaction(dependencies.db, async (transaction) => {
     const transactionDependencies = { ...dependencies, db: transaction };
     const { leaseId } = await getInspection(transactionDependencies, { landlordId, inspectionId });
@@ -103,6 +97,15 @@ export function createInspection(dependencies, { status, ...fields }) {
   });
 }
 
+function assertHasNoAddendum({ addenda }) {
+  if (addenda.length > 0) {
+    throw new ConflictError(
+      'inspection_has_addenda',
+      'inspection has addenda, so it cannot be deleted and kind must stay "move_in"',
+    );
+  }
+}
+
 export function updateInspection(dependencies, { changes, ...ids }) {
   return runWithLockedInspection(dependencies, ids, async (transactionDependencies, records) => {
     const { db: transaction } = transactionDependencies;
@@ -110,6 +113,7 @@ export function updateInspection(dependencies, { changes, ...ids }) {
     if (document) await assertHasNoSignature(transaction, document);
 
     const inspection = { ...records.inspection, ...changes };
+    if (inspection.kind !== 'move_in') assertHasNoAddendum(inspection);
     await saveInspection(transaction, inspection);
     await saveInspectionPhotos(transaction, inspection);
     await recordInspectionActivity(transactionDependencies, inspection, 'inspection.updated');
@@ -136,6 +140,7 @@ export function deleteInspection(dependencies, ids) {
   return runWithLockedInspection(dependencies, ids, async (transactionDependencies, records) => {
     const { db: transaction, clock } = transactionDependencies;
     const { inspection, document } = records;
+    assertHasNoAddendum(inspection);
     if (document)
       await removeDocument(transaction, document, { deletedAt: clock.getCurrentTime() });
     await deleteInspectionRow(transaction, { inspectionId: inspection.id });

@@ -1,6 +1,6 @@
 import { idParamsSchema } from '../../http/fieldSchemas.js';
 import { documentSchema } from '../documents/documents.schemas.js';
-import { rejectionSchema, submissionSchema } from './submissions.schemas.js';
+import { acceptanceSchema, rejectionSchema, submissionSchema } from './submissions.schemas.js';
 import { acceptSubmission, rejectSubmission, submitDocument } from './submissions.service.js';
 
 export const submissionRoutes = [
@@ -28,13 +28,14 @@ export const submissionRoutes = [
     method: 'post',
     path: '/admin/documents/:id/acceptance',
     operationId: 'adminAcceptDocument',
-    summary: 'Accept a submitted document',
+    summary: 'Accept a submitted document, with the expiry date of a certificate',
     access: 'admin',
     params: idParamsSchema,
+    body: acceptanceSchema,
     response: { status: 200, schema: documentSchema },
     errors: { 409: ['document_not_submitted'] },
-    handle: (dependencies, { caller, params }) =>
-      acceptSubmission(dependencies, { landlordId: caller.landlordId, documentId: params.id }),
+    handle: (dependencies, { caller: { landlordId }, params, body }) =>
+      acceptSubmission(dependencies, { landlordId, documentId: params.id, changes: body }),
   },
   {
     method: 'post',

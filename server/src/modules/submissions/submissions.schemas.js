@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../http/fieldSchemas.js';
-import { MAX_NOTE_LENGTH } from '../documents/documents.schemas.js';
+import { expiryDateSchema, MAX_NOTE_LENGTH } from '../documents/documents.schemas.js';
 
 const MAX_SUBMISSION_FILE_COUNT = 20;
 
@@ -11,6 +11,8 @@ export const submissionSchema = z.strictObject({
     .max(MAX_SUBMISSION_FILE_COUNT)
     .meta({ description: 'Images and PDFs, in page order.' }),
 });
+
+export const acceptanceSchema = z.strictObject({ expiryDate: expiryDateSchema.optional() });
 
 export const rejectionSchema = z.strictObject({
   note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),

@@ -11,6 +11,7 @@ import {
   notifyReaders,
   recordDocumentChange,
 } from '../documents/documentEvents.js';
+import { validateExpiryDate } from '../documents/documentExpiry.js';
 import { deleteUnreferencedFiles } from '../documents/documentFiles.js';
 import { lockDocument } from '../documents/documentLifecycle.js';
 import { saveDocument } from '../documents/documents.repository.js';
@@ -81,7 +82,7 @@ export function submitDocument(dependencies, { landlordId, userId, documentId, f
   });
 }
 
-function reviewSubmission(dependencies, { landlordId, documentId, event, status, rejectionNote }) {
+function reviewSubmission(dependencies, { landlordId, documentId, event, changes }) {
   return runInTransaction(dependencies.db, async (transaction) => {
     const transactionDependencies = { ...dependencies, db: transaction };
     const { document, application } = await lockDocumentWithApplication(transactionDependencies, {
@@ -96,24 +97,25 @@ function reviewSubmission(dependencies, { landlordId, documentId, event, status,
     }
 
     const updatedAt = dependencies.clock.getCurrentTime();
-    const rejectedAt = rejectionNote ? updatedAt : null;
-    const reviewedDocument = { ...document, status, rejectionNote, rejectedAt, updatedAt };
+    const rejectedAt = changes.rejectionNote ? updatedAt : null;
+    const reviewedDocument = { ...document, ...changes, rejectedAt, updatedAt };
+    validateExpiryDate(reviewedDocument);
     await saveDocument(transaction, reviewedDocument);
     await recordDocumentChange(transaction, reviewedDocument, { type: `document.${event}` });
     await notifyReaders(transaction, reviewedDocument, { event });
-    if (application && status === 'requested') {
+    if (application && changes.status === 'requested') {
       await markIncompleteUnlessDecided(transaction, application, { changedAt: updatedAt });
     }
     return getDocument(transactionDependencies, { landlordId, documentId });
   });
 }
 
-export function acceptSubmission(dependencies, { landlordId, documentId }) {
+export function acceptSubmission(dependencies, { landlordId, documentId, changes }) {
   return reviewSubmission(dependencies, {
     landlordId,
     documentId,
     event: 'accepted',
-    status: 'available',
+    changes: { ...changes, status: 'available' },
   });
 }
 
@@ -122,7 +124,6 @@ export function rejectSubmission(dependencies, { landlordId, documentId, note, i
     landlordId,
     documentId,
     event: 'rejected',
-    status: isFinal ? 'rejected' : 'requested',
-    rejectionNote: note,
+    changes: { status: isFinal ? 'rejected' : 'requested', rejectionNote: note },
   });
 }

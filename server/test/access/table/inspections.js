@@ -11,8 +11,12 @@ const INSPECTION_FIELDS = {
   meterReadings: [{ type: 'gas', value: 12, unit: 'm3' }],
   keys: [{ label: 'Front door', count: 2 }],
 };
+const ADDENDUM_FIELDS = { text: 'The blind sticks.', photoKeys: [] };
 
 const withPublished = { createTarget: ({ tenant }) => createInspection(tenant) };
+const withRecent = {
+  createTarget: ({ tenant }) => createInspection(tenant, { date: '2027-01-08' }),
+};
 const withDraft = { createTarget: ({ tenant }) => createInspection(tenant, { status: 'draft' }) };
 
 function buildInspectionWithLandlordPhoto({ inspection }, user) {
@@ -24,6 +28,7 @@ export const inspectionRows = [
   ['listInspections', LEASE_ROUTE, queryLease],
   ['getInspection', LEASE_ROUTE, nameRecord('inspection')],
   ['signInspection', LEASE_ROUTE, buildSignature, withPublished],
+  ['createAddendum', LEASE_ROUTE, nameRecord('target', ADDENDUM_FIELDS), withRecent],
   [
     'adminCreateInspection',
     LANDLORD_ONLY,
