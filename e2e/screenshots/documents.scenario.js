@@ -1,7 +1,7 @@
 import { LOGINS } from '../../server/dev/seed/logins';
 import { buildScanPdf } from '../../server/test/support/scanPdf';
-import { inviteTenant } from '../../test/server/backOffice';
-import { requestDocument } from '../../test/server/documents';
+import { getLandlordDate, inviteTenant } from '../../test/server/backOffice';
+import { requestDocument, sendDocument } from '../../test/server/documents';
 import { chooseFiles, drawSignature } from '../support/documents';
 import { getSeededUser, test } from './fixtures';
 
@@ -114,4 +114,28 @@ test('a new lease and its first request', async ({ app, captureScreen }) => {
   await app.pressButton(app.t('common.notifications'));
   await app.getText(app.t('notifications.document.requested')).first().click();
   await captureScreen('document-requested', app.getText(app.t('documents.viewer.requested')));
+});
+
+test('certificates that expire', async ({ app, captureScreen }) => {
+  const { t } = app;
+  const tenant = await getSeededUser('tilleul', 'theo');
+  const fields = { type: 'certificate', status: 'available' };
+  await sendDocument(tenant, {
+    ...fields,
+    title: 'Boiler service',
+    expiryDate: getLandlordDate(200),
+  });
+  await sendDocument(tenant, {
+    ...fields,
+    title: 'Chimney sweep',
+    expiryDate: getLandlordDate(-1),
+  });
+  await app.signIn(tenant.email);
+  await app.pressTab(t('common.tabs.Documents'));
+  const chip = app.getText(t('documents.status.expires_soon'));
+  await chip.scrollIntoViewIfNeeded();
+  await captureScreen('documents-expiry', chip);
+
+  await chip.click();
+  await captureScreen('document-expires-soon', app.getText(t('files.pagePosition')));
 });

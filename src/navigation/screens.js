@@ -9,6 +9,7 @@ import { PhotoViewerScreen } from '../features/files/screens/PhotoViewerScreen';
 import { IncidentScreen } from '../features/incidents/screens/IncidentScreen';
 import { NewIncidentScreen } from '../features/incidents/screens/NewIncidentScreen';
 import { InspectionScreen } from '../features/inspections/screens/InspectionScreen';
+import { NewAddendumScreen } from '../features/inspections/screens/NewAddendumScreen';
 import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
 import { BankTransferScreen } from '../features/payments/screens/BankTransferScreen';
 import { PaymentScreen } from '../features/payments/screens/PaymentScreen';
@@ -71,6 +72,7 @@ export const TENANT_SCREENS = [
   { name: 'NewIncident', component: NewIncidentScreen, options: FORM_OPTIONS },
   { name: 'Incident', component: IncidentScreen },
   { name: 'Inspection', component: InspectionScreen },
+  { name: 'NewAddendum', component: NewAddendumScreen, options: FORM_OPTIONS },
   { name: 'Residence', component: ResidenceScreen },
   { name: 'Settings', component: SettingsScreen },
   ...SHARED_SCREENS,

@@ -52,7 +52,7 @@ export async function signRecord({ api }, path, fields) {
   return api.post(`${path}/signatures`, { imageKey, docHash, ...fields });
 }
 
-export async function publishInspection({ admin, lease }) {
+export async function publishInspection({ admin, lease }, fields) {
   const photoKeys = [await uploadImage(admin, '/admin/files')];
   return admin.post('/admin/inspections', {
     leaseId: lease.id,
@@ -62,6 +62,7 @@ export async function publishInspection({ admin, lease }) {
     rooms: [{ room: 'Kitchen', condition: 'worn', notes: 'Limescale on the tap.', photoKeys }],
     meterReadings: [{ type: 'cold_water', value: 1412.68, unit: 'm3' }],
     keys: [{ label: 'Front door', count: 2 }],
+    ...fields,
   });
 }
 

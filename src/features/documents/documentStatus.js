@@ -17,6 +17,9 @@ export const DOCUMENT_STATUS_STYLES = {
   signed: { tone: 'success' },
   accepted: { tone: 'success' },
   rejected: { tone: 'danger' },
+  valid: { tone: 'success' },
+  expires_soon: { tone: 'warning' },
+  expired: { tone: 'danger' },
 };
 
 /** Tells apart the outcomes of a submission, which reuse "requested" and "available". */
@@ -24,4 +27,10 @@ export function getDisplayStatus({ status, rejectedAt, submittedAt }) {
   if (status === 'requested' && rejectedAt) return 'requested_again';
   if (status === 'available' && submittedAt) return 'accepted';
   return status;
+}
+
+/** Once nothing is awaited of a certificate, its expiry replaces its display status. */
+export function getStatusWithExpiry(document) {
+  const isSettled = document.status === 'available' || Boolean(document.signedAt);
+  return isSettled && document.expiryStatus ? document.expiryStatus : getDisplayStatus(document);
 }

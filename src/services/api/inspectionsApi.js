@@ -1,4 +1,4 @@
-/** @import { Inspection } from '../apiTypes' */
+/** @import { Addendum, Inspection } from '../apiTypes' */
 
 export function createInspectionsApi(httpClient) {
   return {
@@ -8,5 +8,11 @@ export function createInspectionsApi(httpClient) {
     /** @returns {Promise<Inspection>} */
     signInspection: (inspectionId, { imageKey, docHash, remarks }) =>
       httpClient.post(`/inspections/${inspectionId}/signatures`, { imageKey, docHash, remarks }),
+
+    /** @returns {Promise<Addendum>} */
+    createAddendum: (inspectionId, { body, idempotencyKey }) =>
+      httpClient.post(`/inspections/${inspectionId}/addenda`, body, {
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
   };
 }

@@ -4,7 +4,12 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/text';
-import { DOCUMENT_STATUS_STYLES, DOCUMENT_TYPE_ICONS, getDisplayStatus } from '../documentStatus';
+import {
+  DOCUMENT_STATUS_STYLES,
+  DOCUMENT_TYPE_ICONS,
+  getDisplayStatus,
+  getStatusWithExpiry,
+} from '../documentStatus';
 import { getDocumentTitle } from '../documentTitle';
 import { DocumentStatusChip } from './DocumentStatusChip';
 
@@ -17,6 +22,9 @@ function describeDocument(document, { t, formatShortDate }) {
   if (inspection) {
     const roomCount = t('inspections:roomCount', { count: inspection.roomCount });
     return joinDetails(roomCount, formatShortDate(inspection.date));
+  }
+  if (document.expiryDate) {
+    return t('row.validUntil', { date: formatShortDate(document.expiryDate) });
   }
   if (type === 'identity') return t('row.private');
 
@@ -36,7 +44,7 @@ export function DocumentRow({ document }) {
   const { formatShortDate } = useFormatters();
   const navigation = useNavigation();
   const { id: documentId, inspection, needsAction } = document;
-  const status = getDisplayStatus(document);
+  const status = getStatusWithExpiry(document);
   const tileProps = needsAction
     ? DOCUMENT_STATUS_STYLES[status]
     : { icon: DOCUMENT_TYPE_ICONS[document.type] };

@@ -5,17 +5,18 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { SCREEN_PADDING } from '../../../styles/metrics';
-import { getDisplayStatus } from '../documentStatus';
+import { getStatusWithExpiry } from '../documentStatus';
 import { DocumentStatusChip } from './DocumentStatusChip';
 
 function describeStatus(document, { t, formatLongDate }) {
-  const status = getDisplayStatus(document);
+  const status = getStatusWithExpiry(document);
   if (status === 'signed' && document.awaitedSigners.length > 0) {
     const names = document.awaitedSigners.map((signer) => signer.fullName).join(', ');
     return t('banner.awaitingSigners', { names });
   }
   return t(`banner.${status}`, {
     date: formatLongDate(document.signedAt ?? document.submittedAt ?? document.publishedAt),
+    expiryDate: document.expiryDate && formatLongDate(document.expiryDate),
     note: document.requestedNote,
   });
 }
@@ -25,7 +26,7 @@ export function DocumentStatusBanner({ document }) {
   const { formatLongDate } = useFormatters();
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactLayout();
-  const status = getDisplayStatus(document);
+  const status = getStatusWithExpiry(document);
   if (status === 'available') return null;
 
   return (

@@ -1,25 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { AsOfTag } from '../../../components/AsOfTag';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { AddendumList } from './addenda/AddendumList';
+import { AddendumPrompt } from './addenda/AddendumPrompt';
+import { ComparedFindings } from './comparison/ComparedFindings';
+import { InspectionFindings } from './InspectionFindings';
 import { InspectionSummary } from './InspectionSummary';
-import { MeterRow } from './MeterRow';
-import { RoomCard } from './RoomCard';
+import { LabeledRows } from './LabeledRows';
 import { SignerRow } from './SignerRow';
-
-function LabeledRows({ label, children }) {
-  if (children.length === 0) return null;
-  return (
-    <View>
-      <SectionLabel label={label} />
-      <RowGroup>{children}</RowGroup>
-    </View>
-  );
-}
 
 export function InspectionReport({ inspectionQuery }) {
   const { t } = useTranslation('inspections');
@@ -30,29 +17,18 @@ export function InspectionReport({ inspectionQuery }) {
     <>
       <AsOfTag query={inspectionQuery} />
       <InspectionSummary inspection={inspection} />
-      {inspection.rooms.map((room, index) => (
-        <RoomCard key={index} room={room} />
-      ))}
-      <LabeledRows label={t('meters')}>
-        {inspection.meterReadings.map((reading, index) => (
-          <MeterRow key={index} reading={reading} />
-        ))}
-      </LabeledRows>
-      <LabeledRows label={t('keys')}>
-        {inspection.keys.map(({ label, count }, index) => (
-          <ListRow
-            key={index}
-            leading={<IconTile icon="key-outline" />}
-            title={label}
-            trailing={<AppText weight="bold">× {count}</AppText>}
-          />
-        ))}
-      </LabeledRows>
+      {inspection.canAddAddendum && <AddendumPrompt inspection={inspection} />}
+      {inspection.comparison ? (
+        <ComparedFindings comparison={inspection.comparison} />
+      ) : (
+        <InspectionFindings inspection={inspection} />
+      )}
       <LabeledRows label={t('signatures')}>
         {signers.map((signer, index) => (
           <SignerRow key={index} signer={signer} />
         ))}
       </LabeledRows>
+      <AddendumList label={t('addendum.list')} addenda={inspection.addenda} />
     </>
   );
 }

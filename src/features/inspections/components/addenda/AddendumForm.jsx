@@ -1,0 +1,77 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { PermissionSheet } from '../../../../components/attachments/PermissionSheet';
+import { Button } from '../../../../components/Button';
+import { FormLayout } from '../../../../components/FormLayout';
+import { Notice } from '../../../../components/Notice';
+import { TextField } from '../../../../components/TextField';
+import { useFormatters } from '../../../../hooks/useFormatters';
+import { ADDENDUM_LIMITS, findAddendumTextError } from '../../addendumRules';
+import { useAddendumForm } from '../../hooks/useAddendumForm';
+import { AddendumPhotos } from './AddendumPhotos';
+
+/** It stays on screen after the deadline, so that the user can copy an unsent text. */
+export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendum }, onSent }) {
+  const { t } = useTranslation('inspections');
+  const { formatLongDate } = useFormatters();
+  const { text, setText, photos, isSending, sendAddendum } = useAddendumForm(id);
+  const [isErrorShown, setIsErrorShown] = useState(false);
+  const scrollViewRef = useRef(null);
+  const textError = findAddendumTextError(text);
+  const textErrorMessage = textError && t(`addendum.errors.${textError}`, ADDENDUM_LIMITS);
+
+  function handleSubmit() {
+    setIsErrorShown(textError !== null);
+    if (textError) {
+      scrollViewRef.current.scrollTo({ y: 0 });
+      return;
+    }
+    // The photos, at the end, show the progress of their uploads.
+    Keyboard.dismiss();
+    scrollViewRef.current.scrollToEnd();
+    sendAddendum({ onSuccess: onSent });
+  }
+
+  return (
+    <>
+      <FormLayout
+        ref={scrollViewRef}
+        footer={
+          <Button
+            label={t('addendum.send')}
+            isBusy={isSending}
+            disabled={!canAddAddendum || photos.isPicking}
+            onPress={handleSubmit}
+          />
+        }
+      >
+        {canAddAddendum ? (
+          <Notice
+            icon="calendar-clock-outline"
+            message={t('addendum.explanation', { date: formatLongDate(addendumDeadline) })}
+          />
+        ) : (
+          <Notice
+            tone="warning"
+            icon="calendar-remove-outline"
+            message={t('addendum.closed')}
+            isAlert
+          />
+        )}
+        <TextField
+          label={t('addendum.text')}
+          placeholder={t('addendum.textPlaceholder')}
+          value={text}
+          onChangeText={setText}
+          error={isErrorShown ? textErrorMessage : null}
+          characterLimit={ADDENDUM_LIMITS.maxTextLength}
+          readOnly={isSending}
+          multiline
+        />
+        <AddendumPhotos photos={photos} disabled={isSending || !canAddAddendum} />
+      </FormLayout>
+      <PermissionSheet {...photos.permissionSheetProps} />
+    </>
+  );
+}

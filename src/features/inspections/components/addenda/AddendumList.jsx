@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../../../components/IconTile';
+import { ListRow } from '../../../../components/ListRow';
+import { useAccount } from '../../../../contexts/AccountContext';
+import { useFormatters } from '../../../../hooks/useFormatters';
+import { CARD_PADDING } from '../../../../styles/metrics';
+import { LabeledRows } from '../LabeledRows';
+import { Observation } from '../Observation';
+
+export function AddendumList({ label, addenda }) {
+  const { t } = useTranslation('inspections');
+  const { formatLongDate } = useFormatters();
+  const account = useAccount();
+
+  function formatAuthor({ userId, fullName }) {
+    if (userId === account.id) return t('you', { name: fullName });
+    return fullName ?? t('addendum.formerTenant');
+  }
+
+  return (
+    <LabeledRows label={label}>
+      {addenda.map((addendum) => (
+        <View key={addendum.id}>
+          <ListRow
+            leading={<IconTile icon="note-edit-outline" />}
+            title={formatAuthor(addendum)}
+            subtitle={t('addendum.addedOn', { date: formatLongDate(addendum.date) })}
+          />
+          <View style={styles.content}>
+            <Observation notes={addendum.text} photos={addendum.photos} />
+          </View>
+        </View>
+      ))}
+    </LabeledRows>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 6, padding: CARD_PADDING, paddingTop: 0 },
+});
