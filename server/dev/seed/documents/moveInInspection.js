@@ -33,7 +33,7 @@ const ROOMS = [
   },
 ];
 
-export async function uploadRoomPhotos(admin, { imageNames, ...room }) {
+async function uploadRoomPhotos(admin, { imageNames, ...room }) {
   const photoKeys = [];
   for (const imageName of imageNames) {
     const { fileKey } = await admin.upload('/admin/files', await renderImage(imageName));
@@ -42,13 +42,20 @@ export async function uploadRoomPhotos(admin, { imageNames, ...room }) {
   return { ...room, photoKeys };
 }
 
+/** Uploads one at a time, because the seed's requests share one database connection. */
+export async function buildRooms(admin, roomTemplates) {
+  const rooms = [];
+  for (const template of roomTemplates) rooms.push(await uploadRoomPhotos(admin, template));
+  return rooms;
+}
+
 export async function publishMoveInInspection({ admin, lease }, meterReadings) {
   return admin.post('/admin/inspections', {
     leaseId: lease.id,
     kind: 'move_in',
     date: lease.startDate,
     status: 'to_sign',
-    rooms: await Promise.all(ROOMS.map((room) => uploadRoomPhotos(admin, room))),
+    rooms: await buildRooms(admin, ROOMS),
     meterReadings,
     keys: [
       { label: 'Front door', count: lease.tenantIds.length + 1 },

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns';
 import { renderImage } from '../renderImage.js';
 import { signRecord } from './documentActions.js';
-import { publishMoveInInspection, uploadRoomPhotos } from './moveInInspection.js';
+import { buildRooms, publishMoveInInspection } from './moveInInspection.js';
 
 const ELECTRICITY_METER = { type: 'electricity', unit: 'kWh', serialNumber: '0219 6104 7702' };
 const WATER_METER = { type: 'cold_water', unit: 'm3', serialNumber: 'C18-204509' };
@@ -61,7 +61,7 @@ export async function seedFormerTenant(context) {
     kind: 'move_out',
     date: lease.endDate,
     status: 'to_sign',
-    rooms: await Promise.all(MOVE_OUT_ROOMS.map((room) => uploadRoomPhotos(admin, room))),
+    rooms: await buildRooms(admin, MOVE_OUT_ROOMS),
     meterReadings: MOVE_OUT_READINGS,
     keys: [
       { label: 'Front door', count: 1 },
