@@ -23,9 +23,6 @@ CREATE INDEX ON notifications (user_id, created_at) WHERE is_email_pending AND r
 
 -- Withdrawing an invite removes the lease_access row, which hides that lease's notifications.
 CREATE VIEW visible_notifications AS
-SELECT * FROM notifications
-WHERE lease_id IS NULL OR EXISTS (
-  SELECT FROM lease_access
-  WHERE lease_access.user_id = notifications.user_id
-    AND lease_access.lease_id = notifications.lease_id
-);
+SELECT notifications.* FROM notifications
+LEFT JOIN lease_access USING (user_id, lease_id)
+WHERE notifications.lease_id IS NULL OR lease_access.lease_id IS NOT NULL;

@@ -37,3 +37,8 @@ export async function executeStatement(db, statement) {
 export function filterBy(column, value) {
   return value === undefined ? empty : sql`AND ${column} = ${value}`;
 }
+
+/** Returns a scalar subquery with the rows of `query`, so that a list shares one round trip. */
+export function buildJsonArray(query) {
+  return sql`(SELECT coalesce(json_agg(list_row), '[]') FROM (${query}) AS list_row)`;
+}

@@ -6,6 +6,7 @@ import {
   buildNextEvent,
   buildOpenIncidents,
   buildPendingDocuments,
+  buildThreadsClause,
   buildUnreadCounts,
 } from './sections.repository.js';
 
@@ -34,6 +35,7 @@ export function findHome(db, { userId, leaseId, currentTime }) {
   return queryRow(
     db,
     sql`
+      ${buildThreadsClause({ userId })}
       SELECT calendar.today, ${LEASE_SUMMARY_JSON} AS lease, ${LANDLORD_JSON} AS landlord,
         balance.balance_cents,
         greatest(0, balance.balance_cents - upcoming_debits.remaining_cents) AS overdue_cents,
@@ -43,7 +45,7 @@ export function findHome(db, { userId, leaseId, currentTime }) {
         next_due.amount_cents IS NOT NULL AND NOT next_due.is_posted AS is_next_due_amount_estimated,
         ${buildPendingPaymentJson(currentTime)} AS pending_payment,
         ${buildPendingDocuments({ userId, leaseId })} AS pending_documents,
-        ${buildOpenIncidents({ userId, leaseId })} AS open_incidents,
+        ${buildOpenIncidents({ leaseId })} AS open_incidents,
         ${buildNextEvent({ userId, leaseId, currentTime })} AS next_event,
         ${buildUnreadCounts({ userId, leaseId })} AS unread_counts
       FROM lease_access
@@ -60,5 +62,10 @@ export function findHome(db, { userId, leaseId, currentTime }) {
 }
 
 export function findUnreadCounts(db, { userId, leaseId }) {
-  return queryRow(db, sql`SELECT ${buildUnreadCounts({ userId, leaseId })} AS unread_counts`);
+  return queryRow(
+    db,
+    sql`
+      ${buildThreadsClause({ userId })}
+      SELECT ${buildUnreadCounts({ userId, leaseId })} AS unread_counts`,
+  );
 }

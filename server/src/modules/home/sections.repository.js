@@ -20,7 +20,16 @@ export function buildPendingDocuments({ userId, leaseId }) {
   )`;
 }
 
-export function buildOpenIncidents({ userId, leaseId }) {
+/** The WITH clause that `buildOpenIncidents` and `buildUnreadCounts` both read. */
+export function buildThreadsClause({ userId }) {
+  return sql`
+    WITH threads AS MATERIALIZED (
+      SELECT thread_id, thread_type, lease_id, unread_count FROM unread_message_counts
+      WHERE user_id = ${userId}
+    )`;
+}
+
+export function buildOpenIncidents({ leaseId }) {
   return sql`ARRAY(
     SELECT json_build_object(
       'id', id, 'category', category, 'room', room, 'text', text, 'status', status,
@@ -30,9 +39,9 @@ export function buildOpenIncidents({ userId, leaseId }) {
         WHERE incident_id = incidents.id ORDER BY position LIMIT 1
       )
     )
-    FROM unread_message_counts AS thread
-    JOIN incidents ON incidents.id = thread.thread_id
-    WHERE thread.user_id = ${userId} AND thread.lease_id = ${leaseId} AND status <> 'resolved'
+    FROM threads
+    JOIN incidents ON incidents.id = threads.thread_id
+    WHERE incidents.lease_id = ${leaseId} AND status <> 'resolved'
     ORDER BY sequence_number DESC
     LIMIT ${MAX_OPEN_INCIDENT_COUNT}
   )`;
@@ -49,7 +58,6 @@ export function buildUnreadCounts({ userId, leaseId }) {
       'directMessages', sum(unread_count) FILTER (WHERE thread_type = 'direct'),
       'incidentMessages', coalesce(sum(unread_count) FILTER (WHERE lease_id = ${leaseId}), 0)
     )
-    FROM unread_message_counts
-    WHERE user_id = ${userId}
+    FROM threads
   )`;
 }

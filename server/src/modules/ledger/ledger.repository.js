@@ -1,5 +1,5 @@
 import { empty } from 'sql-template-tag';
-import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
+import { buildJsonArray, filterBy, queryRow, sql } from '../../db/queries.js';
 import { buildTimeCursor, paginateByTime } from '../../http/timePagination.js';
 
 /** The end of what `userId` can read of a lease. Without `userId`, the reader is the landlord. */
@@ -11,24 +11,38 @@ export function buildVisibleUntil({ leaseId, userId }) {
   )`;
 }
 
-function buildVisibleEntriesQuery({ leaseId, userId }) {
-  return sql`
-    SELECT entries.*
-    FROM (SELECT ${buildVisibleUntil({ leaseId, userId })} AS visible_until) AS reader
-    CROSS JOIN LATERAL list_ledger_entries(${leaseId}, visible_until) AS entries`;
-}
-
 function filterByYear(year) {
   if (!year) return empty;
   return sql`AND date BETWEEN make_date(${year}, 1, 1) AND make_date(${year}, 12, 31)`;
 }
 
-/** Each filter selects consecutive entries, so running balances start from one opening balance. */
-export function selectLedgerEntries(db, { leaseId, userId, entryId, year, ...page }) {
-  return queryRows(
+// One index probe per year. With EXISTS, the planner could join every entry of a long ledger.
+const LEDGER_YEARS = sql`ARRAY(
+  SELECT year
+  FROM generate_series(
+    (SELECT date_part('year', max(date))::integer FROM entries),
+    (SELECT date_part('year', min(date))::integer FROM entries),
+    -1
+  ) AS year
+  WHERE (SELECT true FROM entries WHERE true ${filterByYear(sql`year`)} LIMIT 1)
+)`;
+
+/**
+ * Returns `{ rows, years }`: the input of `buildPage`, and each year that has an entry.
+ * Each filter selects consecutive entries, so running balances start from one opening balance.
+ */
+export function selectLedger(db, { leaseId, userId, entryId, year, ...page }) {
+  return queryRow(
     db,
     sql`
-      WITH entries AS NOT MATERIALIZED (${buildVisibleEntriesQuery({ leaseId, userId })}),
+      WITH reader AS MATERIALIZED (
+        SELECT ${buildVisibleUntil({ leaseId, userId })} AS visible_until
+      ),
+      -- Unlike a join with reader, a scalar subquery keeps the index order of the entries.
+      entries AS NOT MATERIALIZED (
+        SELECT entries.* FROM (SELECT (SELECT visible_until FROM reader)) AS access
+        CROSS JOIN LATERAL list_ledger_entries(${leaseId}, visible_until) AS entries
+      ),
       page AS (
         SELECT * FROM entries
         WHERE true ${filterBy(sql`id`, entryId)} ${filterByYear(year)}
@@ -39,27 +53,21 @@ export function selectLedgerEntries(db, { leaseId, userId, entryId, year, ...pag
         WHERE (date, sequence_number) < (
           SELECT date, sequence_number FROM page ORDER BY date, sequence_number LIMIT 1
         )
+      ),
+      page_rows AS (
+        SELECT id, lease_id AS "leaseId", date, label, kind, category,
+          amount_cents AS "amountCents", payment_id AS "paymentId",
+          (SELECT balance_cents FROM opening)
+            + sum(amount_cents) OVER (ORDER BY date, sequence_number) AS "runningBalanceCents",
+          (SELECT method FROM payments WHERE payments.id = page.payment_id) AS "paymentMethod",
+          kind = 'payment' AND EXISTS (
+            SELECT FROM entries WHERE payment_id = page.payment_id AND kind = 'adjustment'
+          ) AS "isReversed",
+          ${buildTimeCursor(sql`date`)} AS cursor
+        FROM page
+        ORDER BY date DESC, sequence_number DESC
       )
-      SELECT id, lease_id, date, label, kind, category, amount_cents, payment_id,
-        (SELECT balance_cents FROM opening)
-          + sum(amount_cents) OVER (ORDER BY date, sequence_number) AS running_balance_cents,
-        (SELECT method FROM payments WHERE payments.id = page.payment_id) AS payment_method,
-        kind = 'payment' AND EXISTS (
-          SELECT FROM entries WHERE payment_id = page.payment_id AND kind = 'adjustment'
-        ) AS is_reversed,
-        ${buildTimeCursor(sql`date`)} AS cursor
-      FROM page
-      ORDER BY date DESC, sequence_number DESC`,
-  );
-}
-
-export function selectLedgerYears(db, { leaseId, userId }) {
-  return queryColumn(
-    db,
-    sql`
-      SELECT DISTINCT date_part('year', date)::integer AS year
-      FROM (${buildVisibleEntriesQuery({ leaseId, userId })}) AS entries
-      ORDER BY year DESC`,
+      SELECT ${buildJsonArray(sql`SELECT * FROM page_rows`)} AS rows, ${LEDGER_YEARS} AS years`,
   );
 }
 
@@ -74,6 +82,7 @@ export function findEntryLease(db, { landlordId, entryId }) {
 }
 
 export function selectBalance(db, { leaseId, userId }) {
+  // Unpaid debits sum to a positive balance, so a settled ledger needs no read of its allocations.
   return queryRow(
     db,
     sql`
@@ -84,7 +93,7 @@ export function selectBalance(db, { leaseId, userId }) {
             'remainingCents', remaining_cents
           )
           FROM list_debits(${leaseId}, visible_until)
-          WHERE remaining_cents > 0
+          WHERE balance_cents > 0 AND remaining_cents > 0
           ORDER BY date, sequence_number
         ) AS open_items
       FROM (SELECT ${buildVisibleUntil({ leaseId, userId })} AS visible_until) AS reader

@@ -4,12 +4,7 @@ import { buildPage } from '../../http/pagination.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { getLease, lockLease, publishLeaseEvent } from '../leases/leases.service.js';
 import { postLedgerEntry } from './allocations.service.js';
-import {
-  findEntryLease,
-  selectBalance,
-  selectLedgerEntries,
-  selectLedgerYears,
-} from './ledger.repository.js';
+import { findEntryLease, selectBalance, selectLedger } from './ledger.repository.js';
 
 export function getBalance({ db }, { leaseId, userId }) {
   return selectBalance(db, { leaseId, userId });
@@ -21,8 +16,8 @@ export async function getLandlordBalance(dependencies, { landlordId, leaseId }) 
 }
 
 export async function listLedgerEntries({ db }, parameters) {
-  const rows = await selectLedgerEntries(db, parameters);
-  return { ...buildPage(rows, parameters), years: await selectLedgerYears(db, parameters) };
+  const { rows, years } = await selectLedger(db, parameters);
+  return { ...buildPage(rows, parameters), years };
 }
 
 export async function listLandlordLedgerEntries(dependencies, { landlordId, leaseId, ...query }) {
@@ -32,8 +27,8 @@ export async function listLandlordLedgerEntries(dependencies, { landlordId, leas
 
 export async function getLedgerEntry({ db }, { landlordId, entryId }) {
   const lease = requireRecord(await findEntryLease(db, { landlordId, entryId }), 'ledger entry');
-  const [row] = await selectLedgerEntries(db, { leaseId: lease.id, entryId, limit: 1 });
-  const { cursor, ...entry } = row;
+  const { rows } = await selectLedger(db, { leaseId: lease.id, entryId, limit: 1 });
+  const { cursor, ...entry } = rows[0];
   return entry;
 }
 

@@ -1,4 +1,11 @@
-import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
+import {
+  buildJsonArray,
+  filterBy,
+  queryColumn,
+  queryRow,
+  queryRows,
+  sql,
+} from '../../db/queries.js';
 import { buildTimeCursor, paginateByTime } from '../../http/timePagination.js';
 
 const EMAILED_KINDS = ['due_soon', 'reply', 'document'];
@@ -29,13 +36,19 @@ export function findNotification(db, { userId, notificationId }) {
   );
 }
 
+/** Returns `{ rows, unreadCount }`. `rows` is the input of `buildPage`. */
 export function selectNotifications(db, { userId, ...page }) {
-  return queryRows(
+  const pageQuery = sql`
+    SELECT id, user_id AS "userId", lease_id AS "leaseId", kind, target_type AS "targetType",
+      target_id AS "targetId", details, format_iso_time(read_at) AS "readAt",
+      format_iso_time(created_at) AS "createdAt", ${buildTimeCursor(sql`created_at`)} AS cursor
+    FROM visible_notifications
+    WHERE user_id = ${userId} ${paginateByTime(sql`created_at`, page)}`;
+  return queryRow(
     db,
     sql`
-      SELECT ${NOTIFICATION_COLUMNS}, ${buildTimeCursor(sql`created_at`)} AS cursor
-      FROM visible_notifications AS notifications
-      WHERE user_id = ${userId} ${paginateByTime(sql`created_at`, page)}`,
+      SELECT ${buildJsonArray(pageQuery)} AS rows,
+        ${buildUnreadNotificationCount(userId)} AS unread_count`,
   );
 }
 

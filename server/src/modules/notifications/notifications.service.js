@@ -63,9 +63,8 @@ export async function withdrawNotifications(transaction, { targetId }) {
 }
 
 export async function listNotifications({ db }, parameters) {
-  const page = buildPage(await selectNotifications(db, parameters), parameters);
-  const { unreadCount } = await countUnreadNotifications(db, parameters);
-  return { ...page, unreadCount };
+  const { rows, unreadCount } = await selectNotifications(db, parameters);
+  return { ...buildPage(rows, parameters), unreadCount };
 }
 
 /** Without `notificationId`, marks all of the user's notifications. Returns `{ unreadCount }`. */

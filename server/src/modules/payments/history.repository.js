@@ -12,11 +12,13 @@ const API_COLUMNS = sql`
   ${buildReceiptJson(sql`reader.visible_until`)} AS receipt`;
 
 /** The FROM and WHERE clauses for what `userId` can read, or the landlord without `userId`. */
-function buildVisiblePaymentsSource({ landlordId, userId }) {
-  const visibleUntil = buildVisibleUntil({ leaseId: sql`payments.lease_id`, userId });
+function buildVisiblePaymentsSource({ landlordId, userId, leaseId = sql`payments.lease_id` }) {
+  // OFFSET 0 stops the planner from repeating the subquery at each use of visible_until.
   return sql`
     FROM payments
-    CROSS JOIN LATERAL (SELECT ${visibleUntil} AS visible_until) AS reader
+    CROSS JOIN LATERAL (
+      SELECT ${buildVisibleUntil({ leaseId, userId })} AS visible_until OFFSET 0
+    ) AS reader
     WHERE landlord_id = ${landlordId} AND created_at < reader.visible_until`;
 }
 
@@ -25,7 +27,7 @@ function selectPaymentsWhere(db, { landlordId, userId, leaseId, cursor, limit },
     db,
     sql`
       SELECT ${API_COLUMNS}, ${buildTimeCursor(sql`date`)} AS cursor
-      ${buildVisiblePaymentsSource({ landlordId, userId })}
+      ${buildVisiblePaymentsSource({ landlordId, userId, leaseId })}
         AND (${condition}) ${filterBy(sql`lease_id`, leaseId)}
       ${paginateByTime(sql`date`, { cursor, limit })}`,
   );
