@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import * as landlordsService from '../../src/modules/landlords/landlords.service.js';
-import { createLandlord } from '../support/accounts.js';
+import { createLandlord, inviteTenant } from '../support/accounts.js';
 import { anonymousApi, createClient, listInvalidFields } from '../support/client.js';
-import { buildPdf, requestUrl, uploadLandlordFile } from '../support/files.js';
+import { buildPdf, isFileStored, requestUrl, uploadLandlordFile } from '../support/files.js';
+import { runQueuedJobs } from '../support/jobs.js';
+import { recordPayment } from '../support/payments.js';
 import { server } from '../support/testServer.js';
 
 function patchLandlord(api, changes) {
@@ -55,5 +57,33 @@ describe('PATCH /admin/landlord', () => {
     const response = await patchLandlord(createClient(apiKey), { onlinePaymentEnabled: true });
 
     expect(response.body).toMatchObject({ status: 409, code: 'payment_not_configured' });
+  });
+});
+
+describe('a replaced logo', () => {
+  async function setNewLogo(landlord) {
+    const { fileKey } = await uploadLandlordFile(landlord);
+    await patchLandlord(landlord.api, { logoFileKey: fileKey }).expect(200);
+    await runQueuedJobs();
+    return fileKey;
+  }
+
+  it('is deleted from the file store', async () => {
+    const landlord = await createLandlord();
+    const fileKey = await setNewLogo(landlord);
+
+    await setNewLogo(landlord);
+
+    expect(await isFileStored(fileKey)).toBe(false);
+  });
+
+  it('is kept for a receipt that prints it', async () => {
+    const tenant = await inviteTenant();
+    const fileKey = await setNewLogo(tenant.landlord);
+    await recordPayment(tenant, { amountCents: 75000 });
+
+    await setNewLogo(tenant.landlord);
+
+    expect(await isFileStored(fileKey)).toBe(true);
   });
 });
