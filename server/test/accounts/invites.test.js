@@ -130,3 +130,36 @@ describe('DELETE /admin/invites/:id', () => {
     expect(await getBody(tenant.api, '/me')).toMatchObject({ leases: [] });
   });
 });
+
+describe('a corrected address', () => {
+  async function correctEmail({ landlord, userId }) {
+    const email = generateEmail();
+    await runQueuedJobs();
+    await landlord.api.patch(`/admin/users/${userId}`).send({ email }).expect(200);
+    await runQueuedJobs();
+    return email;
+  }
+
+  it('receives the pending invitation', async () => {
+    const email = await correctEmail(await inviteTenant());
+
+    expect(server.inbox.listMessages(email)).toMatchObject([
+      { subject: 'Tilleul Gestion invites you to Palier' },
+    ]);
+  });
+
+  it('makes an expired invite pending again', async () => {
+    const invitee = await inviteTenant();
+    server.clock.advanceTime({ days: 30 });
+
+    await correctEmail(invitee);
+
+    expect(await getInviteStatus(invitee)).toBe('pending');
+  });
+
+  it('receives no invitation that was already used', async () => {
+    const email = await correctEmail(await createTenant());
+
+    expect(server.inbox.listMessages(email)).toEqual([]);
+  });
+});

@@ -1,8 +1,8 @@
 import { getTranslator } from '../../locales/index.js';
 import { renderEmail } from '../../mail/renderEmail.js';
 import { getMailRecipient } from '../users/users.service.js';
+import { INVITE_TTL_DAYS } from './invitationDelivery.js';
 import { findInvite } from './invites.repository.js';
-import { INVITE_TTL_DAYS } from './invites.service.js';
 
 async function sendInvitationEmail(dependencies, { landlordId, inviteId }) {
   const { db, clock, mailer } = dependencies;

@@ -1,4 +1,4 @@
-import { executeStatement, queryRow, queryRows, sql } from '../../db/queries.js';
+import { executeStatement, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
 import { paginateNewestFirst } from '../../http/pagination.js';
 
 function buildInviteColumns(currentTime) {
@@ -52,6 +52,16 @@ export function markPendingInvitesUsed(db, { userId, usedAt }) {
       UPDATE invites SET used_at = ${usedAt}
       WHERE user_id = ${userId} AND used_at IS NULL AND expires_at > ${usedAt}
       RETURNING ${buildInviteColumns(usedAt)}`,
+  );
+}
+
+export function extendUnusedInvites(db, { userId, expiresAt }) {
+  return queryColumn(
+    db,
+    sql`
+      UPDATE invites SET expires_at = ${expiresAt}
+      WHERE user_id = ${userId} AND used_at IS NULL
+      RETURNING id`,
   );
 }
 

@@ -2,21 +2,19 @@ import { addDays } from 'date-fns/addDays';
 import { runInTransaction } from '../../db/transaction.js';
 import { requireRecord, ValidationError } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
-import { enqueueJob } from '../../jobs/queue.js';
 import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { getApplication } from '../applications/applications.service.js';
 import { upsertLeaseTenant } from '../leases/leases.repository.js';
 import { lockLease } from '../leases/leases.service.js';
 import { markUserActivated, recomputeUserRole, upsertUser } from '../users/users.repository.js';
+import { enqueueInvitationEmail, INVITE_TTL_DAYS } from './invitationDelivery.js';
 import {
   findInvite,
   insertInvite,
   markPendingInvitesUsed,
   selectInvites,
 } from './invites.repository.js';
-
-export const INVITE_TTL_DAYS = 30;
 
 export function recordInviteActivity(transaction, { landlordId, invite, type, createdAt }) {
   const { id: subjectId, leaseId, userId } = invite;
@@ -74,10 +72,7 @@ export function createInvite({ db, clock }, fields) {
       type: 'invite.created',
       createdAt,
     });
-    await enqueueJob(transaction, {
-      name: 'send_invitation_email',
-      payload: { landlordId, inviteId: invite.id },
-    });
+    await enqueueInvitationEmail(transaction, { landlordId, inviteId: invite.id });
     await publishEvent(transaction, { userIds: [user.id], type: 'account.updated' });
     return invite;
   });

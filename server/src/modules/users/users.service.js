@@ -3,6 +3,7 @@ import { ConflictError, requireRecord } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
+import { resendUnusedInvites } from '../invites/invitationDelivery.js';
 import { presentLandlord } from '../landlords/landlords.service.js';
 import { endUserSessions } from '../sessions/sessions.service.js';
 import {
@@ -42,15 +43,19 @@ export function updateUser({ db, clock }, { landlordId, userId, changes }) {
     const updatedUser = { ...user, ...changes };
     await saveUserWithUniqueEmail(transaction, updatedUser);
 
-    // The sessions were verified for the previous address, which may be someone else's.
-    if (updatedUser.email !== user.email) await endUserSessions(transaction, { userId });
+    const currentTime = clock.getCurrentTime();
+    if (updatedUser.email !== user.email) {
+      // The sessions were verified for the previous address, which may be someone else's.
+      await endUserSessions(transaction, { userId });
+      await resendUnusedInvites(transaction, { landlordId, userId, currentTime });
+    }
 
     await recordActivity(transaction, {
       landlordId,
       type: 'user.updated',
       subjectId: userId,
       userId,
-      createdAt: clock.getCurrentTime(),
+      createdAt: currentTime,
     });
     await publishEvent(transaction, { userIds: [userId], type: 'account.updated' });
     return updatedUser;
