@@ -2,7 +2,7 @@ import { executeStatement, filterBy, queryRow, queryRows, sql } from '../../db/q
 import { paginateNewestFirst } from '../../http/pagination.js';
 
 const APPLICATION_COLUMNS = sql`
-  id, user_id, listing_title, status, created_at,
+  id, landlord_id, user_id, listing_title, status, created_at,
   ARRAY(
     SELECT json_build_object(
       'documentId', id, 'label', title, 'type', type, 'status', status,

@@ -26,6 +26,7 @@ const pieceSchema = documentSchema
 export const applicationSchema = z
   .object({
     id: idSchema,
+    landlordId: idSchema,
     userId: idSchema,
     listingTitle: z.string(),
     status: applicationStatusSchema,

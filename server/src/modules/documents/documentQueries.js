@@ -45,7 +45,7 @@ function buildIsPendingCondition(userId) {
 }
 
 const COMMON_COLUMNS = sql`
-  id, owner_user_id, lease_id, application_id, type, title, created_at, published_at,
+  id, landlord_id, owner_user_id, lease_id, application_id, type, title, created_at, published_at,
   submitted_at, rejected_at, signed_at, updated_at, expiry_date, renewed_document_id,
   ${SIGNING_COLUMNS}, personal_user_id IS NOT NULL AS is_personal,
   coalesce(rejection_note, requested_note) AS requested_note,

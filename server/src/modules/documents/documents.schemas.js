@@ -57,6 +57,7 @@ const signatureSchema = z
 export const documentSchema = z
   .object({
     id: idSchema,
+    landlordId: idSchema,
     ownerUserId: idSchema.nullable(),
     leaseId: idSchema.nullable(),
     applicationId: idSchema.nullable(),

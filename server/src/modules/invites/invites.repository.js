@@ -3,7 +3,7 @@ import { paginateNewestFirst } from '../../http/pagination.js';
 
 function buildInviteColumns(currentTime) {
   return sql`
-    id, user_id, role, lease_id, application_id, expires_at, created_at,
+    id, landlord_id, user_id, role, lease_id, application_id, expires_at, created_at,
     (SELECT email FROM users WHERE users.id = invites.user_id) AS email,
     CASE
       WHEN used_at IS NOT NULL THEN 'used'

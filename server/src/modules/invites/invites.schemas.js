@@ -5,6 +5,7 @@ import { roleSchema } from '../users/users.schemas.js';
 export const inviteSchema = z
   .object({
     id: idSchema,
+    landlordId: idSchema,
     userId: idSchema,
     email: z.string(),
     role: roleSchema,

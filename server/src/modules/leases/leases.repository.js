@@ -21,7 +21,7 @@ function buildTenantIdsQuery(leaseId) {
 }
 
 const LEASE_COLUMNS = sql`
-  id, residence_id, unit_label, start_date, end_date, rent_due_day, rent_cents,
+  id, landlord_id, residence_id, unit_label, start_date, end_date, rent_due_day, rent_cents,
   service_charges_cents, payment_reference, status,
   ARRAY(${buildTenantIdsQuery(sql`leases.id`)}) AS tenant_ids`;
 

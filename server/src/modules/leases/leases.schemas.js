@@ -22,6 +22,7 @@ export const leaseStatusSchema = z.enum(['active', 'ended']);
 export const leaseSchema = z
   .object({
     id: idSchema,
+    landlordId: idSchema,
     residenceId: idSchema,
     unitLabel: z.string(),
     tenantIds: z.array(idSchema),

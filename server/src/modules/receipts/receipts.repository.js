@@ -5,7 +5,7 @@ export function buildReceiptJson(visibleUntil) {
   return sql`(
     SELECT json_build_object(
       'fileKey', file_key, 'fileName', files.name, 'number', number, 'periodLabel', period_label,
-      'issuedAt', issued_at,
+      'id', receipts.id, 'paymentId', payment_id, 'issuedAt', issued_at,
       'periods', ARRAY(
         SELECT to_json(period) FROM jsonb_to_recordset(content -> 'periods')
           AS period (month text, "isPaidInFull" boolean, "remainingCents" bigint)

@@ -9,6 +9,8 @@ const periodSchema = z.object({
 
 export const receiptSchema = z
   .object({
+    id: idSchema,
+    paymentId: idSchema,
     fileKey: idSchema,
     fileName: z.string(),
     number: z.string().meta({ example: '2026-0148' }),

@@ -13,7 +13,7 @@ export function findResidenceOverview(db, { eventLimit, announcementLimit, ...vi
   return queryRow(
     db,
     sql`
-      SELECT id, name, city, address, contacts,
+      SELECT id, landlord_id, name, city, address, contacts,
         CASE WHEN lease_status = 'active' THEN practical_information ELSE '[]' END
           AS practical_information,
         ARRAY(SELECT to_json(event) FROM (${eventsQuery}) AS event) AS events,

@@ -2,7 +2,8 @@ import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
 import { paginateNewestFirst } from '../../http/pagination.js';
 import { DEFAULT_LEASE_ORDER } from '../leases/leases.repository.js';
 
-const RESIDENCE_COLUMNS = sql`id, name, city, address, practical_information, contacts`;
+const RESIDENCE_COLUMNS = sql`
+  id, landlord_id, name, city, address, practical_information, contacts`;
 
 /** A subquery with one row when the user can read the lease, and none otherwise. */
 export function buildResidenceAccessQuery({ userId, leaseId }) {

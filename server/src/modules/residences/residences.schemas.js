@@ -53,6 +53,7 @@ const contactSchema = z
 export const residenceSchema = z
   .object({
     id: idSchema,
+    landlordId: idSchema,
     name: z.string(),
     city: z.string(),
     address: z.string().nullable(),

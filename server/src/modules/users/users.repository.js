@@ -3,8 +3,8 @@ import { paginateNewestFirst } from '../../http/pagination.js';
 import { LANDLORD_JSON } from '../landlords/landlords.repository.js';
 
 export const USER_COLUMNS = sql`
-  users.id, users.email, users.full_name, users.phone, users.role, users.activated_at,
-  users.created_at`;
+  users.id, users.landlord_id, users.email, users.full_name, users.phone, users.role,
+  users.activated_at, users.created_at`;
 
 /** The condition on `users` for an account that is activated or has a pending invite. */
 export function buildCanSignInCondition(currentTime) {

@@ -20,6 +20,7 @@ export const roleSchema = z.enum(['tenant', 'applicant']);
 export const userSchema = z
   .object({
     id: idSchema,
+    landlordId: idSchema,
     email: z.string(),
     fullName: z.string(),
     phone: z.string().nullable().meta({ description: 'E.164, such as `+33612345678`.' }),
