@@ -22,7 +22,7 @@ export function BalanceStatusChip({ home }) {
       />
     );
   }
-  if (!balanceDueDate) return null;
+  if (!balanceDueDate || home.lease.status === 'ended') return null;
 
   const dayCount = differenceInCalendarDays(parseISO(balanceDueDate), parseISO(today));
   return (
