@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import { network } from '../../test/app/network';
+import {
+  openApp,
+  pressButton,
+  pressTab,
+  restartApp,
+  waitForCachedText,
+} from '../../test/app/renderApp';
+import { createApplicant, createTenant, recordPayment } from '../../test/server/backOffice';
+import { createApplication, publishInspection, sendDocument } from '../../test/server/documents';
+import { reportIncident } from '../../test/server/reportIncident';
+import { postAnnouncement } from '../../test/server/residence';
+import { sendLandlordMessage } from '../../test/server/threads';
+
+const createPayment = (tenant) => recordPayment(tenant, { amountCents: 20000 });
+const createAnnouncement = (tenant) => postAnnouncement(tenant, { title: 'Water cut' });
+const createMessage = (tenant) => sendLandlordMessage(tenant, 'The plumber comes at nine');
+
+// `queryKey` is the start of the screen's query key, and `expectedText` comes from its data.
+const READ_SCREENS = [
+  { name: 'Home', createRecord: createPayment, queryKey: ['home'], expectedText: 'In credit' },
+  {
+    name: 'Statement',
+    createRecord: createPayment,
+    tabs: ['Payments'],
+    queryKey: ['ledger', 'entries'],
+    expectedText: /^Cash payment/,
+  },
+  {
+    name: 'Payment history',
+    createRecord: createPayment,
+    tabs: ['Payments', 'History'],
+    queryKey: ['payments', 'list'],
+    expectedText: 'Paid',
+  },
+  {
+    name: 'Payment detail',
+    createRecord: createPayment,
+    tabs: ['Payments', 'History'],
+    button: 'Cash payment',
+    queryKey: ['payments', 'detail'],
+    expectedText: 'View receipt',
+  },
+  {
+    name: 'Incidents',
+    createRecord: reportIncident,
+    tabs: ['Incidents'],
+    queryKey: ['incidents', 'list'],
+    expectedText: 'Leak under the sink',
+  },
+  {
+    name: 'Incident thread',
+    createRecord: reportIncident,
+    tabs: ['Incidents'],
+    button: /Leak under the sink/,
+    queryKey: ['messages'],
+    expectedText: 'Leak under the sink',
+  },
+  {
+    name: 'Documents',
+    createRecord: sendDocument,
+    tabs: [/^Documents/],
+    queryKey: ['documents', 'list'],
+    expectedText: 'Parking amendment',
+  },
+  {
+    name: 'Document',
+    createRecord: sendDocument,
+    tabs: [/^Documents/],
+    button: 'Parking amendment',
+    queryKey: ['documents', 'detail'],
+    expectedText: 'Continue to sign',
+  },
+  {
+    name: 'Inspection',
+    createRecord: publishInspection,
+    tabs: [/^Documents/],
+    button: 'Move-in inspection',
+    queryKey: ['inspections', 'detail'],
+    expectedText: 'Limescale on the tap.',
+  },
+  {
+    name: 'Messages',
+    createRecord: createMessage,
+    tabs: [/^Messages/],
+    queryKey: ['messages'],
+    expectedText: 'The plumber comes at nine',
+  },
+  {
+    name: 'Residence',
+    createRecord: createAnnouncement,
+    button: 'See all, Your building',
+    queryKey: ['residence', 'overview'],
+    expectedText: 'Ask the caretaker for details.',
+  },
+  {
+    name: 'Notifications',
+    createRecord: createAnnouncement,
+    button: /^Notifications/,
+    queryKey: ['notifications'],
+    expectedText: /Water cut/,
+  },
+  { name: 'Settings', button: 'Settings', queryKey: ['account'], expectedText: 'Camille Martin' },
+  {
+    name: 'Application',
+    createUser: createApplicant,
+    createRecord: createApplication,
+    queryKey: ['application'],
+    expectedText: 'Tax notice',
+  },
+];
+
+async function navigateToScreen({ tabs = [], button }) {
+  for (const tab of tabs) await pressTab(tab);
+  if (button) await pressButton(button);
+}
+
+it.each(READ_SCREENS)(
+  'shows $name with its time after an offline cold start',
+  async (readScreen) => {
+    const { createUser = createTenant, createRecord, queryKey, expectedText } = readScreen;
+    const user = await createUser();
+    await createRecord?.(user);
+    const phone = await openApp(user);
+    await navigateToScreen(readScreen);
+    await screen.findAllByText(expectedText);
+    await waitForCachedText(phone, `"queryKey":["${queryKey.join('","')}"`);
+
+    network.setConnected(false);
+    restartApp(phone);
+    await navigateToScreen(readScreen);
+
+    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+    expect(await screen.findByText(/^As of \d\d:\d\d$/)).toBeOnTheScreen();
+  },
+);
