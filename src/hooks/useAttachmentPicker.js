@@ -1,30 +1,32 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { useDraft } from './useDraft';
 import { useErrorMessages } from './useErrorMessages';
 
-const NO_OPEN_PICKER = { draftName: null, replaceId: null };
+const NO_OPEN_PICKER = { draftName: null, maxCount: null, replaceId: null };
 const PICKER_METHODS = { camera: 'takePhoto', gallery: 'pickPhotos', files: 'pickFiles' };
 
+/** The picker that is open. It is stored, because Android can kill the app meanwhile. */
+export function useOpenPicker() {
+  return useDraft('openPicker', NO_OPEN_PICKER);
+}
+
 /** The picking half of `useAttachments`. `onPicked(files, replaceId)` takes over the files. */
-export function useAttachmentPicker({ draftName, remainingCount, acceptsPdf, onPicked }) {
+export function useAttachmentPicker({ draftName, maxCount, remainingCount, acceptsPdf, onPicked }) {
   const { mediaPicker } = useServices();
   const { showErrorToast } = useErrorMessages();
   const [isPicking, setIsPicking] = useState(false);
   const [denial, setDenial] = useState({ isVisible: false, replaceId: null });
-  // Stored, because Android can kill the app while a picker is open.
-  const openPicker = useDraft('openPicker', NO_OPEN_PICKER);
+  const openPicker = useOpenPicker();
 
-  const recoverInterruptedPick = useEffectEvent(async () => {
-    if (openPicker.draft.draftName !== draftName) return;
+  /** Finishes the pick that was open when the app was killed. Resolves to true if it had a file. */
+  async function recoverPick() {
     const { replaceId } = openPicker.draft;
     openPicker.deleteDraft();
-    await mediaPicker.recoverPhotos().then((files) => onPicked(files, replaceId), showErrorToast);
-  });
-
-  useEffect(() => {
-    recoverInterruptedPick();
-  }, [draftName]);
+    const files = await mediaPicker.recoverPhotos();
+    onPicked(files, replaceId);
+    return files.length > 0;
+  }
 
   async function runPicker(source, replaceId) {
     if (source === 'camera' && !(await mediaPicker.requestCameraAccess())) {
@@ -32,9 +34,9 @@ export function useAttachmentPicker({ draftName, remainingCount, acceptsPdf, onP
       return false;
     }
 
-    openPicker.updateDraft({ draftName, replaceId });
-    const maxCount = replaceId ? 1 : remainingCount;
-    const files = await mediaPicker[PICKER_METHODS[source]]({ maxCount });
+    openPicker.updateDraft({ draftName, maxCount, replaceId });
+    const selectionLimit = replaceId ? 1 : remainingCount;
+    const files = await mediaPicker[PICKER_METHODS[source]]({ maxCount: selectionLimit });
     onPicked(files, replaceId);
     return files.length > 0;
   }
@@ -61,5 +63,5 @@ export function useAttachmentPicker({ draftName, remainingCount, acceptsPdf, onP
     onClose: () => setDenial({ ...denial, isVisible: false }),
     onPick: (source) => pickFrom(source, { replaceId: denial.replaceId }),
   };
-  return { pickFrom, isPicking, permissionSheetProps };
+  return { pickFrom, recoverPick, isPicking, permissionSheetProps };
 }

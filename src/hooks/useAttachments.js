@@ -61,7 +61,13 @@ export function useAttachments({ draftName, maxCount, acceptsPdf = false }) {
     if (added.length > remainingCount) showToast('info', t('limitReached', { maxCount }));
   }
 
-  const picker = useAttachmentPicker({ draftName, remainingCount, acceptsPdf, onPicked: addFiles });
+  const picker = useAttachmentPicker({
+    draftName,
+    maxCount,
+    remainingCount,
+    acceptsPdf,
+    onPicked: addFiles,
+  });
   const { uploadAttachment, addUploadStatus } = useAttachmentUploads({
     onUploaded: (id, fileKey) => changeAttachment(id, { fileKey }),
   });

@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
 import { useStore } from 'zustand';
+import { InterruptedPickRecovery } from '../components/attachments/InterruptedPickRecovery';
 import { useAccount, useLease } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
+import { SubmissionDraftCleanup } from '../features/documents/components/SubmissionDraftCleanup';
 import { NotificationProvider } from '../features/notifications/components/NotificationProvider';
 import { usePushPresenter } from '../features/notifications/hooks/usePushPresenter';
 import { useLocaleSync } from '../features/settings/hooks/useLocaleSync';
@@ -40,6 +43,12 @@ export function RootNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      {account && (
+        <Fragment key={account.id}>
+          <InterruptedPickRecovery />
+          <SubmissionDraftCleanup />
+        </Fragment>
+      )}
     </NotificationProvider>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { MAX_PAGE_COUNT } from '../hooks/useSubmission';
+import { MAX_PAGE_COUNT } from '../hooks/useSubmissionDraft';
 import { PagePreview } from './PagePreview';
 import { PageRow } from './PageRow';
 

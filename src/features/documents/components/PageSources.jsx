@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { StateMessage } from '../../../components/StateMessage';
-import { MAX_PAGE_COUNT } from '../hooks/useSubmission';
+import { MAX_PAGE_COUNT } from '../hooks/useSubmissionDraft';
 
 /** The ways to add a page, with advice before the first one. */
 export function PageSources({ pages, disabled }) {

@@ -50,6 +50,18 @@ it('adds the photo to the draft after a restart while the camera is open', async
   expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('The tap leaks');
 });
 
+it('recovers the photo of an interrupted camera before the form is reopened', async () => {
+  const { phone } = await openForm();
+  phone.mediaPicker.interruptCamera(createPhotoFile({ name: 'pipe.png' }));
+  await pressButton('Camera');
+  await waitFor(() => expect(phone.mediaPicker.takePhoto).toHaveBeenCalled());
+
+  restartApp(phone);
+
+  await screen.findByText('Your photo was added to your draft.');
+  expect(phone.storage.values.get('palier.drafts')).toContain('pipe.png');
+});
+
 it('limits the gallery selection to the remaining count', async () => {
   const { phone } = await openFilledForm();
 
