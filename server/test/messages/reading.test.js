@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createCoTenant, createTenant } from '../support/accounts.js';
 import { listItems } from '../support/client.js';
 import { getDirectUnreadCount, openDirectThread } from '../support/messages.js';
+import { disableKind } from '../support/notifications.js';
 import { connectRealtime } from '../support/realtime.js';
 import { server } from '../support/testServer.js';
 
@@ -118,4 +119,12 @@ describe("the landlord's conversations", () => {
 
     expect(await listConversations()).toEqual([]);
   });
+});
+
+it('counts an unread message when reply notifications are off', async () => {
+  await disableKind(tenant, 'reply');
+
+  await thread.landlord.sendMessage();
+
+  expect(await getDirectUnreadCount(tenant)).toBe(1);
 });
