@@ -16,7 +16,7 @@ export function createDeviceAdapters(settings) {
   const apiUrl = trimEnd(settings.apiUrl, '/');
   return {
     apiUrl,
-    linkPrefixes: [createURL('')],
+    linkPrefixes: [createURL('/')],
     storage: AsyncStorage,
     secureStorage,
     setNativeAppearance,

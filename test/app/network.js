@@ -3,10 +3,16 @@ const { fetch: nodeFetch, WebSocket: NodeWebSocket } = globalThis.nodeNetworkApi
 const sockets = new Set();
 const connectionListeners = new Set();
 const interceptors = new Map();
+const heldRequestResolvers = [];
 let isConnected = true;
 
 function failRequest() {
   throw new TypeError('fetch failed');
+}
+
+// A request that never settled would keep its mutation's timer, and Jest, running.
+function waitUntilReset() {
+  return new Promise((resolve) => heldRequestResolvers.push(resolve)).then(failRequest);
 }
 
 async function fetchThroughPhoneNetwork(request, options) {
@@ -50,7 +56,7 @@ export const network = {
   /** `interceptor(sendRequest)` returns the Response, until `restore`. */
   intercept: (requestLine, interceptor) => interceptors.set(requestLine, interceptor),
   restore: (requestLine) => interceptors.delete(requestLine),
-  holdRequest: (requestLine) => network.intercept(requestLine, () => new Promise(() => {})),
+  holdRequest: (requestLine) => network.intercept(requestLine, waitUntilReset),
   answerWithProblem(requestLine, { status, code }) {
     network.intercept(requestLine, () => Response.json({ code }, { status }));
   },
@@ -61,6 +67,7 @@ export const network = {
   reset() {
     isConnected = true;
     interceptors.clear();
+    heldRequestResolvers.splice(0).forEach((resolve) => resolve());
     network.requestLines = [];
   },
 };

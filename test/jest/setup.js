@@ -10,5 +10,6 @@ beforeEach(() => {
   // Responses of the real server arrive at any time, so they cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   useLocales.mockReturnValue([{ languageCode: 'en' }]);
-  network.reset();
 });
+
+afterEach(() => network.reset());
