@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CheckoutFrame } from './CheckoutFrame';
 import { fileTransfer } from './fileTransfer';
 import { mediaPicker } from './mediaPicker';
+import { openCalendarForm } from './openCalendarForm';
 import { PdfFrame } from './PdfFrame';
 
 const networkMonitor = {
@@ -42,6 +43,7 @@ export async function loadBrowserAdapters({ apiUrl = window.location.origin }) {
     setNativeAppearance,
     networkMonitor,
     copyText: (text) => navigator.clipboard.writeText(text),
+    openCalendarForm,
     fileTransfer,
     mediaPicker,
     CheckoutWebView: CheckoutFrame,

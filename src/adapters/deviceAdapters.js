@@ -6,6 +6,7 @@ import { copyText } from './copyText';
 import { fileTransfer } from './fileTransfer';
 import { mediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
+import { openCalendarForm } from './openCalendarForm';
 import { PdfWebView } from './PdfWebView';
 import { createPushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
@@ -22,6 +23,7 @@ export function createDeviceAdapters(settings) {
     setNativeAppearance,
     networkMonitor: createNetworkMonitor({ apiUrl }),
     copyText,
+    openCalendarForm,
     fileTransfer,
     mediaPicker,
     pushGateway: createPushGateway(AsyncStorage),

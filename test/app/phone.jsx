@@ -23,7 +23,7 @@ function createMemoryFileTransfer() {
   return {
     files,
     findKeptFile: async (fileKey) => listUris(`kept/${fileKey}/`)[0] ?? null,
-    async downloadFile({ fileKey, url, name, isKeptOffline }) {
+    async downloadFile({ fileKey = randomUUID(), url, name, isKeptOffline }) {
       const uri = `${isKeptOffline ? 'kept' : 'temporary'}/${fileKey}/${name}`;
       const response = await fetch(url);
       files.set(uri, Buffer.from(await response.arrayBuffer()));
@@ -74,6 +74,7 @@ export function createPhone() {
     setNativeAppearance: jest.fn(),
     networkMonitor: network,
     copyText: jest.fn(),
+    openCalendarForm: jest.fn(async () => 'saved'),
     fileTransfer,
     mediaPicker: createMemoryMediaPicker(fileTransfer.files),
     CheckoutWebView: (props) => <View testID="checkout-web-view" {...props} />,

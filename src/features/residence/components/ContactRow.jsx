@@ -15,7 +15,7 @@ const CHANNELS = [
 ];
 
 /** The row opens the contact's first channel, and a button beside it opens the second. */
-export function ContactRow({ contact }) {
+export function ContactRow({ contact, hasChip = contact.isEmergency }) {
   const { t } = useTranslation('residence');
   const [firstChannel, secondChannel] = CHANNELS.filter(({ field }) => contact[field]);
   const tone = contact.isEmergency ? 'danger' : 'brand';
@@ -53,7 +53,7 @@ export function ContactRow({ contact }) {
           detail={actionText}
           {...(firstChannel && getButtonProps(firstChannel))}
         >
-          {contact.isEmergency && (
+          {hasChip && (
             <StatusChip label={t('contacts.emergency')} tone="danger" style={styles.chip} />
           )}
         </ListRow>

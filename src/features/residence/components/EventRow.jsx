@@ -1,28 +1,28 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DateTile } from '../../../components/DateTile';
 import { ListRow } from '../../../components/ListRow';
 import { StatusChip } from '../../../components/StatusChip';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/text';
-import { formatEventSchedule, isEventInProgress } from '../eventSchedule';
+import { formatEventSchedule, isEventInProgress, isEventOver } from '../eventSchedule';
+import { AddToCalendarButton } from './AddToCalendarButton';
 
 const TONES_BY_TYPE = { appointment: 'info', works: 'warning', event: 'success' };
 
-/** Ends with the event's type, or with a chevron when `onPress` is given. */
+/** Shows the event's type and a calendar button, or only a chevron when `onPress` is given. */
 export function EventRow({ event, onPress }) {
   const { t } = useTranslation('residence');
   const formatters = useFormatters();
-  const typeChip = (
-    <StatusChip label={t(`events.type.${event.type}`)} tone={TONES_BY_TYPE[event.type]} />
-  );
+  const hasCalendarButton = !onPress && !isEventOver(event);
 
   return (
     <ListRow
       leading={<DateTile date={event.startAt} />}
       title={event.title}
       subtitle={joinDetails(formatEventSchedule(event, formatters), event.place)}
-      detail={onPress ? null : typeChip}
+      trailing={hasCalendarButton && <AddToCalendarButton event={event} style={styles.button} />}
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     >
@@ -31,6 +31,18 @@ export function EventRow({ event, onPress }) {
           {t('events.inProgress')}
         </AppText>
       )}
+      {!onPress && (
+        <StatusChip
+          label={t(`events.type.${event.type}`)}
+          tone={TONES_BY_TYPE[event.type]}
+          style={styles.chip}
+        />
+      )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: 'flex-start', marginTop: 4 },
+  button: { marginHorizontal: -8 },
+});
