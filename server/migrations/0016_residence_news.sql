@@ -25,6 +25,7 @@ CREATE TABLE events (
   residence_id uuid NOT NULL,
   -- NULL for an event of the whole residence.
   lease_id uuid REFERENCES leases,
+  incident_id uuid,
   type text NOT NULL CHECK (type IN ('event', 'works', 'appointment')),
   title text NOT NULL,
   start_at timestamptz NOT NULL,
@@ -32,10 +33,13 @@ CREATE TABLE events (
   place text,
   created_at timestamptz NOT NULL,
   CHECK (type <> 'appointment' OR lease_id IS NOT NULL),
+  CHECK (type = 'appointment' OR incident_id IS NULL),
+  FOREIGN KEY (incident_id, lease_id) REFERENCES incidents (id, lease_id),
   FOREIGN KEY (residence_id, landlord_id) REFERENCES residences (id, landlord_id)
 );
 CREATE INDEX ON events (landlord_id, sequence_number);
 CREATE INDEX ON events (residence_id, lease_id);
+CREATE INDEX ON events (incident_id) WHERE incident_id IS NOT NULL;
 
 -- An event with no end lasts until midnight in the landlord's time zone.
 CREATE VIEW event_listings AS

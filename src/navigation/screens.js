@@ -8,6 +8,7 @@ import { PdfScreen } from '../features/files/screens/PdfScreen';
 import { PhotoViewerScreen } from '../features/files/screens/PhotoViewerScreen';
 import { IncidentScreen } from '../features/incidents/screens/IncidentScreen';
 import { NewIncidentScreen } from '../features/incidents/screens/NewIncidentScreen';
+import { RateRepairScreen } from '../features/incidents/screens/RateRepairScreen';
 import { InspectionScreen } from '../features/inspections/screens/InspectionScreen';
 import { NewAddendumScreen } from '../features/inspections/screens/NewAddendumScreen';
 import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
@@ -70,6 +71,7 @@ export const TENANT_SCREENS = [
   { name: 'RentProof', component: RentProofScreen },
   { name: 'StatementExport', component: StatementExportScreen },
   { name: 'NewIncident', component: NewIncidentScreen, options: FORM_OPTIONS },
+  { name: 'RateRepair', component: RateRepairScreen, options: FORM_OPTIONS },
   { name: 'Incident', component: IncidentScreen },
   { name: 'Inspection', component: InspectionScreen },
   { name: 'NewAddendum', component: NewAddendumScreen, options: FORM_OPTIONS },

@@ -18,3 +18,8 @@ export function postAnnouncement({ admin, lease }, fields) {
     ...fields,
   });
 }
+
+export function postAppointment(tenant, incident, fields) {
+  const link = { type: 'appointment', leaseId: incident.leaseId, incidentId: incident.id };
+  return postEvent(tenant, { ...link, title: 'Plumber', ...fields });
+}

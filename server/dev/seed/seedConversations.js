@@ -7,7 +7,8 @@ const READ_DELAY_MINUTES = 5;
 
 /**
  * Each entry is one thread: an incident's when its first step has `report`, else a direct one.
- * Any other step sets `status` or sends a message, which is then read unless it has `isUnread`.
+ * Any other step sets `status`, gives a `rating` or sends a message, which is then read unless it
+ * has `isUnread`.
  */
 const CONVERSATIONS_URL = new URL('./conversations.json', import.meta.url);
 
@@ -39,6 +40,10 @@ async function reportIncident(thread, step) {
 
 function setIncidentStatus(thread, { status }) {
   return thread.clients.landlord.patch(`/admin/incidents/${thread.incidentId}`, { status });
+}
+
+function rateRepair(thread, { sender, rating }) {
+  return thread.clients[sender].post(`/incidents/${thread.incidentId}/rating`, rating);
 }
 
 async function sendMessage(thread, step) {
@@ -77,6 +82,7 @@ export async function seedConversations({ clock, admins, users }) {
     clock.setTime(time);
     if (step.report) await reportIncident(thread, step);
     else if (step.status) await setIncidentStatus(thread, step);
+    else if (step.rating) await rateRepair(thread, step);
     else await sendMessage(thread, step);
 
     clock.advanceTime({ minutes: READ_DELAY_MINUTES });

@@ -37,7 +37,7 @@ async function seedThroughApi(server) {
   await inviteApplicant(admins.quaiNord, LOGINS.nora);
   const users = await signInAllUsers(server);
 
-  for (const seedSubject of [seedLedgers, seedDocuments, seedResidenceNews, seedConversations]) {
+  for (const seedSubject of [seedLedgers, seedDocuments, seedConversations, seedResidenceNews]) {
     server.clock.setTime(new Date());
     await seedSubject({ clock: server.clock, admins, leases, users });
   }

@@ -17,6 +17,12 @@ const ACACIAS_DETAILS = {
       email: 'contact@tilleul.example',
     },
     {
+      name: 'On-call technician',
+      description: 'Leaks, heating and power, day and night',
+      phone: '04 65 71 20 99',
+      isEmergency: true,
+    },
+    {
       name: 'Emergency services',
       description: 'Fire, police, ambulance',
       phone: '112',
@@ -79,9 +85,11 @@ async function seedAcaciasNews({ clock, admin, lease }) {
   });
 
   setClockToPastMorning(clock, { daysAgo: 1 });
+  const incidents = await admin.get(`/admin/incidents?leaseId=${lease.id}`);
   await admin.post('/admin/events', {
     residenceId,
     leaseId: lease.id,
+    incidentId: incidents.items.find((incident) => incident.category === 'plumbing').id,
     type: 'appointment',
     title: 'Plumber’s visit',
     startAt: getNextWeekTime({ hours: 9 }),

@@ -42,6 +42,7 @@ describe('reporting an incident', () => {
     ['501 characters', { text: 'a'.repeat(501) }, 'text'],
     ['no photo', { photoKeys: [] }, 'photoKeys'],
     ['an unknown category', { category: 'roof' }, 'category'],
+    ['an availability of 201 characters', { availability: 'a'.repeat(201) }, 'availability'],
     ['a blank room', { room: ' ' }, 'room'],
   ])('refuses %s', async (_description, fields, expectedField) => {
     const response = await postIncident(await createTenant(), fields);

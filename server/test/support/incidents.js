@@ -20,3 +20,14 @@ export async function createIncident(tenant, fields) {
 export function setIncidentStatus(landlord, incident, status) {
   return landlord.api.patch(`/admin/incidents/${incident.id}`).send({ status });
 }
+
+export async function createResolvedIncident(tenant, fields) {
+  const incident = await createIncident(tenant, fields);
+  const response = await setIncidentStatus(tenant.landlord, incident, 'resolved').expect(200);
+  return response.body;
+}
+
+/** Returns the response, whatever its status. */
+export function postRating(tenant, incident, rating) {
+  return tenant.api.post(`/incidents/${incident.id}/rating`).send(rating);
+}

@@ -1,6 +1,12 @@
 import { countCharacters } from '../../utils/text';
 
-export const INCIDENT_LIMITS = { maxPhotoCount: 5, minTextLength: 3, maxTextLength: 500 };
+export const INCIDENT_LIMITS = {
+  maxPhotoCount: 5,
+  minTextLength: 3,
+  maxTextLength: 500,
+  maxAvailabilityLength: 200,
+};
+export const RATING_LIMITS = { maxScore: 5, maxCommentLength: 1000 };
 
 function findTextError(text) {
   const characterCount = countCharacters(text);
@@ -10,6 +16,12 @@ function findTextError(text) {
 }
 
 /** Returns each field's error as a key of `incidents:form.errors`, or null when it is valid. */
-export function validateIncident({ text, photoCount }) {
-  return { photos: photoCount === 0 ? 'photoRequired' : null, text: findTextError(text) };
+export function validateIncident({ text, availability, photoCount }) {
+  const isAvailabilityTooLong =
+    countCharacters(availability) > INCIDENT_LIMITS.maxAvailabilityLength;
+  return {
+    photos: photoCount === 0 ? 'photoRequired' : null,
+    text: findTextError(text),
+    availability: isAvailabilityTooLong ? 'availabilityTooLong' : null,
+  };
 }

@@ -15,5 +15,9 @@ export function createIncidentsApi(httpClient) {
         params: { leaseId },
         headers: { 'Idempotency-Key': idempotencyKey },
       }),
+
+    /** @returns {Promise<Incident>} */
+    rateIncident: (incidentId, rating) =>
+      httpClient.post(`/incidents/${incidentId}/rating`, rating),
   };
 }

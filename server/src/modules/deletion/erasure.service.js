@@ -15,6 +15,7 @@ import {
 } from './leaseErasure.repository.js';
 import {
   clearSignerEmail,
+  clearVisitDetails,
   deleteProfileActivities,
   deleteUser,
   deleteUserIdempotencyKeys,
@@ -37,6 +38,7 @@ async function eraseUser(transaction, { landlordId, userId }) {
 
   await endUserSessions(transaction, { userId });
   await detachUploadsFromThreads(transaction, { userId });
+  await clearVisitDetails(transaction, { userId });
   await clearSignerEmail(transaction, { userId });
   await deleteUser(transaction, { userId });
 

@@ -27,6 +27,13 @@ export async function detachUploadsFromThreads(db, { userId }) {
   );
 }
 
+export function clearVisitDetails(db, { userId }) {
+  return executeStatement(
+    db,
+    sql`UPDATE incidents SET is_entry_allowed = NULL, availability = NULL WHERE user_id = ${userId}`,
+  );
+}
+
 /** A document that awaits another signer still needs the address for its certificate. */
 export function clearSignerEmail(db, { userId }) {
   return executeStatement(

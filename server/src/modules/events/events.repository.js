@@ -3,7 +3,7 @@ import { paginateNewestFirst } from '../../http/pagination.js';
 import { buildResidenceAccessQuery } from '../residences/residences.repository.js';
 
 const EVENT_COLUMNS = sql`
-  id, residence_id AS "residenceId", lease_id AS "leaseId", type, title,
+  id, residence_id AS "residenceId", lease_id AS "leaseId", incident_id AS "incidentId", type, title,
   format_iso_time(start_at) AS "startAt", format_iso_time(end_at) AS "endAt", place`;
 
 /**
@@ -19,6 +19,15 @@ export function buildUpcomingEventsQuery({ userId, leaseId, currentTime, limit }
     ORDER BY start_at, sequence_number
     LIMIT ${limit}`;
 }
+
+/** The appointments of a row named `incidents`, which has the caller's `visible_until`. */
+export const INCIDENT_APPOINTMENTS = sql`ARRAY(
+  SELECT to_json(event) FROM (
+    SELECT ${EVENT_COLUMNS} FROM events
+    WHERE incident_id = incidents.id AND created_at < incidents.visible_until
+    ORDER BY start_at, sequence_number
+  ) AS event
+)`;
 
 function buildEventQuery({ landlordId, eventId }) {
   return sql`SELECT ${EVENT_COLUMNS} FROM events WHERE id = ${eventId} AND landlord_id = ${landlordId}`;
@@ -56,23 +65,25 @@ export function insertEvent(db, event) {
     db,
     sql`
       INSERT INTO events (
-        landlord_id, residence_id, lease_id, type, title, start_at, end_at, place, created_at
+        landlord_id, residence_id, lease_id, incident_id, type, title, start_at, end_at, place,
+        created_at
       )
       VALUES (
-        ${event.landlordId}, ${event.residenceId}, ${event.leaseId}, ${event.type}, ${event.title},
-        ${event.startAt}, ${event.endAt}, ${event.place}, ${event.createdAt}
+        ${event.landlordId}, ${event.residenceId}, ${event.leaseId}, ${event.incidentId},
+        ${event.type}, ${event.title}, ${event.startAt}, ${event.endAt}, ${event.place},
+        ${event.createdAt}
       )
       RETURNING ${EVENT_COLUMNS}`,
   );
 }
 
-export function saveEvent(db, { id, type, title, startAt, endAt, place }) {
+export function saveEvent(db, { id, incidentId, type, title, startAt, endAt, place }) {
   return queryRow(
     db,
     sql`
       UPDATE events
       SET type = ${type}, title = ${title}, start_at = ${startAt}, end_at = ${endAt},
-        place = ${place}
+        place = ${place}, incident_id = ${incidentId}
       WHERE id = ${id}
       RETURNING ${EVENT_COLUMNS}`,
   );

@@ -9,6 +9,7 @@ export const eventSchema = z
     id: idSchema,
     residenceId: idSchema,
     leaseId: idSchema.nullable(),
+    incidentId: idSchema.nullable(),
     type: eventTypeSchema,
     title: z.string(),
     startAt: timestampSchema,
@@ -24,6 +25,9 @@ export const newEventSchema = z.strictObject({
   leaseId: idSchema
     .nullish()
     .meta({ description: 'Shows the event to this lease only. Required for an appointment.' }),
+  incidentId: idSchema
+    .nullish()
+    .meta({ description: 'Shows an appointment in the thread of this incident of its lease.' }),
   type: eventTypeSchema,
   title: labelSchema,
   startAt: timestampSchema,

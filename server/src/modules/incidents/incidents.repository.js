@@ -1,6 +1,8 @@
 import { executeStatement, filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
 import { paginateNewestFirst } from '../../http/pagination.js';
+import { INCIDENT_APPOINTMENTS } from '../events/events.repository.js';
 import { buildLandlordUnreadCount } from '../messages/readReceipts.repository.js';
+import { buildIncidentRatings } from './ratings.repository.js';
 
 /** The incidents that `caller` can read, each with `visible_until` and `can_reply`. */
 function buildReadableIncidents({ landlordId, userId }) {
@@ -29,6 +31,8 @@ function buildIncidentColumns(caller) {
   return sql`
     id, lease_id, user_id, category, room, text, status, in_progress_at, resolved_at, can_reply,
     created_at, updated_at, ${buildUnreadCount(caller)} AS unread_count,
+    is_urgent, is_entry_allowed, availability,
+    ${INCIDENT_APPOINTMENTS} AS appointments, ${buildIncidentRatings(caller)} AS ratings,
     (SELECT full_name FROM users WHERE id = incidents.user_id) AS reporter_name,
     ARRAY(
       SELECT summary FROM incident_photos JOIN file_summaries USING (file_key)
@@ -49,7 +53,7 @@ export function findIncidentAccess(db, { caller, incidentId }) {
   return queryRow(
     db,
     sql`
-      SELECT lease_id, category, room, visible_until, can_reply
+      SELECT lease_id, category, room, status, visible_until, can_reply
       FROM ${buildReadableIncidents(caller)}
       WHERE id = ${incidentId}`,
   );
@@ -78,14 +82,18 @@ export function lockIncident(transaction, { landlordId, incidentId }) {
   );
 }
 
-export function insertIncident(db, { caller, category, room, text, createdAt }) {
+export function insertIncident(db, { caller, ...incident }) {
   return queryRow(
     db,
     sql`
-      INSERT INTO incidents (landlord_id, lease_id, user_id, category, room, text, created_at)
+      INSERT INTO incidents (
+        landlord_id, lease_id, user_id, category, room, text, is_urgent, is_entry_allowed,
+        availability, created_at
+      )
       VALUES (
-        ${caller.landlordId}, ${caller.leaseId}, ${caller.userId}, ${category}, ${room}, ${text},
-        ${createdAt}
+        ${caller.landlordId}, ${caller.leaseId}, ${caller.userId}, ${incident.category},
+        ${incident.room}, ${incident.text}, ${incident.isUrgent}, ${incident.isEntryAllowed},
+        ${incident.availability}, ${incident.createdAt}
       )
       RETURNING id`,
   );

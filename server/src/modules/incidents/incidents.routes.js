@@ -7,6 +7,7 @@ import {
   incidentListQuerySchema,
   incidentSchema,
   newIncidentSchema,
+  newRatingSchema,
 } from './incidents.schemas.js';
 import {
   createIncident,
@@ -15,6 +16,7 @@ import {
   listIncidents,
   updateIncidentStatus,
 } from './incidents.service.js';
+import { rateIncident } from './ratings.service.js';
 
 const detailRoute = {
   method: 'get',
@@ -54,6 +56,19 @@ export const incidentRoutes = [
     handle: (dependencies, { caller, body }) => createIncident(dependencies, { ...body, caller }),
   },
   { ...detailRoute, path: '/incidents/:id', operationId: 'getIncident', access: 'user' },
+  {
+    method: 'post',
+    path: '/incidents/:id/rating',
+    operationId: 'rateIncident',
+    summary: "Rate the repair of a resolved incident, or replace one's rating",
+    access: 'user',
+    params: idParamsSchema,
+    body: newRatingSchema,
+    response: { status: 200, schema: incidentSchema },
+    errors: { 409: ['incident_not_resolved', 'tenant_removed'] },
+    handle: (dependencies, { caller, params, body }) =>
+      rateIncident(dependencies, { ...body, caller, incidentId: params.id }),
+  },
   ...buildThreadRoutes({
     path: '/incidents/:id/messages',
     access: 'user',

@@ -32,7 +32,7 @@ function presentIncident(dependencies, incident) {
   };
 }
 
-function publishIncidentUpdate(transaction, { leaseId, incidentId }) {
+export function publishIncidentUpdate(transaction, { leaseId, incidentId }) {
   return publishLeaseEvent(transaction, {
     leaseId,
     type: 'incident.updated',
@@ -88,6 +88,7 @@ export function createIncident(dependencies, { caller, photoKeys, ...fields }) {
       subjectId: incidentId,
       leaseId,
       userId,
+      details: { isUrgent: fields.isUrgent },
       createdAt,
     });
     await publishIncidentUpdate(transaction, { leaseId, incidentId });

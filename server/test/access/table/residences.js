@@ -19,6 +19,12 @@ function buildEventForTenantLease({ lease }, user) {
   return { body: buildEventBody({ lease: user.lease ?? lease }, { leaseId: lease.id }) };
 }
 
+function buildAppointmentForTenantIncident({ incident, ...fixture }, user) {
+  const lease = user.lease ?? fixture.lease;
+  const fields = { type: 'appointment', leaseId: lease.id, incidentId: incident.id };
+  return { body: buildEventBody({ lease }, fields) };
+}
+
 export const residenceRows = [
   ['getResidence', LEASE_ROUTE, queryLease],
   ['listAnnouncements', LEASE_ROUTE, queryLease],
@@ -37,6 +43,12 @@ export const residenceRows = [
   ['adminDeleteAnnouncement', LANDLORD_ONLY, nameRecord('target'), withAnnouncement],
   ['adminCreateEvent', LANDLORD_ONLY, ({ tenant }) => ({ body: buildEventBody(tenant) })],
   ['adminCreateEvent', LANDLORD_ONLY, buildEventForTenantLease, { title: "the tenant's lease" }],
+  [
+    'adminCreateEvent',
+    LANDLORD_ONLY,
+    buildAppointmentForTenantIncident,
+    { title: "the tenant's incident" },
+  ],
   ['adminListEvents', ANY_LANDLORD, queryResidence],
   ['adminGetEvent', LANDLORD_ONLY, nameRecord('appointment')],
   ['adminUpdateEvent', LANDLORD_ONLY, nameRecord('target', TITLE_CHANGE), withEvent],

@@ -1,4 +1,4 @@
-import { buildIncidentBody } from '../../support/incidents.js';
+import { buildIncidentBody, createResolvedIncident } from '../../support/incidents.js';
 import {
   ANY_LANDLORD,
   ANY_USER,
@@ -37,6 +37,12 @@ export const threadRows = [
     { title: "the tenant's photo" },
   ],
   ['getIncident', LEASE_TENANTS, nameRecord('incident')],
+  [
+    'rateIncident',
+    LEASE_TENANTS,
+    nameRecord('target', { score: 4 }),
+    { createTarget: ({ tenant }) => createResolvedIncident(tenant) },
+  ],
   ['listIncidentMessages', LEASE_TENANTS, nameRecord('incident')],
   ['sendIncidentMessage', LEASE_TENANTS, nameRecord('incident', NEW_MESSAGE)],
   ['markIncidentMessagesRead', LEASE_TENANTS, buildIncidentReadReceipt],

@@ -29,6 +29,7 @@ export function IncidentRow({ incident, isSmall }) {
 
   const title = getIncidentTitle(incident.text);
   const subtitle = joinDetails(
+    incident.isUrgent && status !== 'resolved' && t('urgent'),
     room !== 'other' && getRoomLabel(room),
     formatRelativeDate(incident.createdAt),
   );

@@ -11,7 +11,14 @@ import { refetchAfterEvent } from '../../../services/queryCache';
 import { playSuccessHaptic, showToast } from '../../../utils/feedback';
 import { INCIDENT_LIMITS, validateIncident } from '../incidentRules';
 
-const EMPTY_DRAFT = { category: 'other', room: 'other', text: '' };
+const EMPTY_DRAFT = {
+  category: 'other',
+  room: 'other',
+  text: '',
+  isUrgent: false,
+  isEntryAllowed: null,
+  availability: '',
+};
 
 /** The lease's draft report, its validation errors, and the mutation that sends it. */
 export function useIncidentForm() {
@@ -59,7 +66,7 @@ export function useIncidentForm() {
     draft,
     updateDraft,
     photos,
-    errors: validateIncident({ text: draft.text, photoCount: photos.attachments.length }),
+    errors: validateIncident({ ...draft, photoCount: photos.attachments.length }),
     isSending,
     sendReport: (callbacks) => mutate(undefined, callbacks),
   };

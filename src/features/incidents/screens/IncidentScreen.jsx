@@ -7,7 +7,8 @@ import { RADII } from '../../../styles/metrics';
 import { joinDetails } from '../../../utils/text';
 import { Thread } from '../../messages/components/Thread';
 import { ThreadSkeleton } from '../../messages/components/ThreadSkeleton';
-import { ReportCard } from '../components/thread/ReportCard';
+import { RepairFollowUp } from '../components/thread/RepairFollowUp';
+import { ReportHeader } from '../components/thread/ReportHeader';
 import { STATUS_STEPS } from '../components/thread/statusSteps';
 import { useIncidentLabels } from '../hooks/useIncidentLabels';
 import { useIncidentQuery } from '../hooks/useIncidentQuery';
@@ -58,7 +59,8 @@ export function IncidentScreen({ route }) {
             key={incident.id}
             threadType="incident"
             threadId={incident.id}
-            header={<ReportCard incident={incident} />}
+            header={<ReportHeader incident={incident} />}
+            footer={<RepairFollowUp incident={incident} />}
             events={listStatusEvents(incident, t)}
             notice={getNotice(incident, t)}
             canReply={incident.canReply}

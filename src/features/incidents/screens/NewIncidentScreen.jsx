@@ -1,13 +1,17 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { PermissionSheet } from '../../../components/attachments/PermissionSheet';
 import { Button } from '../../../components/Button';
 import { FormLayout } from '../../../components/FormLayout';
+import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
 import { ChoiceField } from '../components/ChoiceField';
+import { EmergencyContacts } from '../components/EmergencyContacts';
 import { PhotosField } from '../components/PhotosField';
+import { VisitFields } from '../components/VisitFields';
 import { useIncidentForm } from '../hooks/useIncidentForm';
 import { useIncidentLabels } from '../hooks/useIncidentLabels';
 import { CATEGORY_ICONS, ROOMS } from '../incidentOptions';
@@ -19,6 +23,7 @@ export function NewIncidentScreen({ navigation }) {
   const { draft, updateDraft, photos, errors, isSending, sendReport } = useIncidentForm();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const scrollViewRef = useRef(null);
+  const textOffsetRef = useRef(0);
 
   const categoryOptions = Object.entries(CATEGORY_ICONS).map(([value, icon]) => ({
     value,
@@ -36,13 +41,33 @@ export function NewIncidentScreen({ navigation }) {
     if (!isSending) updateDraft(changes);
   }
 
+  function handleTextLayout({ nativeEvent }) {
+    textOffsetRef.current = nativeEvent.layout.y;
+  }
+
+  function scrollToText() {
+    scrollViewRef.current?.scrollTo({ y: textOffsetRef.current });
+  }
+
+  function scrollToEnd() {
+    scrollViewRef.current?.scrollToEnd();
+  }
+
+  function handleUrgencyChange(isUrgent) {
+    handleChange({ isUrgent });
+    if (!isUrgent) return;
+    // The contacts appear under the switch, which the keyboard or the footer would hide.
+    Keyboard.dismiss();
+    requestAnimationFrame(scrollToText);
+  }
+
   function handleSubmit() {
-    const isValid = !errors.photos && !errors.text;
+    const isValid = Object.values(errors).every((error) => error === null);
     setAreErrorsShown(!isValid);
 
-    if (errors.text && !errors.photos) {
+    if (!isValid && !errors.photos) {
       // The error lengthens the form, so the scroll waits for the next layout.
-      requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+      requestAnimationFrame(errors.text ? scrollToText : scrollToEnd);
       return;
     }
     // The photos, at the top, show either their error or the progress of their uploads.
@@ -77,15 +102,31 @@ export function NewIncidentScreen({ navigation }) {
           value={draft.room}
           onChange={(room) => handleChange({ room })}
         />
-        <TextField
-          label={t('form.text')}
-          placeholder={t('form.textPlaceholder')}
-          value={draft.text}
-          onChangeText={(text) => handleChange({ text })}
-          error={getFieldError('text')}
-          characterLimit={INCIDENT_LIMITS.maxTextLength}
+        <View onLayout={handleTextLayout}>
+          <TextField
+            label={t('form.text')}
+            placeholder={t('form.textPlaceholder')}
+            value={draft.text}
+            onChangeText={(text) => handleChange({ text })}
+            error={getFieldError('text')}
+            characterLimit={INCIDENT_LIMITS.maxTextLength}
+            readOnly={isSending}
+            multiline
+          />
+        </View>
+        <RowGroup>
+          <SwitchRow
+            title={t('form.urgent')}
+            isOn={draft.isUrgent}
+            onChange={handleUrgencyChange}
+          />
+        </RowGroup>
+        {draft.isUrgent && <EmergencyContacts isAlert />}
+        <VisitFields
+          draft={draft}
+          availabilityError={getFieldError('availability')}
           readOnly={isSending}
-          multiline
+          onChange={handleChange}
         />
       </FormLayout>
       <PermissionSheet {...photos.permissionSheetProps} />

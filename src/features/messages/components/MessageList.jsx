@@ -27,7 +27,7 @@ function getEntryKey(entry, userId) {
  * An inverted list stays on the newest message when the keyboard resizes it, and takes older pages
  * without moving. FlashList 2.0 cannot invert, so this is a FlatList.
  */
-export function MessageList({ ref, thread, query, outbox, events, header, onShowNewest }) {
+export function MessageList({ ref, thread, query, outbox, events, header, footer, onShowNewest }) {
   const { t } = useTranslation('messages');
   const styles = useStyles(createStyles);
   const { id: userId } = useAccount();
@@ -65,7 +65,11 @@ export function MessageList({ ref, thread, query, outbox, events, header, onShow
         data={entries}
         keyExtractor={(entry) => getEntryKey(entry, userId)}
         renderItem={renderItem}
-        ListHeaderComponent={<ThreadFooter query={query} hasMessages={hasMessages} />}
+        ListHeaderComponent={
+          <ThreadFooter query={query} hasMessages={hasMessages}>
+            {footer}
+          </ThreadFooter>
+        }
         ListFooterComponent={history.nextCursor ? olderMessagesLoader : header}
         onEndReached={olderPageError ? undefined : loadOlderPage}
         onScroll={({ nativeEvent }) =>

@@ -17,6 +17,7 @@ import { ThreadPlaceholder } from './ThreadPlaceholder';
  * @param {object} props
  * @param {'direct' | 'incident'} props.threadType
  * @param {import('react').ReactElement} props.header Shown above the first message.
+ * @param {import('react').ReactElement} [props.footer] Shown under the newest message.
  * @param {{ id, label, createdAt }[]} [props.events] Shown between the messages. Oldest first.
  * @param {string} [props.notice] Shown above the composer, or instead of it without `canReply`.
  * @param {number} props.bottomInset Space under the composer, which the keyboard may cover.
@@ -25,6 +26,7 @@ export function Thread({
   threadType,
   threadId,
   header,
+  footer,
   events = [],
   notice,
   canReply = true,
@@ -55,10 +57,11 @@ export function Thread({
           outbox={outbox}
           events={events}
           header={header}
+          footer={footer}
           onShowNewest={scrollToNewest}
         />
       ) : (
-        <ThreadPlaceholder query={messagesQuery} header={header} />
+        <ThreadPlaceholder query={messagesQuery} header={header} footer={footer} />
       )}
       {canReply ? (
         <Composer

@@ -5,7 +5,7 @@ import { AsOfTag } from '../../../components/AsOfTag';
 import { CARD_GAP } from '../../../styles/metrics';
 
 /** Follows the newest row, where a message that has not arrived would be. */
-export function ThreadFooter({ query, hasMessages }) {
+export function ThreadFooter({ query, hasMessages, children }) {
   const { t } = useTranslation('messages');
 
   return (
@@ -15,6 +15,7 @@ export function ThreadFooter({ query, hasMessages }) {
           {t('empty.noReplies')}
         </AppText>
       )}
+      {children}
       <AsOfTag query={query} style={styles.item} />
     </>
   );

@@ -4,8 +4,8 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { SCREEN_PADDING } from '../../../styles/metrics';
 import { ThreadSkeleton } from './ThreadSkeleton';
 
-/** Keeps `header` readable while the messages of `query` load, and when they cannot. */
-export function ThreadPlaceholder({ query, header }) {
+/** Keeps `header` and `footer` readable while the messages of `query` load, and when they cannot. */
+export function ThreadPlaceholder({ query, header, footer }) {
   return (
     <ScrollContent tabIndex={0}>
       {header}
@@ -16,6 +16,7 @@ export function ThreadPlaceholder({ query, header }) {
       ) : (
         <ThreadSkeleton isInline />
       )}
+      {footer}
     </ScrollContent>
   );
 }

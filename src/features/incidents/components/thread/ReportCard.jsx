@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { PhotoThumbnail } from '../../../../components/PhotoThumbnail';
+import { StatusChip } from '../../../../components/StatusChip';
 import { useAccount } from '../../../../contexts/AccountContext';
 import { IncidentStatusChip } from '../IncidentStatusChip';
 import { StatusProgress } from './StatusProgress';
+import { VisitDetails } from './VisitDetails';
 
 const PHOTO_SIZE = 75;
 
@@ -26,7 +28,12 @@ export function ReportCard({ incident }) {
           </View>
         )}
         <View style={styles.description}>
-          <IncidentStatusChip status={incident.status} style={styles.chip} />
+          <View style={styles.chips}>
+            <IncidentStatusChip status={incident.status} />
+            {incident.isUrgent && (
+              <StatusChip label={t('incidents:urgent')} icon="alert-outline" tone="danger" />
+            )}
+          </View>
           <AppText selectable>{incident.text}</AppText>
           {isByCoTenant && (
             <AppText variant="caption" color="tertiaryText">
@@ -35,6 +42,7 @@ export function ReportCard({ incident }) {
           )}
         </View>
       </View>
+      <VisitDetails incident={incident} />
       <StatusProgress status={incident.status} />
     </Card>
   );
@@ -46,5 +54,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   description: { flexShrink: 1, gap: 8 },
-  chip: { alignSelf: 'flex-start' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

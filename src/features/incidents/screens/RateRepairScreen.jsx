@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { FormLayout } from '../../../components/FormLayout';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { TextField } from '../../../components/TextField';
+import { RatingCard } from '../components/RatingCard';
+import { useRatingForm } from '../hooks/useRatingForm';
+import { RATING_LIMITS } from '../incidentRules';
+
+export function RateRepairScreen({ navigation, route }) {
+  const { t } = useTranslation('incidents', { keyPrefix: 'rating' });
+  const form = useRatingForm(route.params);
+  const sendButton = (
+    <Button
+      label={t('send')}
+      isBusy={form.isSending}
+      disabled={form.commentError !== null}
+      onPress={() => form.sendRating({ onSuccess: () => navigation.goBack() })}
+    />
+  );
+
+  return (
+    <Screen title={t('title')} exit="close">
+      <FormLayout footer={sendButton}>
+        <RatingCard
+          title={t('question')}
+          score={form.score}
+          caption={t(`scores.${form.score}`)}
+          onChange={form.setScore}
+        />
+        <TextField
+          label={t('comment')}
+          placeholder={t('commentPlaceholder')}
+          value={form.comment}
+          onChangeText={form.setComment}
+          error={form.commentError}
+          characterLimit={RATING_LIMITS.maxCommentLength}
+          readOnly={form.isSending}
+          multiline
+        />
+        <Notice message={t('notice')} tone="neutral" />
+      </FormLayout>
+    </Screen>
+  );
+}
