@@ -4,6 +4,7 @@ import { announcementRoutes } from './modules/announcements/announcements.routes
 import { applicationRoutes } from './modules/applications/applications.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { bankTransferRoutes } from './modules/bankTransfers/bankTransfers.routes.js';
+import { dataExportRoutes } from './modules/dataExport/dataExport.routes.js';
 import { deletionRoutes } from './modules/deletion/deletion.routes.js';
 import { deviceRoutes } from './modules/devices/devices.routes.js';
 import { documentRoutes } from './modules/documents/documents.routes.js';
@@ -51,7 +52,7 @@ export const routesByTag = {
     ...announcementRoutes,
     ...eventRoutes,
   ],
-  Exports: exportRoutes,
+  Exports: [...exportRoutes, ...dataExportRoutes],
   Authentication: authRoutes,
   Landlord: landlordRoutes,
   Leases: leaseRoutes,

@@ -1,4 +1,4 @@
-/** @import { Account, AccountChanges, DeletionRequest } from '../apiTypes' */
+/** @import { Account, AccountChanges, DataExport, DeletionRequest } from '../apiTypes' */
 
 export function createAccountApi(httpClient) {
   return {
@@ -10,6 +10,9 @@ export function createAccountApi(httpClient) {
      * @returns {Promise<Account>}
      */
     updateAccount: (changes) => httpClient.patch('/me', changes),
+
+    /** @returns {Promise<DataExport>} */
+    createDataExport: () => httpClient.post('/data-exports'),
 
     /** @returns {Promise<DeletionRequest>} */
     requestDeletion: () => httpClient.post('/deletion-requests'),

@@ -16,7 +16,7 @@ async function openThumbnail(dependencies, { fileKey, name, contentType }) {
   return { stream, name, contentType };
 }
 
-async function openOriginal(dependencies, file) {
+export async function openOriginal(dependencies, file) {
   const { fileKey } = file;
   const receipt = await findReceiptByFile(dependencies.db, { fileKey });
   if (!receipt) return { ...file, stream: await openFileContent(dependencies, { fileKey }) };

@@ -22,11 +22,16 @@ export function presentFile({ config, clock }, summary) {
   };
 }
 
-export function verifySignedUrl({ config, clock }, { fileKey, expires, signature }) {
-  if (!isSameSecret(signature, computeUrlSignature(config, { fileKey, expires }))) {
+export function assertUrlIsValid({ clock }, { expires, signature, expectedSignature }) {
+  if (!isSameSecret(signature, expectedSignature)) {
     throw new ForbiddenError('url_signature_invalid', 'signature does not match the URL');
   }
   if (expires <= clock.getCurrentTime().getTime()) {
     throw new ForbiddenError('url_expired', `URL expired at ${new Date(expires).toISOString()}`);
   }
+}
+
+export function verifySignedUrl(dependencies, { fileKey, expires, signature }) {
+  const expectedSignature = computeUrlSignature(dependencies.config, { fileKey, expires });
+  assertUrlIsValid(dependencies, { expires, signature, expectedSignature });
 }

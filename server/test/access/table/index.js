@@ -1,5 +1,6 @@
 import { accountRows } from './accounts.js';
 import { applicationRows } from './applications.js';
+import { dataExportRows } from './dataExport.js';
 import { deletionRows } from './deletion.js';
 import { documentRows } from './documents.js';
 import { fileRows } from './files.js';
@@ -23,6 +24,7 @@ import { threadRows } from './threads.js';
 const rows = [
   ...accountRows,
   ...applicationRows,
+  ...dataExportRows,
   ...deletionRows,
   ...documentRows,
   ...fileRows,

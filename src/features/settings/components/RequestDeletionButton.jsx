@@ -6,11 +6,14 @@ import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { useDataExport } from '../hooks/useDataExport';
 
 export function RequestDeletionButton() {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
   const { accountApi, sessionManager } = useServices();
   const { showErrorToast } = useErrorMessages();
+  // The request signs the user out, which would discard a download in progress.
+  const { isExporting } = useDataExport();
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useMutation({
     mutationFn: accountApi.requestDeletion,
@@ -31,6 +34,7 @@ export function RequestDeletionButton() {
         label={t('request')}
         variant="danger"
         isBusy={mutation.isPending}
+        disabled={isExporting}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmationSheet

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
+import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useAccount } from '../../../contexts/AccountContext';
+import { DataExportRow } from '../components/DataExportRow';
 import { DeletionEffects } from '../components/DeletionEffects';
 import { PendingDeletionNotice } from '../components/PendingDeletionNotice';
 import { RequestDeletionButton } from '../components/RequestDeletionButton';
@@ -14,13 +16,16 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen title={t('title')} exit="back">
-      {/* The content has no control, so a hardware keyboard scrolls it by focusing it. */}
+      {/* The lists have no control, so a hardware keyboard scrolls them by focusing this. */}
       <ScrollContent tabIndex={0}>
         {deletionRequest ? (
           <PendingDeletionNotice deletionRequest={deletionRequest} />
         ) : (
           <Notice icon="clock-outline" message={t('deadline', { landlordName: landlord.name })} />
         )}
+        <RowGroup>
+          <DataExportRow />
+        </RowGroup>
         <DeletionEffects />
       </ScrollContent>
       {!deletionRequest && (

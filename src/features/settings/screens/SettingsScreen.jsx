@@ -12,6 +12,7 @@ import { listAccountChoices } from '../../../utils/accountChoices';
 import { formatLeaseName } from '../../../utils/text';
 import { PushPermissionRow } from '../../notifications/components/PushPermissionRow';
 import { AccountScrollContent } from '../components/AccountScrollContent';
+import { DataExportRow } from '../components/DataExportRow';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { NotificationSection } from '../components/NotificationSection';
 import { PendingDeletionNotice } from '../components/PendingDeletionNotice';
@@ -55,6 +56,7 @@ export function SettingsScreen({ navigation }) {
           </RowGroup>
         </View>
         <RowGroup>
+          <DataExportRow />
           <SignOutRow />
           <DeleteAccountRow />
         </RowGroup>

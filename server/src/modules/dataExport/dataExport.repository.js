@@ -1,0 +1,37 @@
+import { queryRow, queryRows, sql } from '../../db/queries.js';
+
+/** Returns null once the session has ended or no longer reaches `userId`. */
+export function findSessionUser(db, { sessionId, userId, currentTime }) {
+  return queryRow(
+    db,
+    sql`
+      SELECT users.id AS user_id, users.email FROM session_tokens
+      JOIN sessions ON sessions.id = session_tokens.session_id
+      JOIN users ON users.id = session_tokens.user_id AND users.email = sessions.email
+      WHERE sessions.id = ${sessionId} AND users.id = ${userId}
+        AND sessions.expires_at > ${currentTime}`,
+  );
+}
+
+/** Every file that the user can read, oldest first, with the `kind` of record that holds it. */
+export function selectReadableFiles(db, { userId }) {
+  const isListedIn = (view) => sql`key IN (SELECT file_key FROM ${view} WHERE user_id = ${userId})`;
+  return queryRows(
+    db,
+    sql`
+      SELECT key AS file_key, files.name, content_type, byte_count,
+        (files.created_at AT TIME ZONE landlords.time_zone)::date AS date,
+        CASE
+          WHEN ${isListedIn(sql`receipt_file_access`)} THEN 'receipt'
+          WHEN ${isListedIn(sql`document_file_access`)} THEN 'document'
+          WHEN ${isListedIn(sql`inspection_file_access`)} THEN 'inspection'
+          WHEN ${isListedIn(sql`incident_file_access`)} THEN 'incident'
+          WHEN ${isListedIn(sql`message_file_access`)} THEN 'message'
+          ELSE 'other'
+        END AS kind
+      FROM files
+      JOIN landlords ON landlords.id = files.landlord_id
+      WHERE ${isListedIn(sql`file_access`)}
+      ORDER BY files.created_at, key`,
+  );
+}
