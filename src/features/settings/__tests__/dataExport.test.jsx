@@ -3,6 +3,16 @@ import { network } from '../../../../test/app/network';
 import { pressButton } from '../../../../test/app/renderApp';
 import { findSignInButton, openSettings } from '../../../../test/app/settings';
 
+/** Returns the function that completes the download. */
+function holdDownload({ fileTransfer }) {
+  let resolveDownload;
+  const download = new Promise((resolve) => {
+    resolveDownload = resolve;
+  });
+  jest.spyOn(fileTransfer, 'downloadFile').mockReturnValue(download);
+  return () => resolveDownload('temporary/archive.zip');
+}
+
 it('shares the archive from a temporary file', async () => {
   const { phone } = await openSettings();
   const { files, shareFile } = phone.fileTransfer;
@@ -34,9 +44,9 @@ it('asks the user to wait at the rate limit', async () => {
   expect(await screen.findByText(/^That’s a lot of requests/)).toBeOnTheScreen();
 });
 
-it('disables the deletion request during a download', async () => {
+it('disables the deletion request until the download ends', async () => {
   const { phone } = await openSettings();
-  jest.spyOn(phone.fileTransfer, 'downloadFile').mockReturnValue(new Promise(() => {}));
+  const finishDownload = holdDownload(phone);
   await pressButton('Delete my account');
 
   await pressButton('Download my data');
@@ -44,23 +54,21 @@ it('disables the deletion request during a download', async () => {
   expect(
     await screen.findByRole('button', { name: 'Request deletion', disabled: true }),
   ).toBeOnTheScreen();
+  finishDownload();
+  await screen.findByRole('button', { name: 'Request deletion', disabled: false });
 });
 
 it('deletes an archive that arrives after sign-out', async () => {
   const { phone } = await openSettings();
-  let finishDownload;
-  const download = new Promise((resolve) => {
-    finishDownload = resolve;
-  });
-  const downloadFile = jest.spyOn(phone.fileTransfer, 'downloadFile').mockReturnValue(download);
+  const finishDownload = holdDownload(phone);
   const deleteFile = jest.spyOn(phone.fileTransfer, 'deleteFile');
   await pressButton('Download my data');
-  await waitFor(() => expect(downloadFile).toHaveBeenCalled());
+  await waitFor(() => expect(phone.fileTransfer.downloadFile).toHaveBeenCalled());
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
   await findSignInButton();
 
-  finishDownload('temporary/archive.zip');
+  finishDownload();
 
   await waitFor(() => expect(deleteFile).toHaveBeenCalledWith('temporary/archive.zip'));
   expect(phone.fileTransfer.shareFile).not.toHaveBeenCalled();
