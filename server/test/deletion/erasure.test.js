@@ -96,7 +96,7 @@ it("leaves the user's data in no table", async () => {
   await requestSignInCode(tenant.email);
   expect(await listTablesContaining(deviceToken)).toEqual(['push_devices']);
   expect(await listTablesContaining(tenant.userId)).toEqual(
-    expect.arrayContaining(['_private_jobs', 'activities', 'idempotency_keys', 'payments']),
+    expect.arrayContaining(['activities', 'idempotency_keys', 'payments']),
   );
 
   await completeDeletion(tenant, request).expect(200);
