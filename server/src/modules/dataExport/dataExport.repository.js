@@ -25,6 +25,7 @@ export function selectReadableFiles(db, { userId }) {
           WHEN ${isListedIn(sql`receipt_file_access`)} THEN 'receipt'
           WHEN ${isListedIn(sql`document_file_access`)} THEN 'document'
           WHEN ${isListedIn(sql`inspection_file_access`)} THEN 'inspection'
+          WHEN ${isListedIn(sql`addendum_file_access`)} THEN 'inspection'
           WHEN ${isListedIn(sql`incident_file_access`)} THEN 'incident'
           WHEN ${isListedIn(sql`message_file_access`)} THEN 'message'
           ELSE 'other'
