@@ -39,6 +39,7 @@ CREATE TABLE events (
 );
 CREATE INDEX ON events (landlord_id, sequence_number);
 CREATE INDEX ON events (residence_id, lease_id);
+CREATE INDEX ON events (residence_id, coalesce(end_at, start_at));
 CREATE INDEX ON events (incident_id) WHERE incident_id IS NOT NULL;
 
 -- An event with no end lasts until midnight in the landlord's time zone.

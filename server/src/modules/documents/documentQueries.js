@@ -110,6 +110,8 @@ export function selectUserDocuments(db, { userId, leaseId, currentTime, ...page 
         SELECT sequence_number + CASE
           WHEN ${buildIsPendingCondition(userId)} THEN ${PENDING_CURSOR_OFFSET}::bigint ELSE 0
         END AS cursor
+        -- OFFSET 0 stops the planner from repeating the subquery at each use of cursor.
+        OFFSET 0
       ) AS sort_key
       WHERE ${buildIsReadableCondition(userId)}
         AND (personal_user_id IS NOT NULL OR lease_id = ${leaseId})

@@ -11,10 +11,12 @@ const EVENT_COLUMNS = sql`
  * `to_json` of a row is the API's Event.
  */
 export function buildUpcomingEventsQuery({ userId, leaseId, currentTime, limit }) {
+  // No index covers listed_until, so a wider condition that has one skips the past events.
   return sql`
     SELECT ${EVENT_COLUMNS} FROM event_listings
     JOIN ${buildResidenceAccessQuery({ userId, leaseId })} AS access USING (residence_id)
     WHERE (lease_id IS NULL OR lease_id = ${leaseId})
+      AND coalesce(end_at, start_at) > ${currentTime}::timestamptz - interval '2 days'
       AND listed_until > ${currentTime} AND created_at < visible_until
     ORDER BY start_at, sequence_number
     LIMIT ${limit}`;

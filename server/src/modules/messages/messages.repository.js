@@ -4,7 +4,8 @@ import { buildLandlordUnreadCount } from './readReceipts.repository.js';
 
 const MESSAGE_COLUMNS = sql`
   messages.id, messages.thread_type, messages.thread_id, messages.sender_role, messages.text,
-  messages.client_id, messages.read_at, messages.created_at,
+  messages.client_id, format_iso_time(messages.read_at) AS read_at,
+  format_iso_time(messages.created_at) AS created_at,
   CASE messages.sender_role
     WHEN 'landlord' THEN messages.landlord_id ELSE messages.sender_user_id
   END AS sender_id,
