@@ -79,6 +79,10 @@ module.exports = defineConfig([
     rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] },
   },
   {
+    files: ['server/**'],
+    rules: { curly: ['error', 'multi-line'] },
+  },
+  {
     files: ['**/__tests__/**', 'test/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

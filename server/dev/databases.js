@@ -42,8 +42,9 @@ export async function createDatabaseIfAbsent(databaseUrl) {
   const { rowCount } = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [
     getDatabaseName(databaseUrl),
   ]);
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runMaintenanceQuery(`CREATE DATABASE ${quoteDatabaseName(databaseUrl)}`);
+  }
 }
 
 /** Creates a database with a random name beside the dev database, and returns its URL. */

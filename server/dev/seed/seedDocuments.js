@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns';
+import { getEarlierTime } from './dates.js';
 import {
-  getEarlierTime,
   markNotificationRead,
   sendDocument,
   signRecord,

@@ -1,15 +1,12 @@
-import { addDays, lightFormat, startOfMonth, subDays, subMonths } from 'date-fns';
+import { addDays, startOfMonth, subDays, subMonths } from 'date-fns';
+import { formatIsoDate } from './dates.js';
 import { LOGINS } from './logins.js';
 
 const MAX_RENT_DUE_DAY = 28;
 const DAYS_UNTIL_NEXT_RENT = 2;
 
-export function formatDate(date) {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
-
 function getStartDate(monthsAgo) {
-  return formatDate(startOfMonth(subMonths(new Date(), monthsAgo)));
+  return formatIsoDate(startOfMonth(subMonths(new Date(), monthsAgo)));
 }
 
 function getUpcomingDueDay() {
@@ -68,12 +65,12 @@ export async function seedLeases({ tilleul, quaiNord }) {
       ...reletUnit,
       logins: [LOGINS.lea],
       startDate: getStartDate(14),
-      endDate: formatDate(subDays(new Date(), 4)),
+      endDate: formatIsoDate(subDays(new Date(), 4)),
     }),
     theo: await seedLease(tilleul, {
       ...reletUnit,
       logins: [LOGINS.theo],
-      startDate: formatDate(subDays(new Date(), 2)),
+      startDate: formatIsoDate(subDays(new Date(), 2)),
     }),
     hugo: await seedLease(quaiNord, {
       logins: [LOGINS.hugo],

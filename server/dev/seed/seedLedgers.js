@@ -12,7 +12,7 @@ import {
 } from 'date-fns';
 import { fr } from 'date-fns/locale/fr';
 import { sortBy } from 'es-toolkit';
-import { formatDate } from './seedLeases.js';
+import { formatIsoDate } from './dates.js';
 
 const POSTING_LEAD_DAYS = 10;
 const CHEQUE_RETURN_DAYS = 4;
@@ -44,7 +44,7 @@ function listDueDates(lease) {
 }
 
 function postCharge({ admin, lease }, { date, ...fields }) {
-  const charge = { ...fields, kind: 'charge', date: formatDate(date) };
+  const charge = { ...fields, kind: 'charge', date: formatIsoDate(date) };
   return admin.post(`/admin/leases/${lease.id}/ledger-entries`, charge);
 }
 
@@ -52,7 +52,7 @@ function postPayment({ admin, lease }, { date, method = 'transfer', amountCents 
   return admin.post(`/admin/leases/${lease.id}/payments`, {
     amountCents: amountCents ?? lease.rentCents + lease.serviceChargesCents,
     method,
-    date: formatDate(date),
+    date: formatIsoDate(date),
   });
 }
 

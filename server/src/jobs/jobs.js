@@ -1,7 +1,8 @@
 import { deleteExpiredIdempotencyKeys } from '../http/idempotency.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
+import { announcementJobs } from '../modules/announcements/announcements.jobs.js';
 import { authJobs } from '../modules/auth/auth.jobs.js';
-import { requestDueRenewals } from '../modules/documents/renewals.service.js';
+import { documentJobs } from '../modules/documents/documents.jobs.js';
 import { fileJobs } from '../modules/files/files.jobs.js';
 import { inviteJobs } from '../modules/invites/invites.jobs.js';
 import { notificationJobs } from '../modules/notifications/notifications.jobs.js';
@@ -21,8 +22,9 @@ export const jobs = [
   },
   { name: 'delete_expired_rate_limits', schedule: '15 * * * *', run: deleteExpiredRateLimits },
   { name: 'unlock_abandoned_jobs', schedule: '* * * * *', run: unlockAbandonedQueuedJobs },
-  { name: 'request_due_renewals', schedule: '*/15 * * * *', run: requestDueRenewals },
+  ...announcementJobs,
   ...authJobs,
+  ...documentJobs,
   ...fileJobs,
   ...inviteJobs,
   ...notificationJobs,

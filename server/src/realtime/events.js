@@ -4,7 +4,7 @@ export const EVENT_CHANNEL = 'realtime_events';
 export const SESSION_ENDED_EVENT = 'session.ended';
 
 // One NOTIFY per recipient keeps each payload under PostgreSQL's limit of 8000 bytes.
-function notifyRecipients(db, recipientIds, frame) {
+function publishFrame(db, recipientIds, frame) {
   return executeStatement(
     db,
     sql`
@@ -21,9 +21,9 @@ function notifyRecipients(db, recipientIds, frame) {
  * `data` holds ids only: clients refetch the records, so that access rules apply in one place.
  */
 export function publishEvent(transaction, { userIds, type, data = {} }) {
-  return notifyRecipients(transaction, userIds, { type, data });
+  return publishFrame(transaction, userIds, { type, data });
 }
 
 export function publishSessionEvent(transaction, { sessionIds, type, data = {} }) {
-  return notifyRecipients(transaction, sessionIds, { type, data });
+  return publishFrame(transaction, sessionIds, { type, data });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { deleteFiles } from '../../src/modules/files/files.service.js';
+import { deleteFiles } from '../../src/modules/files/fileDeletion.js';
 import {
   createApplicant,
   createCoTenant,

@@ -1,4 +1,4 @@
-// For the app's tests. It is in the server because the PDF library is one of its packages.
+// For the benchmarks and the app's tests. It is here because pdf-lib is a server package.
 import { randomBytes } from 'node:crypto';
 import { concatTransformationMatrix, drawObject, PDFDocument } from '@cantoo/pdf-lib';
 

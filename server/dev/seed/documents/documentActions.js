@@ -1,12 +1,5 @@
-import { setHours, subDays } from 'date-fns';
 import { renderImage } from '../renderImage.js';
 import { renderTextPdf } from './renderTextPdf.js';
-
-const DEFAULT_HOUR = 10;
-
-export function getEarlierTime(date, { days, hour = DEFAULT_HOUR }) {
-  return setHours(subDays(date, days), hour);
-}
 
 /** `text` is the argument of `renderTextPdf`. */
 export async function sendDocument({ admin, lease }, { text, ...fields }) {

@@ -1,6 +1,7 @@
+import { getEarlierTime } from '../dates.js';
 import { LOGINS } from '../logins.js';
 import { renderImage } from '../renderImage.js';
-import { getEarlierTime, submitDocument } from './documentActions.js';
+import { submitDocument } from './documentActions.js';
 import { renderTextPdf } from './renderTextPdf.js';
 
 const PAYSLIP_LINES = [

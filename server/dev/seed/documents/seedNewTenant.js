@@ -1,6 +1,6 @@
 import { addDays, format, parseISO } from 'date-fns';
+import { formatIsoDate } from '../dates.js';
 import { LOGINS } from '../logins.js';
-import { formatDate } from '../seedLeases.js';
 import { submitDocument } from './documentActions.js';
 import { publishMoveInInspection } from './moveInInspection.js';
 import { renderTextPdf } from './renderTextPdf.js';
@@ -41,6 +41,6 @@ export async function seedNewTenant({ clock, admins, leases, users: { theo } }) 
   const upload = await renderInsuranceCertificate(lease, expiryDate);
   await submitDocument(theo, { documentId, upload });
   await admin.post(`/admin/documents/${documentId}/acceptance`, {
-    expiryDate: formatDate(expiryDate),
+    expiryDate: formatIsoDate(expiryDate),
   });
 }

@@ -7,11 +7,11 @@ import {
   withdrawNotifications,
 } from '../notifications/notifications.service.js';
 import {
-  getResidence,
   notifyResidents,
   publishResidenceUpdate,
   recordNewsChange,
-} from '../residences/residences.service.js';
+} from '../residences/residenceNews.js';
+import { getResidence } from '../residences/residences.service.js';
 import {
   claimDueAnnouncement,
   deleteAnnouncementRow,

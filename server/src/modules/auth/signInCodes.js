@@ -34,8 +34,9 @@ function assertNotLockedOut(storedCode, currentTime) {
 
 function countFailedAttempt(storedCode, currentTime) {
   const failedAttemptCount = storedCode.failedAttemptCount + 1;
-  if (failedAttemptCount < MAX_FAILED_ATTEMPT_COUNT)
+  if (failedAttemptCount < MAX_FAILED_ATTEMPT_COUNT) {
     return { failedAttemptCount, lockedUntil: null };
+  }
   return { failedAttemptCount: 0, lockedUntil: addMinutes(currentTime, LOCKOUT_MINUTES) };
 }
 

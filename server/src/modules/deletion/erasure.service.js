@@ -1,8 +1,8 @@
 import { ConflictError } from '../../errors.js';
 import { deleteSignInCodeWithoutAccount } from '../auth/auth.repository.js';
 import { getNotificationTarget } from '../documents/documentEvents.js';
-import { deleteUnreferencedFiles } from '../documents/documentFiles.js';
 import { stopAwaitingSigner } from '../documents/signatures.service.js';
+import { deleteUnreferencedFiles } from '../files/fileDeletion.js';
 import { lockLease, publishLeaseEvent } from '../leases/leases.service.js';
 import { withdrawNotifications } from '../notifications/notifications.service.js';
 import { findPendingPayment } from '../payments/payments.repository.js';

@@ -1,5 +1,6 @@
 import { formatTimestamp } from '../../locales/format.js';
 import { getTranslator } from '../../locales/index.js';
+import { drawField, startSection } from '../../pdf/blocks.js';
 import { drawLetterhead, drawPageFooters } from '../../pdf/letterhead.js';
 import {
   CONTENT_WIDTH_POINTS,
@@ -8,7 +9,6 @@ import {
   renderPdf,
   setTextStyle,
 } from '../../pdf/pdfDocument.js';
-import { drawField, startSection } from './pdfBlocks.js';
 
 const FRAME_WIDTH_POINTS = 190;
 const FRAME_HEIGHT_POINTS = 84;

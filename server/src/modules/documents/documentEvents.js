@@ -1,7 +1,7 @@
 import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { acknowledgeTarget, notifyUsers } from '../notifications/notifications.service.js';
-import { selectReaderIds } from './documentQueries.js';
+import { selectReaderIds } from './documentReads.repository.js';
 
 /** The record whose screen shows `document`. */
 export function getNotificationTarget({ id, applicationId, inspectionId }) {

@@ -1,8 +1,8 @@
 import { ConflictError, requireRecord } from '../../errors.js';
+import { deleteUnreferencedFiles } from '../files/fileDeletion.js';
 import { withdrawNotifications } from '../notifications/notifications.service.js';
 import { getNotificationTarget, notifyReaders, recordDocumentChange } from './documentEvents.js';
-import { deleteUnreferencedFiles } from './documentFiles.js';
-import { selectReaderIds } from './documentQueries.js';
+import { selectReaderIds } from './documentReads.repository.js';
 import { deleteDocumentRow, lockDocumentRow, saveDocument } from './documents.repository.js';
 import { insertAwaitedSigners, selectSignatures } from './signatures.repository.js';
 

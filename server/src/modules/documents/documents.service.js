@@ -1,6 +1,7 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, requireRecord, ValidationError } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
+import { findLeaseAccess } from '../leases/leases.repository.js';
 import { lockLease } from '../leases/leases.service.js';
 import { getUser } from '../users/users.service.js';
 import { recordDocumentChange } from './documentEvents.js';
@@ -15,11 +16,10 @@ import {
 } from './documentLifecycle.js';
 import {
   findDocument,
-  findLeaseAccess,
   findUserDocument,
   selectDocuments,
   selectUserDocuments,
-} from './documentQueries.js';
+} from './documentReads.repository.js';
 import { insertDocument, saveDocument } from './documents.repository.js';
 
 const SHARED_DOCUMENT_TYPES = ['lease', 'amendment', 'inspection'];

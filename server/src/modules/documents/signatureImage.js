@@ -8,7 +8,7 @@ const SIGNATURE_EDGE_PIXELS = 800;
 const MIN_INK_CONTRAST_LEVELS = 64;
 const MIN_INK_PIXEL_COUNT = 60;
 
-/** Returns a sharp pipeline of the signature on white paper. */
+/** Returns a sharp pipeline of the signature on a white background. */
 async function openSignatureImage(dependencies, imageKey) {
   return sharp(await readFileContent(dependencies, { fileKey: imageKey }))
     .flatten({ background: 'white' })
@@ -20,8 +20,8 @@ async function openSignatureImage(dependencies, imageKey) {
 
 // Ink is measured against the lightest pixel, so that an image of any one color has none.
 function countInkPixels(grayLevels) {
-  const paperLevel = grayLevels.reduce((maxLevel, level) => Math.max(maxLevel, level));
-  return grayLevels.filter((level) => paperLevel - level >= MIN_INK_CONTRAST_LEVELS).length;
+  const backgroundLevel = grayLevels.reduce((maxLevel, level) => Math.max(maxLevel, level));
+  return grayLevels.filter((level) => backgroundLevel - level >= MIN_INK_CONTRAST_LEVELS).length;
 }
 
 export async function attachSignatureImage(dependencies, { uploader, imageKey }) {

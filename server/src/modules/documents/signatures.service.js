@@ -1,7 +1,7 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError } from '../../errors.js';
+import { findFileDigest } from '../files/files.repository.js';
 import { acknowledgeDocument, notifyReaders, recordDocumentChange } from './documentEvents.js';
-import { findFileDigest } from './documentFiles.repository.js';
 import { lockDocument } from './documentLifecycle.js';
 import { lockDocumentsAwaitingSigner, saveDocument } from './documents.repository.js';
 import { getUserDocument } from './documents.service.js';

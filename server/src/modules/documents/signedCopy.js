@@ -1,10 +1,11 @@
 import { getTranslator } from '../../locales/index.js';
 import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
 import { readFileContent } from '../files/fileContent.js';
+import { findFileDigest } from '../files/files.repository.js';
 import { runFileTask } from '../files/fileWorker.js';
-import { loadLetterhead, storeGeneratedPdf } from './documentFiles.js';
-import { findFileDigest } from './documentFiles.repository.js';
-import { assemblePdf } from './pdfAssembly.js';
+import { assemblePdf } from '../files/pdfAssembly.js';
+import { loadLetterhead } from '../landlords/landlordPdf.js';
+import { storeGeneratedPdf } from './documentFiles.js';
 import { readPrintableSignature } from './signatureImage.js';
 
 const CERTIFICATE_WORKER_URL = new URL('./certificatePdf.worker.js', import.meta.url);

@@ -1,14 +1,7 @@
-import { z } from 'zod';
 import { DOWNLOAD_CONTENT_TYPES, IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
-import { FILE_VARIANTS } from '../files/fileContent.js';
 import { fileParamsSchema } from '../files/files.schemas.js';
+import { signedUrlQuerySchema } from './downloads.schemas.js';
 import { openLogoDownload, openSignedDownload } from './downloads.service.js';
-
-const signedUrlQuerySchema = z.object({
-  expires: z.coerce.number().int(),
-  signature: z.string(),
-  variant: z.enum(FILE_VARIANTS).default('original'),
-});
 
 export const downloadRoutes = [
   {

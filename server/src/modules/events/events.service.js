@@ -6,7 +6,7 @@ import {
   correctNotifications,
   withdrawNotifications,
 } from '../notifications/notifications.service.js';
-import { notifyResidents, recordNewsChange } from '../residences/residences.service.js';
+import { notifyResidents, recordNewsChange } from '../residences/residenceNews.js';
 import {
   deleteEventRow,
   findEvent,

@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../db/transaction.js';
-import { deleteFiles, storeFile } from '../files/files.service.js';
+import { deleteFiles } from '../files/fileDeletion.js';
+import { storeFile } from '../files/files.service.js';
 import { presentFile } from '../files/signedUrls.js';
 import { insertExport, lockOlderExportKeys } from './exports.repository.js';
 

@@ -3,7 +3,7 @@ import { sumBy, takeRight } from 'es-toolkit';
 import { ConflictError } from '../../errors.js';
 import { getTranslator } from '../../locales/index.js';
 import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
-import { renderLandlordPdf } from '../receipts/landlordPdf.js';
+import { renderLandlordPdf } from '../landlords/landlordPdf.js';
 import { buildPeriods, isRentPaidInFull } from '../receipts/receiptContent.js';
 import { loadExportContext } from './exportContext.js';
 import { storeExport } from './exportFiles.js';
@@ -12,7 +12,7 @@ import { RENT_PROOF_MONTH_COUNTS } from './exports.schemas.js';
 
 const WORKER_URL = new URL('./rentProofPdf.worker.js', import.meta.url);
 
-function selectPaidPeriods(debits, monthCount) {
+function listLatestPaidPeriods(debits, monthCount) {
   return takeRight(buildPeriods(debits).filter(isRentPaidInFull), monthCount).toReversed();
 }
 
@@ -38,7 +38,7 @@ function buildMonthlyReceipt(period, { debits, context }) {
 
 export async function listPaidMonths({ db }, tenant) {
   const debits = await selectDebitSettlements(db, tenant);
-  const periods = selectPaidPeriods(debits, Math.max(...RENT_PROOF_MONTH_COUNTS));
+  const periods = listLatestPaidPeriods(debits, Math.max(...RENT_PROOF_MONTH_COUNTS));
   const months = periods.map(({ month, lines }) => ({
     month,
     chargedCents: sumBy(lines, (line) => line.chargedCents),
@@ -48,7 +48,7 @@ export async function listPaidMonths({ db }, tenant) {
 
 export async function createRentProof(dependencies, { tenant, monthCount }) {
   const debits = await selectDebitSettlements(dependencies.db, tenant);
-  const periods = selectPaidPeriods(debits, monthCount);
+  const periods = listLatestPaidPeriods(debits, monthCount);
   if (periods.length === 0) {
     throw new ConflictError('no_paid_month', 'lease has no month whose rent is paid in full');
   }

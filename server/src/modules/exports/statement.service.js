@@ -1,6 +1,6 @@
 import { getTranslator } from '../../locales/index.js';
 import { CSV_CONTENT_TYPE, PDF_CONTENT_TYPE } from '../files/contentTypes.js';
-import { renderLandlordPdf } from '../receipts/landlordPdf.js';
+import { renderLandlordPdf } from '../landlords/landlordPdf.js';
 import { loadExportContext } from './exportContext.js';
 import { storeExport } from './exportFiles.js';
 import { selectStatementEntries } from './exports.repository.js';

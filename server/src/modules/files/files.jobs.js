@@ -1,5 +1,5 @@
 import { deleteFileContents } from './fileContent.js';
-import { deleteUnattachedFiles } from './files.service.js';
+import { deleteUnattachedFiles } from './fileDeletion.js';
 
 export const fileJobs = [
   { name: 'delete_file_contents', run: deleteFileContents },

@@ -3,7 +3,7 @@ import { UnsupportedMediaError } from '../../errors.js';
 import { PDF_CONTENT_TYPE } from './contentTypes.js';
 import { runFileTask } from './fileWorker.js';
 
-const PDF_WORKER_URL = new URL('./pdf.worker.js', import.meta.url);
+const PDF_WORKER_URL = new URL('./pdfPageCount.worker.js', import.meta.url);
 // pdf-lib inflates object streams without a limit, and one megabyte can inflate to a gigabyte.
 const PDF_LIMITS = { maxMemoryGrowthBytes: 350 * 1024 * 1024 };
 // pdf-lib has no error class or code for this case.

@@ -1,12 +1,13 @@
 import { uniq } from 'es-toolkit';
 import { ConflictError } from '../../errors.js';
 import { recordActivity } from '../activity/activity.service.js';
-import { findLeaseAccess } from '../documents/documentQueries.js';
 import { IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
 import { attachFiles } from '../files/files.service.js';
+import { findLeaseAccess } from '../leases/leases.repository.js';
 import { assertLeaseIsActive, publishLeaseEvent } from '../leases/leases.service.js';
 import { insertAddendum, insertAddendumPhotos } from './addenda.repository.js';
-import { getUserInspection, runWithLockedInspection } from './inspections.service.js';
+import { runWithLockedInspection } from './inspectionEditing.service.js';
+import { getUserInspection } from './inspections.service.js';
 
 const MAX_ADDENDUM_COUNT_PER_TENANT = 20;
 

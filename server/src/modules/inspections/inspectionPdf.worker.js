@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { formatDate } from '../../locales/format.js';
 import { getTranslator } from '../../locales/index.js';
+import { compactWhitespace, drawField, startSection } from '../../pdf/blocks.js';
 import { drawLetterhead, drawPageFooters } from '../../pdf/letterhead.js';
 import {
   CONTENT_WIDTH_POINTS,
@@ -10,7 +11,6 @@ import {
   reserveHeight,
   setTextStyle,
 } from '../../pdf/pdfDocument.js';
-import { compactWhitespace, drawField, startSection } from '../documents/pdfBlocks.js';
 
 const GAP_POINTS = 8;
 const PHOTO_COLUMN_COUNT = 3;
@@ -105,10 +105,13 @@ function formatMeterReading({ type, serialNumber, value, unit }, t) {
   };
 }
 
-function drawSummary(pdf, { t, date, dwelling }) {
-  const { residenceName, unitLabel, address, tenantNames } = dwelling;
+function drawSummary(pdf, { t, date, dwelling, tenantNames }) {
+  const { residenceName, unitLabel, address, city } = dwelling;
   drawField(pdf, { label: t('date'), value: date });
-  drawField(pdf, { label: t('dwelling'), value: `${residenceName} · ${unitLabel}\n${address}` });
+  drawField(pdf, {
+    label: t('dwelling'),
+    value: `${residenceName} · ${unitLabel}\n${address ?? city}`,
+  });
   drawField(pdf, {
     label: t('tenants', { count: tenantNames.length }),
     value: tenantNames.join(', '),
@@ -120,6 +123,7 @@ export default async function renderInspectionReport({
   letterhead,
   inspection,
   dwelling,
+  tenantNames,
   photosByKey,
   createdAt,
 }) {
@@ -134,7 +138,7 @@ export default async function renderInspectionReport({
   const content = await renderPdf({ title, author, locale, createdAt }, (pdf) => {
     drawLetterhead(pdf, letterhead);
     setTextStyle(pdf, 'title').text(title).moveDown(0.4);
-    drawSummary(pdf, { t, date, dwelling });
+    drawSummary(pdf, { t, date, dwelling, tenantNames });
     inspection.rooms.forEach((room) => drawRoom(pdf, { t, room, photosByKey }));
     drawTable(pdf, { heading: t('meterReadings'), rows: meterRows });
     drawTable(pdf, { heading: t(`keys.${inspection.kind}`), rows: keyRows });

@@ -1,9 +1,9 @@
 import { uniq, zipObject } from 'es-toolkit';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { deleteUnreferencedFiles } from '../documents/documentFiles.js';
 import { IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
 import { readFileContent } from '../files/fileContent.js';
+import { deleteUnreferencedFiles } from '../files/fileDeletion.js';
 import { attachFiles } from '../files/files.service.js';
 import { deleteInspectionPhotos, insertInspectionPhotos } from './inspections.repository.js';
 

@@ -1,4 +1,4 @@
-import { loadLetterhead, storeGeneratedPdf } from '../documents/documentFiles.js';
+import { storeGeneratedPdf } from '../documents/documentFiles.js';
 import {
   assertHasSigners,
   publishDocument,
@@ -6,21 +6,23 @@ import {
 } from '../documents/documentLifecycle.js';
 import { insertDocument } from '../documents/documents.repository.js';
 import { runFileTask } from '../files/fileWorker.js';
+import { loadLetterhead } from '../landlords/landlordPdf.js';
+import { findLeaseParties } from '../leases/leases.repository.js';
 import { readPrintablePhotos } from './inspectionPhotos.js';
-import { findDwelling } from './inspectionQueries.js';
 import { saveInspection } from './inspections.repository.js';
 
 const REPORT_WORKER_URL = new URL('./inspectionPdf.worker.js', import.meta.url);
 
 async function storeReport(dependencies, inspection) {
   const { landlordId, leaseId } = inspection;
-  const dwelling = await findDwelling(dependencies.db, { leaseId });
+  const { dwelling, tenantNames } = await findLeaseParties(dependencies.db, { leaseId });
   // Publication checks this too, but only after the costly rendering.
-  assertHasSigners({ leaseId, signerCount: dwelling.tenantNames.length });
+  assertHasSigners({ leaseId, signerCount: tenantNames.length });
 
   const report = await runFileTask(REPORT_WORKER_URL, {
     inspection,
     dwelling,
+    tenantNames,
     letterhead: await loadLetterhead(dependencies, { landlordId }),
     photosByKey: await readPrintablePhotos(dependencies, inspection),
     createdAt: dependencies.clock.getCurrentTime(),

@@ -3,6 +3,12 @@ import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { SIGNATURE_ERRORS } from '../documents/documents.routes.js';
 import { createAddendum } from './addenda.service.js';
 import {
+  createInspection,
+  deleteInspection,
+  publishInspection,
+  updateInspection,
+} from './inspectionEditing.service.js';
+import {
   addendumSchema,
   inspectionChangesSchema,
   inspectionListQuerySchema,
@@ -12,15 +18,11 @@ import {
   newInspectionSchema,
 } from './inspections.schemas.js';
 import {
-  createInspection,
-  deleteInspection,
   getInspection,
   getUserInspection,
   listInspections,
   listUserInspections,
-  publishInspection,
   signInspection,
-  updateInspection,
 } from './inspections.service.js';
 
 export const inspectionRoutes = [

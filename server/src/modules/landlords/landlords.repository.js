@@ -15,17 +15,25 @@ export function buildLandlordToday(currentTime) {
   return sql`(${currentTime}::timestamptz AT TIME ZONE landlords.time_zone)::date`;
 }
 
+const STORED_COLUMNS = sql`
+  id, name, address, logo_file_key, primary_color, accent_color, currency, online_payment_enabled,
+  time_zone, locale, payment_profile_id, bank_account, last_iban, iban_changed_at`;
+
 function buildLandlordQuery(landlordId) {
-  return sql`
-    SELECT id, name, address, logo_file_key, primary_color, accent_color, currency,
-      online_payment_enabled, time_zone, locale, payment_profile_id, bank_account, last_iban,
-      iban_changed_at
-    FROM landlords
-    WHERE id = ${landlordId}`;
+  return sql`SELECT ${STORED_COLUMNS} FROM landlords WHERE id = ${landlordId}`;
 }
 
 export function findLandlord(db, { landlordId }) {
   return queryRow(db, buildLandlordQuery(landlordId));
+}
+
+export function findLandlordWithToday(db, { landlordId, currentTime }) {
+  return queryRow(
+    db,
+    sql`
+      SELECT ${STORED_COLUMNS}, ${buildLandlordToday(currentTime)} AS today
+      FROM landlords WHERE id = ${landlordId}`,
+  );
 }
 
 export function lockLandlord(transaction, { landlordId }) {

@@ -14,19 +14,13 @@ const colorSchema = z
   .regex(/^#[0-9A-Fa-f]{6}$/, 'must be a color such as #0F6E56')
   .toUpperCase();
 
-export const brandingSchema = z
+export const landlordSchema = z
   .object({
+    id: idSchema,
     name: z.string(),
     logoUrl: z.url().nullable(),
     primaryColor: colorSchema,
     accentColor: colorSchema,
-  })
-  .meta({ id: 'Branding' });
-
-export const landlordSchema = z
-  .object({
-    id: idSchema,
-    ...brandingSchema.shape,
     address: z.string().nullable(),
     onlinePaymentEnabled: z.boolean(),
     currency: z.literal('EUR'),

@@ -4,7 +4,8 @@ import { ConflictError, requireRecord, UnauthorizedError, ValidationError } from
 import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
-import { attachFiles, deleteFiles } from '../files/files.service.js';
+import { deleteFiles } from '../files/fileDeletion.js';
+import { attachFiles } from '../files/files.service.js';
 import {
   findApiKeyOwner,
   findLandlord,

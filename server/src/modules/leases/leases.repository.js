@@ -109,3 +109,31 @@ export function deleteLeaseTenant(db, { leaseId, userId }) {
     sql`DELETE FROM lease_tenants WHERE lease_id = ${leaseId} AND user_id = ${userId}`,
   );
 }
+
+export function findLeaseAccess(db, { userId, leaseId }) {
+  return queryRow(
+    db,
+    sql`SELECT status FROM lease_access WHERE user_id = ${userId} AND lease_id = ${leaseId}`,
+  );
+}
+
+/** Returns the `dwelling` and the current `tenantNames`, as PDFs print them. */
+export function findLeaseParties(db, { leaseId }) {
+  return queryRow(
+    db,
+    sql`
+      SELECT
+        json_build_object(
+          'unitLabel', unit_label, 'residenceName', name, 'address', address, 'city', city
+        ) AS dwelling,
+        ARRAY(
+          SELECT full_name FROM lease_tenants
+          JOIN users ON users.id = user_id
+          WHERE lease_id = leases.id AND removed_at IS NULL
+          ORDER BY added_at
+        ) AS tenant_names
+      FROM leases
+      JOIN residences ON residences.id = residence_id
+      WHERE leases.id = ${leaseId}`,
+  );
+}

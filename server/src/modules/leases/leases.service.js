@@ -3,7 +3,7 @@ import { ConflictError, requireRecord, ValidationError } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
-import { findResidence } from '../residences/residences.repository.js';
+import { getResidence } from '../residences/residences.service.js';
 import {
   findLease,
   insertLease,
@@ -19,7 +19,7 @@ async function validateLease(db, { landlordId, residenceId, startDate, endDate }
       { field: 'endDate', message: `must not be before startDate ${startDate}` },
     ]);
   }
-  requireRecord(await findResidence(db, { landlordId, residenceId }), 'residence');
+  await getResidence({ db }, { landlordId, residenceId });
 }
 
 export async function getLease({ db }, { landlordId, leaseId }) {

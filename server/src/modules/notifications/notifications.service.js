@@ -56,7 +56,7 @@ export async function correctNotifications(transaction, { targetId, details }) {
   await publishNotificationUpdate(transaction, userIds);
 }
 
-/** Removes every notification about a record that is being deleted. */
+/** Removes every notification about a record that is deleted, rescheduled or republished. */
 export async function withdrawNotifications(transaction, { targetId }) {
   const userIds = await deleteTargetNotifications(transaction, { targetId });
   await publishNotificationUpdate(transaction, userIds);

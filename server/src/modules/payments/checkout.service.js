@@ -2,10 +2,10 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError } from '../../errors.js';
 import { MAX_AMOUNT_CENTS } from '../../http/fieldSchemas.js';
+import { loadLandlordContext } from '../landlords/landlordContext.js';
 import { findLandlord } from '../landlords/landlords.repository.js';
 import { assertLeaseIsActive, lockLease } from '../leases/leases.service.js';
 import { getBalance } from '../ledger/ledger.service.js';
-import { loadBookingContext } from './booking.service.js';
 import { getPayment } from './history.service.js';
 import { publishPaymentChange, runWithLockedPayment } from './paymentChanges.js';
 import {
@@ -50,7 +50,7 @@ function findOrCreatePendingPayment({ db, clock }, { landlordId, leaseId, userId
     const { balanceCents } = await getBalance({ db: transaction }, { leaseId });
     assertIsPayable(balanceCents);
 
-    const context = await loadBookingContext({ db: transaction, clock }, { landlordId });
+    const context = await loadLandlordContext({ db: transaction, clock }, { landlordId });
     const createdAt = context.currentTime;
     const payment = await insertPayment(transaction, {
       landlordId,

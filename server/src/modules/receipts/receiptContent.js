@@ -23,7 +23,7 @@ function buildPeriod(month, debits) {
   };
 }
 
-/** Groups the rows of `selectPaymentPeriodDebits` by month, then by category. */
+/** Totals `debits` by month, then by category. Months keep the order of `debits`. */
 export function buildPeriods(debits) {
   const debitsByMonth = groupBy(debits, (debit) => debit.month);
   return Object.keys(debitsByMonth).map((month) => buildPeriod(month, debitsByMonth[month]));

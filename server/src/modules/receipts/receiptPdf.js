@@ -1,4 +1,4 @@
-import { renderLandlordPdf } from './landlordPdf.js';
+import { renderLandlordPdf } from '../landlords/landlordPdf.js';
 
 const WORKER_URL = new URL('./receiptPdf.worker.js', import.meta.url);
 

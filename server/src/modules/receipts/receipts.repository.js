@@ -53,26 +53,6 @@ export function selectOutdatedReceiptPaymentIds(
   );
 }
 
-export function findReceiptParties(db, { leaseId }) {
-  return queryRow(
-    db,
-    sql`
-      SELECT
-        json_build_object(
-          'unitLabel', unit_label, 'residenceName', name, 'address', address, 'city', city
-        ) AS dwelling,
-        ARRAY(
-          SELECT full_name FROM lease_tenants
-          JOIN users ON users.id = user_id
-          WHERE lease_id = leases.id AND removed_at IS NULL
-          ORDER BY added_at
-        ) AS tenant_names
-      FROM leases
-      JOIN residences ON residences.id = residence_id
-      WHERE leases.id = ${leaseId}`,
-  );
-}
-
 export function incrementReceiptCount(db, { landlordId, year }) {
   return queryRow(
     db,

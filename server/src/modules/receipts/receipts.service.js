@@ -3,11 +3,11 @@ import { getTranslator } from '../../locales/index.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
 import { deleteFileRows, insertFile } from '../files/files.repository.js';
+import { findLeaseParties } from '../leases/leases.repository.js';
 import { selectPaymentPeriodDebits } from '../ledger/allocations.repository.js';
 import { buildPeriods, formatPeriods, getReceiptKind } from './receiptContent.js';
 import {
   findReceiptByPayment,
-  findReceiptParties,
   incrementReceiptCount,
   insertReceipt,
   selectOutdatedReceiptPaymentIds,
@@ -51,11 +51,11 @@ async function storeReceipt(transaction, { leaseId, paymentId, content, context 
   });
 }
 
-/** Call it under the lease's lock, after the ledger entry. `context` is the booking context. */
+/** Call it under the lease's lock, after the ledger entry. `context` is the landlord context. */
 export async function issueReceipt(transaction, { payment, context }) {
   const { id: paymentId, leaseId } = payment;
   const content = {
-    ...(await findReceiptParties(transaction, { leaseId })),
+    ...(await findLeaseParties(transaction, { leaseId })),
     landlord: pick(context.landlord, LANDLORD_FIELDS),
     payment: pick(payment, ['amountCents', 'date', 'method', 'source']),
   };

@@ -1,20 +1,14 @@
 import { queryRows, sql } from '../../db/queries.js';
-import { buildLandlordToday } from '../landlords/landlords.repository.js';
+import { buildDaytimeLandlords } from '../landlords/daytimeLandlords.js';
 
 const REMINDER_LEAD_DAYS = 3;
-const DAYTIME_START = '09:00';
-const DAYTIME_END = '20:00';
 
 /** Records the reminders that are due and not yet sent, and returns them with each balance. */
 export function claimDueReminders(transaction, { currentTime }) {
   return queryRows(
     transaction,
     sql`
-      WITH daytime_landlords AS MATERIALIZED (
-        SELECT id, ${buildLandlordToday(currentTime)} AS today
-        FROM landlords, timezone(time_zone, ${currentTime}::timestamptz) AS local_time
-        WHERE local_time::time >= ${DAYTIME_START} AND local_time::time < ${DAYTIME_END}
-      ),
+      WITH daytime_landlords AS MATERIALIZED (${buildDaytimeLandlords(currentTime)}),
       -- MATERIALIZED keeps the planner from summing a ledger before these cheaper conditions.
       candidates AS MATERIALIZED (
         SELECT lease_tenants.user_id, lease_tenants.lease_id, next_due.due_date

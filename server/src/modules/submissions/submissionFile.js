@@ -1,10 +1,10 @@
 import { keyBy, sumBy } from 'es-toolkit';
 import { ContentTooLargeError, NotFoundError } from '../../errors.js';
 import { attachPdf, storeGeneratedPdf } from '../documents/documentFiles.js';
-import { selectUserUploads } from '../documents/documentFiles.repository.js';
-import { assemblePdf } from '../documents/pdfAssembly.js';
 import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
 import { readFileContent } from '../files/fileContent.js';
+import { selectUserUploads } from '../files/files.repository.js';
+import { assemblePdf } from '../files/pdfAssembly.js';
 
 const MAX_SUBMISSION_BYTES = 50 * 1024 * 1024;
 
@@ -21,8 +21,9 @@ async function getUploadsInOrder(db, { userId, fileKeys }) {
   const uploads = await selectUserUploads(db, { userId, fileKeys });
   const uploadsByKey = keyBy(uploads, (upload) => upload.fileKey);
   const missingKey = fileKeys.find((fileKey) => !uploadsByKey[fileKey]);
-  if (missingKey)
+  if (missingKey) {
     throw new NotFoundError(`fileKeys: file ${missingKey} not found`, 'file_not_found');
+  }
   return fileKeys.map((fileKey) => uploadsByKey[fileKey]);
 }
 

@@ -12,10 +12,10 @@ import {
   recordDocumentChange,
 } from '../documents/documentEvents.js';
 import { validateExpiryDate } from '../documents/documentExpiry.js';
-import { deleteUnreferencedFiles } from '../documents/documentFiles.js';
 import { lockDocument } from '../documents/documentLifecycle.js';
 import { saveDocument } from '../documents/documents.repository.js';
 import { getDocument, getUserDocument } from '../documents/documents.service.js';
+import { deleteUnreferencedFiles } from '../files/fileDeletion.js';
 import { attachSubmissionFile } from './submissionFile.js';
 
 const SUBMITTABLE_STATUSES = ['requested', 'submitted'];

@@ -125,10 +125,3 @@ export function selectReaderIds(db, { documentId }) {
     sql`SELECT user_id FROM document_access WHERE document_id = ${documentId}`,
   );
 }
-
-export function findLeaseAccess(db, { userId, leaseId }) {
-  return queryRow(
-    db,
-    sql`SELECT status FROM lease_access WHERE user_id = ${userId} AND lease_id = ${leaseId}`,
-  );
-}

@@ -4,7 +4,7 @@ import {
   buildIsReadableCondition,
   buildUserStatus,
   SIGNING_COLUMNS,
-} from '../documents/documentQueries.js';
+} from '../documents/documentReads.repository.js';
 import { ADDENDUM_DEADLINE, buildAddenda, buildCanAddAddendum } from './addenda.repository.js';
 
 const INSPECTION_TABLES = sql`
@@ -101,22 +101,5 @@ export function selectUserInspections(db, { userId, leaseId, currentTime, ...pag
       FROM ${INSPECTION_TABLES}
       WHERE leases.id = ${leaseId} AND ${buildIsReadableCondition(userId)}
       ${paginateNewestFirst(sql`inspections.sequence_number`, page)}`,
-  );
-}
-
-/** Returns the dwelling and the current tenants that the report names. */
-export function findDwelling(db, { leaseId }) {
-  return queryRow(
-    db,
-    sql`
-      SELECT leases.unit_label, residences.name AS residence_name,
-        coalesce(residences.address, residences.city) AS address,
-        ARRAY(
-          SELECT full_name FROM lease_tenants JOIN users ON users.id = user_id
-          WHERE lease_id = leases.id AND removed_at IS NULL ORDER BY added_at
-        ) AS tenant_names
-      FROM leases
-      JOIN residences ON residences.id = leases.residence_id
-      WHERE leases.id = ${leaseId}`,
   );
 }

@@ -4,7 +4,7 @@ import {
   PDF_COLORS,
   reserveHeight,
   setTextStyle,
-} from '../../pdf/pdfDocument.js';
+} from './pdfDocument.js';
 
 const FIELD_GAP_POINTS = 8;
 const MIN_FIELD_HEIGHT_POINTS = 28;

@@ -1,26 +1,11 @@
-import {
-  PageSizes,
-  ParseSpeeds,
-  PDFDocument,
-  PDFName,
-  PDFObjectCopier,
-  PDFPage,
-} from '@cantoo/pdf-lib';
+import { PageSizes, PDFDocument, PDFName, PDFObjectCopier, PDFPage } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
-import { JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE } from '../files/contentTypes.js';
+import { JPEG_CONTENT_TYPE, PDF_CONTENT_TYPE } from './contentTypes.js';
+import { loadPdf } from './loadPdf.js';
 
 const [, A4_LONG_EDGE_POINTS] = PageSizes.A4;
 const JPEG_QUALITY_PERCENT = 90;
 const FORM_APPEARANCE_KEYS = ['NeedAppearances', 'DA', 'DR'].map((name) => PDFName.of(name));
-
-function loadPdf(content) {
-  // The empty password decrypts a PDF that only restricts editing.
-  return PDFDocument.load(content, {
-    password: '',
-    parseSpeed: ParseSpeeds.Fastest,
-    updateMetadata: false,
-  });
-}
 
 function copyForm(pdf, { sourceForm, copier }) {
   const form = pdf.catalog.getOrCreateAcroForm();

@@ -1,4 +1,4 @@
-import { runFileTask } from '../files/fileWorker.js';
+import { runFileTask } from './fileWorker.js';
 
 const WORKER_URL = new URL('./pdfAssembly.worker.js', import.meta.url);
 
