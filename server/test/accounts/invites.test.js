@@ -7,6 +7,7 @@ import {
   generateEmail,
   inviteTenant,
   signIn,
+  withdrawInvite,
 } from '../support/accounts.js';
 import { anonymousApi, getBody, listInvalidFields } from '../support/client.js';
 import { runQueuedJobs } from '../support/jobs.js';
@@ -21,10 +22,6 @@ function postTenantInvite(landlord, leaseId) {
   return landlord.api
     .post('/admin/invites')
     .send({ email: generateEmail(), fullName: 'Camille Martin', role: 'tenant', leaseId });
-}
-
-async function withdrawInvite({ landlord, invite }) {
-  await landlord.api.delete(`/admin/invites/${invite.id}`).expect(204);
 }
 
 describe('POST /admin/invites', () => {

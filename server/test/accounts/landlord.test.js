@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 import * as landlordsService from '../../src/modules/landlords/landlords.service.js';
 import { createLandlord, inviteTenant } from '../support/accounts.js';
 import { anonymousApi, createClient, listInvalidFields } from '../support/client.js';
-import { buildPdf, isFileStored, requestUrl, uploadLandlordFile } from '../support/files.js';
+import {
+  buildPdf,
+  isFileStored,
+  requestUrl,
+  setNewLogo,
+  uploadLandlordFile,
+} from '../support/files.js';
 import { runQueuedJobs } from '../support/jobs.js';
 import { recordPayment } from '../support/payments.js';
 import { server } from '../support/testServer.js';
@@ -61,28 +67,23 @@ describe('PATCH /admin/landlord', () => {
 });
 
 describe('a replaced logo', () => {
-  async function setNewLogo(landlord) {
-    const { fileKey } = await uploadLandlordFile(landlord);
-    await patchLandlord(landlord.api, { logoFileKey: fileKey }).expect(200);
-    await runQueuedJobs();
-    return fileKey;
-  }
-
   it('is deleted from the file store', async () => {
     const landlord = await createLandlord();
-    const fileKey = await setNewLogo(landlord);
+    const { fileKey } = await setNewLogo({ landlord });
 
-    await setNewLogo(landlord);
+    await setNewLogo({ landlord });
+    await runQueuedJobs();
 
     expect(await isFileStored(fileKey)).toBe(false);
   });
 
   it('is kept for a receipt that prints it', async () => {
     const tenant = await inviteTenant();
-    const fileKey = await setNewLogo(tenant.landlord);
-    await recordPayment(tenant, { amountCents: 75000 });
+    const { fileKey } = await setNewLogo(tenant);
+    await recordPayment(tenant);
 
-    await setNewLogo(tenant.landlord);
+    await setNewLogo(tenant);
+    await runQueuedJobs();
 
     expect(await isFileStored(fileKey)).toBe(true);
   });

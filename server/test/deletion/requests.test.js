@@ -8,9 +8,10 @@ import {
   signIn,
   verifySignInCode,
 } from '../support/accounts.js';
+import { listActivitiesOfType } from '../support/activity.js';
 import { anonymousApi, getBody, listItems } from '../support/client.js';
 import { completeDeletion, deleteAccount, requestDeletion } from '../support/deletion.js';
-import { createCheckout, listActivitiesOfType, sendPaymentWebhook } from '../support/payments.js';
+import { createCheckout, sendPaymentWebhook } from '../support/payments.js';
 import { server } from '../support/testServer.js';
 
 async function createPendingRequest() {

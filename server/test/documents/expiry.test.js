@@ -69,21 +69,26 @@ describe('expiry date', () => {
     expect(response.body).toMatchObject({ status: 'available', expiryDate });
   });
 
-  it('is refused on a document that is not a certificate', async () => {
+  it('is refused on a new document that is not a certificate', async () => {
+    const creation = requestDocument(await createTenant(), { ...INSURANCE, type: 'other' });
+
+    await expect(creation).rejects.toThrow('expiryDate: requires type');
+  });
+
+  it('is refused in a change to an identity paper', async () => {
     const { tenant, document } = await createSubmission({ type: 'identity' });
-    const fields = { ...INSURANCE, type: 'other', status: 'requested', ownerUserId: tenant.userId };
 
-    const responses = [
-      await tenant.landlord.api.post('/admin/documents').send(fields),
-      await patchExpiryDate(tenant, document, '2027-12-31'),
-      await acceptDocument(tenant, document).send({ expiryDate: '2027-12-31' }),
-    ];
+    const response = await patchExpiryDate(tenant, document, '2027-12-31');
 
-    expect(responses.flatMap(listInvalidFields)).toEqual([
-      'expiryDate',
-      'expiryDate',
-      'expiryDate',
-    ]);
+    expect(listInvalidFields(response)).toEqual(['expiryDate']);
+  });
+
+  it('is refused in the acceptance of an identity paper', async () => {
+    const { tenant, document } = await createSubmission({ type: 'identity' });
+
+    const response = await acceptDocument(tenant, document).send({ expiryDate: '2027-12-31' });
+
+    expect(listInvalidFields(response)).toEqual(['expiryDate']);
   });
 });
 

@@ -1,17 +1,17 @@
 import { once } from 'node:events';
 import { range } from 'es-toolkit';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createTenant } from '../support/accounts.js';
 import { requestDocument } from '../support/documents.js';
 import { uploadUserFile } from '../support/files.js';
 import { createInspection } from '../support/inspections.js';
-import { spyOnAdapter } from '../support/notifications.js';
+import { server } from '../support/testServer.js';
 
 /** Stalls the file store until the test ends, sends the requests, and returns the first response. */
 function sendStalledRequests(requestCount, sendRequest) {
   const controller = new AbortController();
   const abortEvent = once(controller.signal, 'abort');
-  spyOnAdapter('fileStore', 'openObject').mockImplementation(async () => {
+  vi.spyOn(server.dependencies.fileStore, 'openObject').mockImplementation(async () => {
     await abortEvent;
     throw controller.signal.reason;
   });

@@ -10,9 +10,10 @@ import {
   removeTenant,
 } from '../support/accounts.js';
 import { listItems } from '../support/client.js';
+import { deleteAccount } from '../support/deletion.js';
 import { uploadLandlordFile } from '../support/files.js';
 import { createIncident } from '../support/incidents.js';
-import { deleteUserRow, openIncidentThread } from '../support/messages.js';
+import { openIncidentThread } from '../support/messages.js';
 import { server } from '../support/testServer.js';
 
 let tenant;
@@ -144,7 +145,7 @@ describe('a deleted user', () => {
   it('leaves an anonymous incident', async () => {
     const coTenant = await createCoTenant(tenant);
 
-    await deleteUserRow(tenant);
+    await deleteAccount(tenant);
 
     expect(await listItems(coTenant.api, '/incidents')).toMatchObject([
       { id: incident.id, userId: null, reporterName: null },
@@ -154,7 +155,7 @@ describe('a deleted user', () => {
   it('leaves anonymous incident messages', async () => {
     await thread.user.sendMessage({ text: 'Still dripping' });
 
-    await deleteUserRow(tenant);
+    await deleteAccount(tenant);
 
     expect(await thread.landlord.listMessages()).toMatchObject([
       { text: 'Still dripping', senderRole: 'tenant', senderId: null, senderName: null },

@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { createCoTenant, createTenant, removeTenant } from '../support/accounts.js';
+import { listActivitiesOfType } from '../support/activity.js';
 import { getBody, listInvalidFields } from '../support/client.js';
 import { deleteAccount, listTablesContaining } from '../support/deletion.js';
 import { createIncident, createResolvedIncident, postRating } from '../support/incidents.js';
-import { listActivitiesOfType } from '../support/payments.js';
 import { server } from '../support/testServer.js';
 
 async function createRepair() {

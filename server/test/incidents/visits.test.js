@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createNeighbor, createTenant, removeTenant } from '../support/accounts.js';
+import { listActivitiesOfType } from '../support/activity.js';
 import { getBody, listInvalidFields } from '../support/client.js';
 import { deleteAccount, listTablesContaining } from '../support/deletion.js';
 import { createIncident } from '../support/incidents.js';
-import { listActivitiesOfType } from '../support/payments.js';
 import { connectRealtime } from '../support/realtime.js';
 import { buildEventBody } from '../support/residence.js';
 import { server } from '../support/testServer.js';

@@ -9,8 +9,9 @@ import {
   inviteTenant,
 } from '../support/accounts.js';
 import { getBody, listInvalidFields, listItems } from '../support/client.js';
+import { deleteAccount } from '../support/deletion.js';
 import { buildPdf, downloadFile, uploadLandlordFile, uploadUserFile } from '../support/files.js';
-import { deleteUserRow, openDirectThread } from '../support/messages.js';
+import { openDirectThread } from '../support/messages.js';
 import { connectRealtime } from '../support/realtime.js';
 import { server } from '../support/testServer.js';
 
@@ -73,7 +74,7 @@ describe('a direct conversation', () => {
     await thread.user.sendMessage();
     await thread.user.markRead(await thread.landlord.sendMessage());
 
-    await deleteUserRow(tenant);
+    await deleteAccount(tenant);
 
     const { rowCount } = await server.dependencies.db.query(
       'SELECT FROM messages WHERE thread_id = $1',

@@ -204,12 +204,21 @@ describe('a co-tenant', () => {
     expect(response.body.code).toBe('payment_in_progress');
   });
 
-  it('is not blocked by an abandoned checkout after its link expires', async () => {
+  it('no longer sees an abandoned checkout after its link expires', async () => {
     const { tenant } = await createCheckout();
     const coTenant = await createCoTenant(tenant);
+
     server.clock.advanceTime({ minutes: 15 });
 
     expect(await getPendingPayment(coTenant)).toBeNull();
+  });
+
+  it('can pay after the link of an abandoned checkout expires', async () => {
+    const { tenant } = await createCheckout();
+    const coTenant = await createCoTenant(tenant);
+
+    server.clock.advanceTime({ minutes: 15 });
+
     expect(await startOnlinePayment(coTenant)).toMatchObject({ userId: coTenant.userId });
   });
 });

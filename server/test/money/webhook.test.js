@@ -1,10 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
+import { listActivitiesOfType } from '../support/activity.js';
 import { runScheduledJob } from '../support/jobs.js';
 import {
   closeCheckout,
   createCheckout,
   getPayment,
-  listActivitiesOfType,
   listLedgerAmounts,
   reversePayment,
   sendPaymentWebhook,

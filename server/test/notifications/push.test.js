@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTenant, signIn } from '../support/accounts.js';
 import { listInvalidFields } from '../support/client.js';
 import { retryFailedJobs, runQueuedJobs } from '../support/jobs.js';
@@ -7,7 +7,6 @@ import {
   listNotifications,
   notifyUser,
   registerDevice,
-  spyOnAdapter,
 } from '../support/notifications.js';
 import { connectRealtime } from '../support/realtime.js';
 import { server } from '../support/testServer.js';
@@ -19,7 +18,7 @@ async function createTenantWithDevice() {
 
 /** Runs the queue and returns the tokens that the gateway was given. */
 async function deliverPushes() {
-  const sendPush = spyOnAdapter('pushGateway', 'sendPush');
+  const sendPush = vi.spyOn(server.dependencies.pushGateway, 'sendPush');
   await runQueuedJobs();
   return sendPush.mock.calls.map(([{ device }]) => device.token).sort();
 }
@@ -83,7 +82,7 @@ describe('push delivery', () => {
   it("writes in the user's locale", async () => {
     const tenant = await createTenantWithDevice();
     await tenant.api.patch('/me').send({ locale: 'fr' }).expect(200);
-    const sendPush = spyOnAdapter('pushGateway', 'sendPush');
+    const sendPush = vi.spyOn(server.dependencies.pushGateway, 'sendPush');
 
     await notifyUser(tenant);
     await runQueuedJobs();
@@ -127,7 +126,7 @@ describe('push delivery', () => {
 describe('a failing push gateway', () => {
   it('is tried 6 times', async () => {
     await notifyUser(await createTenantWithDevice());
-    const sendPush = spyOnAdapter('pushGateway', 'sendPush');
+    const sendPush = vi.spyOn(server.dependencies.pushGateway, 'sendPush');
     sendPush.mockRejectedValue(new Error('gateway unavailable'));
 
     for (let runCount = 0; runCount < 8; runCount++) await retryFailedJobs();
@@ -138,7 +137,9 @@ describe('a failing push gateway', () => {
   it('leaves the notification in the list', async () => {
     const tenant = await createTenantWithDevice();
     await notifyUser(tenant);
-    spyOnAdapter('pushGateway', 'sendPush').mockRejectedValue(new Error('gateway unavailable'));
+    vi.spyOn(server.dependencies.pushGateway, 'sendPush').mockRejectedValue(
+      new Error('gateway unavailable'),
+    );
 
     await runQueuedJobs();
 

@@ -104,3 +104,7 @@ export async function updateLease({ landlord, lease }, changes) {
 export async function removeTenant({ landlord, lease, userId }) {
   await landlord.api.delete(`/admin/leases/${lease.id}/tenants/${userId}`).expect(204);
 }
+
+export async function withdrawInvite({ landlord, invite }) {
+  await landlord.api.delete(`/admin/invites/${invite.id}`).expect(204);
+}

@@ -61,3 +61,10 @@ export async function isFileStored(fileKey) {
   const objectPaths = await readdir(server.settings.STORAGE_DIRECTORY, { recursive: true });
   return objectPaths.some((objectPath) => objectPath.includes(fileKey));
 }
+
+/** Uploads an image, makes it the landlord's logo and returns the API's File. */
+export async function setNewLogo({ landlord }) {
+  const logo = await uploadLandlordFile(landlord);
+  await landlord.api.patch('/admin/landlord').send({ logoFileKey: logo.fileKey }).expect(200);
+  return logo;
+}

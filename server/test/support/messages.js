@@ -1,6 +1,4 @@
-import { executeStatement, sql } from '../../src/db/queries.js';
 import { createRecord, getBody, listItems } from './client.js';
-import { server } from './testServer.js';
 
 function createThreadClient(api, path) {
   return {
@@ -29,8 +27,4 @@ export function openIncidentThread({ api, landlord }, incident) {
 export async function getDirectUnreadCount({ api }) {
   const { directMessages } = await getBody(api, '/unread-counts');
   return directMessages;
-}
-
-export function deleteUserRow({ userId }) {
-  return executeStatement(server.dependencies.db, sql`DELETE FROM users WHERE id = ${userId}`);
 }

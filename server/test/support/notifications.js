@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { onTestFinished, vi } from 'vitest';
 import { notifyUsers } from '../../src/modules/notifications/notifications.service.js';
 import { createRecord, listItems } from './client.js';
 import { server } from './testServer.js';
@@ -38,10 +37,4 @@ export async function disableKind(user, kind) {
 
 export function registerDevice(user, token = randomUUID()) {
   return createRecord(user.api, '/devices', { token, platform: 'ios' });
-}
-
-export function spyOnAdapter(adapterName, methodName) {
-  const spy = vi.spyOn(server.dependencies[adapterName], methodName);
-  onTestFinished(() => spy.mockRestore());
-  return spy;
 }

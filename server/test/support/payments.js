@@ -71,8 +71,3 @@ export async function listLedgerAmounts(tenant) {
   const entries = await listItems(tenant.api, '/ledger');
   return entries.map((entry) => entry.amountCents);
 }
-
-export async function listActivitiesOfType({ landlord }, type) {
-  const activities = await listItems(landlord.api, '/admin/activity');
-  return activities.filter((activity) => activity.type === type);
-}

@@ -1,4 +1,4 @@
-import { buildImage, uploadLandlordFile, uploadUserFile } from '../../support/files.js';
+import { buildImage, setNewLogo, uploadUserFile } from '../../support/files.js';
 import {
   ANY_LANDLORD,
   ANY_USER,
@@ -33,12 +33,6 @@ function buildSignedDownload({ target: { fileKey, url } }) {
   return { params: { key: fileKey }, query: Object.fromEntries(new URL(url).searchParams) };
 }
 
-async function createLogo({ landlord }) {
-  const logo = await uploadLandlordFile(landlord);
-  await landlord.api.patch('/admin/landlord').send({ logoFileKey: logo.fileKey }).expect(200);
-  return logo;
-}
-
 export const fileRows = [
   ...FILE_KINDS.flatMap(buildFileUrlRows),
   ['uploadFile', ANY_USER, buildUpload],
@@ -53,6 +47,6 @@ export const fileRows = [
     'downloadLogo',
     PUBLIC,
     ({ target }) => ({ params: { key: target.fileKey } }),
-    { createTarget: createLogo },
+    { createTarget: setNewLogo },
   ],
 ];
