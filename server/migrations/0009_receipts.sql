@@ -16,9 +16,12 @@ CREATE TABLE receipts (
   period_label text NOT NULL,
   -- The snapshot that the PDF is rendered from. The file store holds nothing for file_key.
   content jsonb NOT NULL,
+  logo_file_key uuid GENERATED ALWAYS AS ((content -> 'landlord' ->> 'logoFileKey')::uuid) STORED,
   issued_at timestamptz NOT NULL,
   UNIQUE (landlord_id, number)
 );
+
+CREATE INDEX ON receipts (logo_file_key);
 
 CREATE VIEW receipt_file_access AS
 SELECT receipts.file_key, lease_access.user_id

@@ -94,15 +94,3 @@ JOIN documents ON documents.id = pending.document_id
 LEFT JOIN inspections ON inspections.document_id = documents.id
 LEFT JOIN applications ON applications.id = documents.application_id
 WHERE applications.status IS DISTINCT FROM 'declined';
-
--- Every use of a file, so that replacing or deleting one record keeps the files of the others.
-CREATE VIEW file_references AS
-SELECT file_key FROM documents
-UNION ALL SELECT signed_file_key FROM documents
-UNION ALL SELECT image_key FROM signatures
-UNION ALL SELECT file_key FROM inspection_photos
-UNION ALL SELECT file_key FROM addendum_photos
-UNION ALL SELECT logo_file_key FROM landlords
-UNION ALL SELECT file_key FROM receipts
-UNION ALL SELECT file_key FROM incident_photos
-UNION ALL SELECT file_key FROM message_attachments;

@@ -63,19 +63,6 @@ export function selectSignedInUserIds(db, { landlordId }) {
   );
 }
 
-/** Returns a row when a record or a receipt's snapshot still refers to the logo. */
-export function findLogoReference(db, { landlordId, fileKey }) {
-  return queryRow(
-    db,
-    sql`
-      SELECT FROM file_references WHERE file_key = ${fileKey}
-      UNION ALL
-      SELECT FROM receipts
-      WHERE landlord_id = ${landlordId} AND content -> 'landlord' ->> 'logoFileKey' = ${fileKey}
-      LIMIT 1`,
-  );
-}
-
 export function insertLandlord(db, { name, paymentProfileId, apiKeyHash, createdAt }) {
   return queryRow(
     db,
