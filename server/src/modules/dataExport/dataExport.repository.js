@@ -1,4 +1,5 @@
 import { queryRow, queryRows, sql } from '../../db/queries.js';
+import { buildLandlordToday } from '../landlords/landlords.repository.js';
 
 /** Returns null once the session has ended or no longer reaches `userId`. */
 export function findSessionUser(db, { sessionId, userId, currentTime }) {
@@ -13,14 +14,17 @@ export function findSessionUser(db, { sessionId, userId, currentTime }) {
   );
 }
 
-/** Every file that the user can read, oldest first, with the `kind` of record that holds it. */
+/**
+ * The files of the records that the user can read, oldest first, with the `kind` of each record.
+ * Unattached uploads are left out, because the row of an interrupted one has no content.
+ */
 export function selectReadableFiles(db, { userId }) {
   const isListedIn = (view) => sql`key IN (SELECT file_key FROM ${view} WHERE user_id = ${userId})`;
   return queryRows(
     db,
     sql`
       SELECT key AS file_key, files.name, content_type, byte_count,
-        (files.created_at AT TIME ZONE landlords.time_zone)::date AS date,
+        ${buildLandlordToday(sql`files.created_at`)} AS date,
         CASE
           WHEN ${isListedIn(sql`receipt_file_access`)} THEN 'receipt'
           WHEN ${isListedIn(sql`document_file_access`)} THEN 'document'
@@ -32,7 +36,7 @@ export function selectReadableFiles(db, { userId }) {
         END AS kind
       FROM files
       JOIN landlords ON landlords.id = files.landlord_id
-      WHERE ${isListedIn(sql`file_access`)}
+      WHERE is_attached AND ${isListedIn(sql`file_access`)}
       ORDER BY files.created_at, key`,
   );
 }
