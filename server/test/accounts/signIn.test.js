@@ -1,5 +1,6 @@
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
+import { queryColumn, sql } from '../../src/db/queries.js';
 import {
   createLandlord,
   createTenant,
@@ -141,6 +142,23 @@ describe('POST /auth/verify', () => {
     const response = await verifySignInCode(email, await requestSignInCode(email));
 
     expect(response.status).toBe(200);
+  });
+
+  it("writes to the landlords' feeds in id order, whatever the order of the invites", async () => {
+    const landlords = sortBy([await createLandlord(), await createLandlord()], ['id']);
+    const email = generateEmail();
+    for (const landlord of landlords) await inviteTenant({ landlord, email });
+
+    await signIn(email);
+
+    const landlordIds = await queryColumn(
+      server.dependencies.db,
+      sql`
+        SELECT users.landlord_id FROM activities JOIN users ON users.id = user_id
+        WHERE email = ${email} AND type = 'invite.used'
+        ORDER BY activities.sequence_number`,
+    );
+    expect(landlordIds).toEqual([landlords[0].id, landlords[1].id]);
   });
 
   it('ignores letter case and surrounding spaces in the address', async () => {

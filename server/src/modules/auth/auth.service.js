@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError, requireRecord, ValidationError } from '../../errors.js';
 import { enforceRateLimit, getClientNetwork } from '../../http/rateLimits.js';
@@ -53,7 +54,8 @@ export async function verifySignInCode(dependencies, { email, code, clientIp }) 
 
   const currentTime = dependencies.clock.getCurrentTime();
   return runInTransaction(dependencies.db, async (transaction) => {
-    for (const account of accounts) {
+    // The commit locks each landlord's activity feed in this order, so sign-ins cannot deadlock.
+    for (const account of sortBy(accounts, ['landlordId'])) {
       await acceptInvites(transaction, { ...account, currentTime });
     }
     return startSession(transaction, { email, userId: accounts[0].userId, currentTime });
