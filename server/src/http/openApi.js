@@ -75,8 +75,14 @@ function describeRequestBody({ body, bodyFormat }) {
     const schema = body.extend({ file: binarySchema });
     return { required: true, content: { 'multipart/form-data': { schema } } };
   }
-  const schema = bodyFormat === 'raw' ? z.looseObject({}) : body;
-  return schema && { required: true, content: { 'application/json': { schema } } };
+  if (bodyFormat === 'raw') {
+    return { required: true, content: { 'application/json': { schema: z.looseObject({}) } } };
+  }
+  if (!body) return undefined;
+
+  // A request without a body is validated as an empty object.
+  const required = !body.safeParse({}).success;
+  return { required, content: { 'application/json': { schema: body } } };
 }
 
 function describeOperation(route, tag) {

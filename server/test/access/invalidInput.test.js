@@ -3,13 +3,13 @@ import { uniqBy } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { resolveSchema } from '../support/openApiCheck.js';
+import { getOperation, resolveSchema } from '../support/openApiCheck.js';
 import { getPropertyParameters, PROPERTY_TIMEOUT_MS } from '../support/properties.js';
 import { resetServer } from '../support/testServer.js';
 import { prepareFixture } from './fixture.js';
 import { buildUrlValueArbitrary, buildValueArbitrary, convertToText } from './invalidValues.js';
 import { ALLOWED } from './policies.js';
-import { getOperation, sendOperation } from './requests.js';
+import { sendOperation } from './requests.js';
 import { accessTable } from './table/index.js';
 
 const RUN_COUNT_PER_FIELD = 8;

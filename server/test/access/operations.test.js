@@ -1,9 +1,9 @@
 import { difference, partition } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { operations } from '../support/openApiCheck.js';
+import { getOperation, operations } from '../support/openApiCheck.js';
 import { listLeakedSecrets, prepareFixture } from './fixture.js';
 import { ALLOWED, LEASE_ROUTE } from './policies.js';
-import { getOperation, sendOperation } from './requests.js';
+import { sendOperation } from './requests.js';
 import { accessTable } from './table/index.js';
 import { queryLease } from './table/inputs.js';
 

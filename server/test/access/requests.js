@@ -1,9 +1,3 @@
-import { operations } from '../support/openApiCheck.js';
-
-export function getOperation(operationId) {
-  return operations.find((operation) => operation.operationId === operationId);
-}
-
 /** `params` and `query` go into the URL as they are. An array in `query` repeats its key. */
 export function sendOperation(
   api,

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createLandlord, createResidence, inviteTenant } from '../support/accounts.js';
 import { anonymousApi, getBody, listInvalidFields } from '../support/client.js';
+import { getOperation } from '../support/openApiCheck.js';
 import { buildEventBody } from '../support/residence.js';
 
 describe('problem responses', () => {
@@ -77,5 +78,14 @@ describe('pagination', () => {
     const response = await landlord.api.get(`/admin/residences?${field}=${value}`);
 
     expect(listInvalidFields(response)).toEqual([field]);
+  });
+});
+
+describe('openapi.json', () => {
+  it.each([
+    ['adminAcceptDocument', false],
+    ['adminRejectDocument', true],
+  ])('marks the body of %s as required: %s', (operationId, expected) => {
+    expect(getOperation(operationId).requestBody.required).toBe(expected);
   });
 });

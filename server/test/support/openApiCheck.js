@@ -50,3 +50,7 @@ export function checkAgainstOpenApi(response) {
     throw new Error(`Undocumented body: ${JSON.stringify(validateBody.errors)}: ${description}`);
   }
 }
+
+export function getOperation(operationId) {
+  return operations.find((operation) => operation.operationId === operationId);
+}
