@@ -8,7 +8,7 @@ import { insertAwaitedSigners, selectSignatures } from './signatures.repository.
 
 /**
  * Serializes the changes to a document, and returns the stored document that the other functions
- * here take. To avoid deadlocks, lock its lease, application or inspection before it, never after.
+ * here take. To avoid deadlocks, lock its lease or application before it, never after.
  */
 export async function lockDocument(transaction, { landlordId, documentId }) {
   return requireRecord(await lockDocumentRow(transaction, { landlordId, documentId }), 'document');
