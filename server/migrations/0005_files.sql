@@ -4,7 +4,8 @@ CREATE TABLE files (
   -- NULL for a file that the landlord uploaded or the server generated.
   uploader_user_id uuid REFERENCES users ON DELETE SET NULL,
   name text NOT NULL,
-  content_type text NOT NULL CHECK (content_type IN ('image/jpeg', 'image/png', 'application/pdf')),
+  content_type text NOT NULL
+    CHECK (content_type IN ('image/jpeg', 'image/png', 'application/pdf', 'text/csv')),
   byte_count integer,
   sha256 text,
   page_count integer,

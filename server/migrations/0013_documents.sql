@@ -57,7 +57,8 @@ CREATE TABLE signatures (
   user_id uuid REFERENCES users ON DELETE SET NULL,
   -- The signer's name and address at signed_at, which later profile changes do not affect.
   full_name text NOT NULL,
-  email email_address NOT NULL,
+  -- NULL for a deleted signer of a document that already had its signed copy.
+  email email_address,
   image_key uuid NOT NULL REFERENCES files,
   doc_hash text NOT NULL,
   remarks text,

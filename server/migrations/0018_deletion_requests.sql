@@ -12,6 +12,3 @@ CREATE TABLE deletion_requests (
   completed_at timestamptz
 );
 CREATE INDEX ON deletion_requests (landlord_id, sequence_number);
-
--- NULL for a deleted signer of a document that already had its signed copy.
-ALTER TABLE signatures ALTER COLUMN email DROP NOT NULL;
