@@ -28,3 +28,7 @@ export function isOfflineError(error) {
 export function isNotAvailableError(error) {
   return error?.status === 403 || error?.status === 404;
 }
+
+export function isConflictError(error) {
+  return error?.status === 409;
+}

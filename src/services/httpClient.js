@@ -6,7 +6,8 @@ const WRITE_TIMEOUT_MS = 30_000;
 
 /**
  * Returns an axios instance whose calls resolve to the response body and reject with an ApiError.
- * The `token` request option replaces the session's token for one call.
+ * The `token` request option replaces the session's token for one call, and `idempotencyKey`
+ * sets the Idempotency-Key header.
  */
 export function createHttpClient({ apiUrl, sessionStore, connectivityStore, onUnauthorized }) {
   function prepareRequest(config) {
@@ -16,6 +17,7 @@ export function createHttpClient({ apiUrl, sessionStore, connectivityStore, onUn
     const sessionToken = sessionStore.getState().token;
     const token = config.token ?? sessionToken;
     if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    if (config.idempotencyKey) config.headers.set('Idempotency-Key', config.idempotencyKey);
 
     const defaultTimeoutMs = isRead ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
     return { ...config, sessionToken, timeout: config.timeout || defaultTimeoutMs };

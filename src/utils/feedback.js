@@ -11,3 +11,8 @@ export function showToast(type, message) {
 export function playSuccessHaptic() {
   notificationAsync(NotificationFeedbackType.Success);
 }
+
+export function confirmSuccess(message) {
+  playSuccessHaptic();
+  showToast('success', message);
+}

@@ -17,11 +17,7 @@ export function createDocumentsApi(httpClient) {
       httpClient.post(`/documents/${documentId}/signatures`, { imageKey, docHash }),
 
     /** @returns {Promise<Document>} */
-    submitDocument: (documentId, { fileKeys, idempotencyKey }) =>
-      httpClient.post(
-        `/documents/${documentId}/submission`,
-        { fileKeys },
-        { headers: { 'Idempotency-Key': idempotencyKey } },
-      ),
+    submitDocument: (documentId, { body, idempotencyKey }) =>
+      httpClient.post(`/documents/${documentId}/submission`, body, { idempotencyKey }),
   };
 }

@@ -10,11 +10,8 @@ export function createIncidentsApi(httpClient) {
     getIncident: (incidentId) => httpClient.get(`/incidents/${encodeURIComponent(incidentId)}`),
 
     /** @returns {Promise<Incident>} */
-    createIncident: ({ leaseId, body, idempotencyKey }) =>
-      httpClient.post('/incidents', body, {
-        params: { leaseId },
-        headers: { 'Idempotency-Key': idempotencyKey },
-      }),
+    createIncident: (leaseId, { body, idempotencyKey }) =>
+      httpClient.post('/incidents', body, { params: { leaseId }, idempotencyKey }),
 
     /** @returns {Promise<Incident>} */
     rateIncident: (incidentId, rating) =>

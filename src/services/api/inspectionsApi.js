@@ -11,8 +11,6 @@ export function createInspectionsApi(httpClient) {
 
     /** @returns {Promise<Addendum>} */
     createAddendum: (inspectionId, { body, idempotencyKey }) =>
-      httpClient.post(`/inspections/${inspectionId}/addenda`, body, {
-        headers: { 'Idempotency-Key': idempotencyKey },
-      }),
+      httpClient.post(`/inspections/${inspectionId}/addenda`, body, { idempotencyKey }),
   };
 }

@@ -19,7 +19,7 @@ export function createMessagesApi(httpClient) {
       httpClient.post(
         getMessagesPath(thread),
         { clientId, text, attachmentKeys },
-        { headers: { 'Idempotency-Key': clientId } },
+        { idempotencyKey: clientId },
       ),
 
     markThreadRead: ({ thread, lastMessageId }) =>

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { FormLayout } from '../../../components/FormLayout';
 import { useCanSubmit } from '../hooks/useCanSubmit';
-import { useSubmission } from '../hooks/useSubmission';
+import { useSubmissionForm } from '../hooks/useSubmissionForm';
 import { NoActionState } from './NoActionState';
 import { PageList } from './PageList';
 import { PageSources } from './PageSources';
@@ -14,7 +14,7 @@ import { RequestSummary } from './RequestSummary';
 export function SubmissionForm({ document }) {
   const { t } = useTranslation('documents');
   const canSubmit = useCanSubmit(document);
-  const { pages, isSending, sendPages } = useSubmission(document.id);
+  const { pages, isSending, sendPages } = useSubmissionForm(document.id);
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
   const isEmpty = pages.attachments.length === 0;
 

@@ -3,8 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../../config/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
+import { isConflictError } from '../../../services/apiError';
 import { refetchAfterEvent } from '../../../services/queryCache';
-import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { confirmSuccess } from '../../../utils/feedback';
 import { renderSignatureImage } from '../signatureImage';
 import { useRemarksDraft } from './useRemarksDraft';
 
@@ -21,21 +22,20 @@ export function useSignMutation(documentId) {
       name: 'signature.png',
       contentType: 'image/png',
     });
-    if (inspection)
+    if (inspection) {
       await inspectionsApi.signInspection(inspection.id, { imageKey, docHash, remarks });
-    else await documentsApi.signDocument(documentId, { imageKey, docHash });
+    } else await documentsApi.signDocument(documentId, { imageKey, docHash });
   }
 
   async function handleSuccess() {
     await refetchAfterEvent(queryClient, 'document.updated');
     deleteRemarks();
-    playSuccessHaptic();
-    showToast('success', t('sign.succeeded'));
+    confirmSuccess(t('sign.succeeded'));
     if (navigation.isFocused()) navigation.goBack();
   }
 
   async function handleError(error, { document: { fileKey } }) {
-    if (error.status === 409) await refetchAfterEvent(queryClient, 'document.updated');
+    if (isConflictError(error)) await refetchAfterEvent(queryClient, 'document.updated');
     if (error.code === 'document_changed') {
       // The phone's copy is outdated or damaged, and would give the same hash again.
       await fileLibrary.deleteKeptFile(fileKey);

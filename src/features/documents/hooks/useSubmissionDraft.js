@@ -11,14 +11,14 @@ export const MAX_PAGE_COUNT = 20;
 export function useSubmissionDraft(documentId) {
   const draftName = `submission:${documentId}`;
   const pages = useAttachments({ draftName, maxCount: MAX_PAGE_COUNT, acceptsPdf: true });
-  const { getIdempotencyKey, clearIdempotencyKey } = useIdempotencyKey(draftName);
+  const { clearIdempotencyKey } = useIdempotencyKey(draftName);
 
   function deleteDraft() {
     pages.clearAttachments();
     clearIdempotencyKey();
   }
 
-  return { draftName, pages, getIdempotencyKey, deleteDraft };
+  return { draftName, pages, deleteDraft };
 }
 
 function listDraftDocumentIds(drafts, userId) {

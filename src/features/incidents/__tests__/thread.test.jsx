@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { network } from '../../../../test/app/network';
 import { fillField, openApp, pressButton, pressTab } from '../../../../test/app/renderApp';
 import { createPhotoFile } from '../../../../test/app/sampleFiles';
 import { createTenant } from '../../../../test/server/backOffice';
@@ -20,6 +21,13 @@ async function openThread({ tenant }) {
   await pressButton(/^Leak under the sink/);
   await screen.findByText(/^Report received/);
   return phone;
+}
+
+async function attachPhoto(phone) {
+  phone.mediaPicker.queueFiles(createPhotoFile());
+  await pressButton('Add a photo');
+  await pressButton('Take a photo');
+  await screen.findByRole('button', { name: 'Remove leak.png' });
 }
 
 async function waitForUnreadNotificationCount({ tenant }, expectedCount) {
@@ -72,11 +80,7 @@ describe('the report', () => {
 describe('a reply', () => {
   it("is stored in the incident's thread with its text and photo", async () => {
     const report = await createReport();
-    const phone = await openThread(report);
-    phone.mediaPicker.queueFiles(createPhotoFile());
-    await pressButton('Add a photo');
-    await pressButton('Take a photo');
-    await screen.findByRole('button', { name: 'Remove leak.png' });
+    await attachPhoto(await openThread(report));
     await fillField('Write a reply', 'It is worse');
 
     await pressButton('Send');
@@ -84,6 +88,19 @@ describe('a reply', () => {
     await screen.findByText(/· Sent$/);
     const { items } = await report.tenant.api.get(`${report.incidentPath}/messages`);
     expect(items).toMatchObject([{ text: 'It is worse', attachments: [{ name: 'leak.png' }] }]);
+  });
+
+  it('cannot be sent again when the thread is reopened during its upload', async () => {
+    await attachPhoto(await openThread(await createReport()));
+    network.holdRequest('POST /files');
+    await pressButton('Send');
+    await screen.findByRole('progressbar', { name: 'Uploading leak.png' });
+
+    await pressButton('Back');
+    await pressButton(/^Leak under the sink/);
+    await screen.findByText(/^Report received/);
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
   it("carries a co-tenant's name", async () => {

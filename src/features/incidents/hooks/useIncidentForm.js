@@ -1,4 +1,3 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { isFileRefused } from '../../../components/attachments/uploadErrors';
 import { useLease } from '../../../contexts/AccountContext';
@@ -6,9 +5,9 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
-import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
+import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
 import { refetchAfterEvent } from '../../../services/queryCache';
-import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { confirmSuccess } from '../../../utils/feedback';
 import { INCIDENT_LIMITS, validateIncident } from '../incidentRules';
 
 const EMPTY_DRAFT = {
@@ -30,37 +29,24 @@ export function useIncidentForm() {
   const draftName = `newIncident:${leaseId}`;
   const { draft, updateDraft, deleteDraft } = useDraft(draftName, EMPTY_DRAFT);
   const photos = useAttachments({ draftName, maxCount: INCIDENT_LIMITS.maxPhotoCount });
-  const { getIdempotencyKey, clearIdempotencyKey } = useIdempotencyKey(draftName);
 
-  async function createIncident() {
-    const body = { ...draft, text: draft.text.trim(), photoKeys: await photos.uploadAll() };
-    return incidentsApi.createIncident({ leaseId, body, idempotencyKey: getIdempotencyKey(body) });
-  }
-
-  async function handleSuccess() {
-    await refetchAfterEvent(queryClient, 'incident.updated');
-    deleteDraft();
-    photos.clearAttachments();
-    clearIdempotencyKey();
-    playSuccessHaptic();
-    showToast('success', t('form.sent'));
-  }
-
-  function handleError(error) {
-    if (error.code === 'file_not_found') photos.resetUploads();
-    // A refused photo has its reason under the field.
-    if (!isFileRefused(error.code)) showErrorToast(error);
-  }
-
-  const mutationKey = [draftName];
-  const { mutate } = useMutation({
-    mutationKey,
-    mutationFn: createIncident,
-    onSuccess: handleSuccess,
-    onError: handleError,
+  const { isSending, sendDraft } = useSendDraftMutation({
+    draftName,
+    files: photos,
+    buildBody: (photoKeys) => ({ ...draft, text: draft.text.trim(), photoKeys }),
+    async sendRequest(request) {
+      await incidentsApi.createIncident(leaseId, request);
+      await refetchAfterEvent(queryClient, 'incident.updated');
+    },
+    onSuccess() {
+      deleteDraft();
+      confirmSuccess(t('form.sent'));
+    },
+    onError(error) {
+      // A refused photo has its reason under the field.
+      if (!isFileRefused(error.code)) showErrorToast(error);
+    },
   });
-  // Counted by key, because the form can be closed and opened again during a send.
-  const isSending = useIsMutating({ mutationKey }) > 0;
 
   return {
     draft,
@@ -68,6 +54,6 @@ export function useIncidentForm() {
     photos,
     errors: validateIncident({ ...draft, photoCount: photos.attachments.length }),
     isSending,
-    sendReport: (callbacks) => mutate(undefined, callbacks),
+    sendReport: sendDraft,
   };
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { refetchAfterEvent } from '../../../services/queryCache';
-import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { confirmSuccess } from '../../../utils/feedback';
 import { countCharacters } from '../../../utils/text';
 import { RATING_LIMITS } from '../incidentRules';
 
@@ -26,8 +26,7 @@ export function useRatingForm({ incidentId, ...initialRating }) {
     async onSuccess() {
       await refetchAfterEvent(queryClient, 'incident.updated');
       deleteDraft();
-      playSuccessHaptic();
-      showToast('success', t('sent'));
+      confirmSuccess(t('sent'));
     },
     onError: showErrorToast,
   });

@@ -1,13 +1,13 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { isFileRefused } from '../../../components/attachments/uploadErrors';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
-import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
+import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
+import { isConflictError } from '../../../services/apiError';
 import { refetchAfterEvent } from '../../../services/queryCache';
-import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { confirmSuccess } from '../../../utils/feedback';
 import { ADDENDUM_LIMITS } from '../addendumRules';
 
 const EMPTY_DRAFT = { text: '' };
@@ -21,42 +21,30 @@ export function useAddendumForm(inspectionId) {
   const draftName = `addendum:${inspectionId}`;
   const { draft, updateDraft, deleteDraft } = useDraft(draftName, EMPTY_DRAFT);
   const photos = useAttachments({ draftName, maxCount: ADDENDUM_LIMITS.maxPhotoCount });
-  const { getIdempotencyKey, clearIdempotencyKey } = useIdempotencyKey(draftName);
 
-  async function createAddendum() {
-    const body = { text: draft.text.trim(), photoKeys: await photos.uploadAll() };
-    const idempotencyKey = getIdempotencyKey(body);
-    return inspectionsApi.createAddendum(inspectionId, { body, idempotencyKey });
-  }
-
-  async function handleSuccess() {
-    await refetchAfterEvent(queryClient, 'document.updated');
-    deleteDraft();
-    photos.clearAttachments();
-    clearIdempotencyKey();
-    playSuccessHaptic();
-    showToast('success', t('addendum.sent'));
-  }
-
-  async function handleError(error) {
-    if (error.status === 409) await refetchAfterEvent(queryClient, 'document.updated');
-    if (error.code === 'file_not_found') photos.resetUploads();
-    if (!isFileRefused(error.code)) showErrorToast(error);
-  }
-
-  const mutationKey = [draftName];
-  const { mutate } = useMutation({
-    mutationKey,
-    mutationFn: createAddendum,
-    onSuccess: handleSuccess,
-    onError: handleError,
+  const { isSending, sendDraft } = useSendDraftMutation({
+    draftName,
+    files: photos,
+    buildBody: (photoKeys) => ({ text: draft.text.trim(), photoKeys }),
+    async sendRequest(request) {
+      await inspectionsApi.createAddendum(inspectionId, request);
+      await refetchAfterEvent(queryClient, 'document.updated');
+    },
+    onSuccess() {
+      deleteDraft();
+      confirmSuccess(t('addendum.sent'));
+    },
+    async onError(error) {
+      if (isConflictError(error)) await refetchAfterEvent(queryClient, 'document.updated');
+      if (!isFileRefused(error.code)) showErrorToast(error);
+    },
   });
 
   return {
     text: draft.text,
     setText: (text) => updateDraft({ text }),
     photos,
-    isSending: useIsMutating({ mutationKey }) > 0,
-    sendAddendum: (callbacks) => mutate(undefined, callbacks),
+    isSending,
+    sendAddendum: sendDraft,
   };
 }

@@ -18,7 +18,7 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
   const styles = useStyles(createStyles);
   const acceptsPdf = thread.type === 'direct';
   const composer = useComposer({ thread, acceptsPdf, ...composerOptions });
-  const { files, canSubmit, isUploading } = composer;
+  const { files, canSubmit, isSending } = composer;
   const inputLabel = t(`composer.label.${thread.type}`);
 
   return (
@@ -28,16 +28,16 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
           {notice}
         </AppText>
       )}
-      <ComposerAttachments files={files} isLocked={isUploading} />
+      <ComposerAttachments files={files} isLocked={isSending} />
       <CharacterCounter count={composer.characterCount} maxCount={MAX_CHARACTER_COUNT} />
       <View style={styles.inputRow}>
-        <AttachButton files={files} acceptsPdf={acceptsPdf} disabled={isUploading} />
+        <AttachButton files={files} acceptsPdf={acceptsPdf} disabled={isSending} />
         <TextInput
           aria-label={inputLabel}
           placeholder={inputLabel}
           value={composer.text}
           onChangeText={composer.setText}
-          readOnly={isUploading}
+          readOnly={isSending}
           multiline
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.brandText}
@@ -48,7 +48,7 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
           icon="send"
           label={t('composer.send')}
           color="onBrand"
-          isBusy={isUploading}
+          isBusy={isSending}
           disabled={!canSubmit}
           onPress={composer.submitDraft}
           style={styles.sendButton}

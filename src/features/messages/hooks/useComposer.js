@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
-import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
 import { countCharacters } from '../../../utils/text';
 import { useMessageSender } from './useMessageSender';
 
@@ -22,23 +21,17 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
   const sendMessage = useMessageSender(thread);
   const { draft, updateDraft, deleteDraft } = useDraft(draftName, EMPTY_DRAFT);
   const files = useAttachments({ draftName, maxCount: MAX_ATTACHMENT_COUNT, acceptsPdf });
-  const { getIdempotencyKey, clearIdempotencyKey } = useIdempotencyKey(draftName);
 
-  const attachmentMutation = useMutation({
-    async mutationFn(text) {
-      const body = { text, attachmentKeys: await files.uploadAll() };
-      await sendMessage({ ...body, clientId: getIdempotencyKey(body) });
-    },
+  const { isSending, sendDraft } = useSendDraftMutation({
+    draftName,
+    files,
+    buildBody: (attachmentKeys) => ({ text: draft.text.trim(), attachmentKeys }),
+    sendRequest: ({ body, idempotencyKey }) => sendMessage({ ...body, clientId: idempotencyKey }),
     onSuccess() {
       deleteDraft();
-      files.clearAttachments();
-      clearIdempotencyKey();
       onSent();
     },
-    onError(error) {
-      if (error.code === 'file_not_found') files.resetUploads();
-      showErrorToast(error);
-    },
+    onError: showErrorToast,
   });
 
   const hasAttachments = files.attachments.length > 0;
@@ -49,7 +42,7 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
     if (isOffline) {
       showErrorToast({ code: 'offline' });
     } else if (hasAttachments) {
-      attachmentMutation.mutate(draft.text.trim());
+      sendDraft();
     } else {
       onSendText(draft.text.trim());
       deleteDraft();
@@ -64,7 +57,7 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
     files,
     // An unloaded thread could not show the message. Offline, Send stays on to give its reason.
     canSubmit: isValid && (isThreadLoaded || isOffline),
-    isUploading: attachmentMutation.isPending,
+    isSending,
     submitDraft,
   };
 }

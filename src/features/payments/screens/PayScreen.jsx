@@ -6,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useHomeQuery } from '../../../hooks/useHomeQuery';
 import { refetchAfterEvent } from '../../../services/queryCache';
-import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { confirmSuccess } from '../../../utils/feedback';
 import { CheckoutSheet } from '../components/CheckoutSheet';
 import { PayFooter } from '../components/PayFooter';
 import { PaymentSkeleton } from '../components/PaymentSkeleton';
@@ -56,8 +56,7 @@ export function PayScreen({ navigation }) {
 
   const handleSuccess = useEffectEvent(() => {
     refetchAfterEvent(queryClient, 'payment.recorded');
-    playSuccessHaptic();
-    showToast('success', t('pay.succeeded'));
+    confirmSuccess(t('pay.succeeded'));
     navigation.popTo('Tabs', { screen: 'Home' });
   });
   useEffect(() => {

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
-import { playSuccessHaptic, showToast } from '../../../utils/feedback';
+import { confirmSuccess } from '../../../utils/feedback';
 import { useDataExport } from '../hooks/useDataExport';
 
 export function RequestDeletionButton() {
@@ -22,8 +22,7 @@ export function RequestDeletionButton() {
   });
 
   function handleSuccess() {
-    playSuccessHaptic();
-    showToast('success', t('sent'));
+    confirmSuccess(t('sent'));
     // The server has already ended every session of the account.
     return sessionManager.clearLocalSession();
   }
