@@ -44,6 +44,6 @@ test('bank transfer', async ({ app, page, captureScreen }) => {
   await admin.patch('/admin/landlord', { bankAccount: null });
   await captureScreen(
     'transfer-unavailable',
-    app.getText(t('payments.result.transferUnavailable.title')),
+    app.getText(t('payments.transfer.unavailable.title')),
   );
 });

@@ -42,9 +42,12 @@ test('nothing to export', async ({ app, captureScreen }) => {
   await app.pressTab(t('common.tabs.Payments'));
 
   await openExport(app, 'rentProof');
-  await captureScreen('rent-proof-empty', app.getText(t('payments.result.noPaidMonth.title')));
+  await captureScreen('rent-proof-empty', app.getText(t('payments.rentProof.empty.title')));
   await app.goBack();
 
   await openExport(app, 'statementExport');
-  await captureScreen('export-statement-empty', app.getText(t('payments.result.noEntry.title')));
+  await captureScreen(
+    'export-statement-empty',
+    app.getText(t('payments.statementExport.empty.title')),
+  );
 });

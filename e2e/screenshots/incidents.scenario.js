@@ -35,7 +35,7 @@ test('reporting an incident', async ({ app, page, captureScreen }) => {
   const { email } = await inviteTenant({ admin });
   const sendReport = () => app.pressButton(t('incidents.form.send'));
   const pickFromGallery = (files) =>
-    pickFiles(page, () => app.pressButton(t('incidents.form.sources.gallery')), files);
+    pickFiles(page, () => app.pressButton(t('uploads.photosField.sources.gallery')), files);
 
   await app.signIn(email);
   await app.pressTab(t('common.tabs.Incidents'));
@@ -45,7 +45,7 @@ test('reporting an incident', async ({ app, page, captureScreen }) => {
   await sendReport();
   await captureScreen('new-incident-invalid', page.getByRole('alert'));
 
-  await app.pressButton(t('incidents.form.sources.camera'));
+  await app.pressButton(t('uploads.photosField.sources.camera'));
   await captureScreen('new-incident-camera-denied', app.getText(t('uploads.cameraDenied.title')));
 
   await pickFiles(

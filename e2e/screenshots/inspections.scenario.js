@@ -39,7 +39,7 @@ test('an addendum', async ({ app, page, captureScreen }) => {
   await app
     .getControl('textbox', t('inspections.addendum.text'))
     .fill('The wardrobe mirror in the bedroom is chipped at the bottom.');
-  await pickFiles(page, () => app.pressButton(t('incidents.form.sources.gallery')), [
+  await pickFiles(page, () => app.pressButton(t('uploads.photosField.sources.gallery')), [
     { ...photo, content: await downloadFile(photo) },
   ]);
   await captureScreen('addendum', app.getControl('button', t('uploads.remove')));

@@ -102,6 +102,7 @@ export function useAttachments({ draftName, maxCount, acceptsPdf = false }) {
   return {
     ...picker,
     attachments: attachments.map(addUploadStatus),
+    maxCount,
     canAdd: remainingCount > 0,
     moveAttachment: (id, offset) => updateAttachments((items) => moveItem(items, id, offset)),
     removeAttachment,

@@ -4,9 +4,9 @@ import { PermissionSheet } from '../../../components/attachments/PermissionSheet
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { FormLayout } from '../../../components/FormLayout';
+import { ResultState } from '../../../components/ResultState';
 import { useCanSubmit } from '../hooks/useCanSubmit';
 import { useSubmissionForm } from '../hooks/useSubmissionForm';
-import { NoActionState } from './NoActionState';
 import { PageList } from './PageList';
 import { PageSources } from './PageSources';
 import { RequestSummary } from './RequestSummary';
@@ -25,7 +25,11 @@ export function SubmissionForm({ document }) {
 
   if (!canSubmit) {
     return (
-      <NoActionState title={t('submit.nothingToSend')} message={t('viewer.noLongerRequested')} />
+      <ResultState
+        icon="file-check-outline"
+        title={t('submit.nothingToSend')}
+        message={t('viewer.noLongerRequested')}
+      />
     );
   }
 

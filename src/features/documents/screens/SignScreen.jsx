@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../../components/QueryContent';
+import { ResultState } from '../../../components/ResultState';
 import { Screen } from '../../../components/Screen';
 import { FormSkeleton } from '../components/FormSkeleton';
-import { NoActionState } from '../components/NoActionState';
 import { SignForm } from '../components/SignForm';
 import { useDocumentQuery } from '../hooks/documentQueries';
 import { useSignMutation } from '../hooks/useSignMutation';
@@ -21,7 +21,13 @@ export function SignScreen({ route }) {
       return <SignForm document={document} signMutation={signMutation} />;
     }
     const reason = document.status === 'signed' ? 'already_signed' : 'document_not_signable';
-    return <NoActionState title={t('sign.nothingToSign')} message={t(`errors:${reason}`)} />;
+    return (
+      <ResultState
+        icon="file-check-outline"
+        title={t('sign.nothingToSign')}
+        message={t(`errors:${reason}`)}
+      />
+    );
   }
 
   return (

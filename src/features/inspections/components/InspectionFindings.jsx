@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { ListRow } from '../../../components/ListRow';
 import { ConditionChip } from './ConditionChip';
-import { LabeledRows } from './LabeledRows';
 import { MeterRow } from './MeterRow';
 import { Observation } from './Observation';
 import { RoomCard } from './RoomCard';
@@ -19,12 +19,12 @@ export function InspectionFindings({ inspection }) {
           <Observation notes={notes} photos={photos} />
         </RoomCard>
       ))}
-      <LabeledRows label={t('meters')}>
+      <LabeledRowGroup label={t('meters')}>
         {inspection.meterReadings.map((reading, index) => (
           <MeterRow key={index} reading={reading} />
         ))}
-      </LabeledRows>
-      <LabeledRows label={t('keys')}>
+      </LabeledRowGroup>
+      <LabeledRowGroup label={t('keys')}>
         {inspection.keys.map(({ label, count }, index) => (
           <ListRow
             key={index}
@@ -33,7 +33,7 @@ export function InspectionFindings({ inspection }) {
             trailing={<AppText weight="bold">× {count}</AppText>}
           />
         ))}
-      </LabeledRows>
+      </LabeledRowGroup>
     </>
   );
 }

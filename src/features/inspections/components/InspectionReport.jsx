@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AsOfTag } from '../../../components/AsOfTag';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { AddendumList } from './addenda/AddendumList';
 import { AddendumPrompt } from './addenda/AddendumPrompt';
 import { ComparedFindings } from './comparison/ComparedFindings';
 import { InspectionFindings } from './InspectionFindings';
 import { InspectionSummary } from './InspectionSummary';
-import { LabeledRows } from './LabeledRows';
 import { SignerRow } from './SignerRow';
 
 export function InspectionReport({ inspectionQuery }) {
@@ -23,11 +23,11 @@ export function InspectionReport({ inspectionQuery }) {
       ) : (
         <InspectionFindings inspection={inspection} />
       )}
-      <LabeledRows label={t('signatures')}>
+      <LabeledRowGroup label={t('signatures')}>
         {signers.map((signer, index) => (
           <SignerRow key={index} signer={signer} />
         ))}
-      </LabeledRows>
+      </LabeledRowGroup>
       <AddendumList label={t('addendum.list')} addenda={inspection.addenda} />
     </>
   );

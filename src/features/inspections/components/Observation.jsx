@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { PhotoThumbnail } from '../../../components/PhotoThumbnail';
+import { PhotoGrid } from '../../../components/PhotoGrid';
 
 const PHOTO_SIZE = 72;
 
@@ -9,17 +9,11 @@ export function Observation({ notes, photos }) {
   return (
     <>
       {notes !== null && <AppText color="secondaryText">{notes}</AppText>}
-      {photos.length > 0 && (
-        <View style={styles.photos}>
-          {photos.map((_photo, index) => (
-            <PhotoThumbnail key={index} files={photos} index={index} size={PHOTO_SIZE} />
-          ))}
-        </View>
-      )}
+      <PhotoGrid photos={photos} photoSize={PHOTO_SIZE} style={styles.photos} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 4 },
+  photos: { paddingTop: 4 },
 });

@@ -4,11 +4,10 @@ import { Amount } from '../../../components/Amount';
 import { AppText } from '../../../components/AppText';
 import { AsOfTag } from '../../../components/AsOfTag';
 import { DetailRow } from '../../../components/DetailRow';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { LandlordLogo } from '../../../components/LandlordLogo';
 import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { StatusChip } from '../../../components/StatusChip';
 import { useAccount, useLease } from '../../../contexts/AccountContext';
 import { formatLeaseName } from '../../../utils/text';
@@ -31,26 +30,20 @@ export function PaySummary({ balanceQuery }) {
           fallback={<StatusChip icon="lock-outline" label={t('pay.exactBalance')} />}
         />
       </View>
-      <View>
-        <SectionLabel label={t('pay.items')} />
-        <RowGroup>
-          {openItems.map((item) => (
-            <DetailRow key={item.id} label={item.label}>
-              <Amount weight="semiBold" cents={item.remainingCents} />
-            </DetailRow>
-          ))}
-        </RowGroup>
-      </View>
-      <View>
-        <SectionLabel label={t('pay.recipient')} />
-        <RowGroup>
-          <ListRow
-            leading={<LandlordLogo landlord={landlord} />}
-            title={landlord.name}
-            subtitle={formatLeaseName(lease)}
-          />
-        </RowGroup>
-      </View>
+      <LabeledRowGroup label={t('pay.items')}>
+        {openItems.map((item) => (
+          <DetailRow key={item.id} label={item.label}>
+            <Amount weight="semiBold" cents={item.remainingCents} />
+          </DetailRow>
+        ))}
+      </LabeledRowGroup>
+      <LabeledRowGroup label={t('pay.recipient')}>
+        <ListRow
+          leading={<LandlordLogo landlord={landlord} />}
+          title={landlord.name}
+          subtitle={formatLeaseName(lease)}
+        />
+      </LabeledRowGroup>
       <AppText variant="caption" color="tertiaryText" align="center">
         {t('pay.receiptHint')}
       </AppText>

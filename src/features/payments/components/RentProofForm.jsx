@@ -1,17 +1,15 @@
 import { upperFirst } from 'es-toolkit/string';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { AppText } from '../../../components/AppText';
 import { AsOfTag } from '../../../components/AsOfTag';
 import { Button } from '../../../components/Button';
 import { DetailRow } from '../../../components/DetailRow';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { Notice } from '../../../components/Notice';
-import { RowGroup } from '../../../components/RowGroup';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -45,16 +43,13 @@ export function RentProofForm({ paidMonthsQuery }) {
         {months.length < monthCount && (
           <Notice isAlert message={t('rentProof.fewerMonths', { count: months.length })} />
         )}
-        <View>
-          <SectionLabel label={t('rentProof.months')} />
-          <RowGroup>
-            {months.map(({ month, chargedCents }) => (
-              <DetailRow key={month} label={upperFirst(formatMonth(month))}>
-                <Amount weight="semiBold" cents={chargedCents} />
-              </DetailRow>
-            ))}
-          </RowGroup>
-        </View>
+        <LabeledRowGroup label={t('rentProof.months')}>
+          {months.map(({ month, chargedCents }) => (
+            <DetailRow key={month} label={upperFirst(formatMonth(month))}>
+              <Amount weight="semiBold" cents={chargedCents} />
+            </DetailRow>
+          ))}
+        </LabeledRowGroup>
       </ScrollContent>
       <ScreenFooter>
         <Button

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { AsOfTag } from '../../../components/AsOfTag';
 import { QueryContent } from '../../../components/QueryContent';
+import { ResultState } from '../../../components/ResultState';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton, SkeletonRows } from '../../../components/Skeleton';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { PayResult } from '../components/PayResult';
 import { TransferFields } from '../components/TransferFields';
 import { TransferNotices } from '../components/TransferNotices';
 import { TransferQrCode } from '../components/TransferQrCode';
@@ -16,7 +16,16 @@ function TransferContent({ transferQuery }) {
   const { t } = useTranslation('payments');
   const refreshControl = useRefreshControl(transferQuery);
   const { details } = transferQuery.data;
-  if (!details) return <PayResult result="transferUnavailable" />;
+  if (!details) {
+    return (
+      <ResultState
+        icon="bank-off-outline"
+        tone="neutral"
+        title={t('transfer.unavailable.title')}
+        message={t('transfer.unavailable.message')}
+      />
+    );
+  }
 
   return (
     <ScrollContent refreshControl={refreshControl}>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../../components/QueryContent';
+import { ResultState } from '../../../components/ResultState';
 import { Screen } from '../../../components/Screen';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../components/Skeleton';
 import { RADII, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
-import { PayResult } from '../components/PayResult';
 import { RentProofForm } from '../components/RentProofForm';
 import { usePaidMonthsQuery } from '../hooks/paymentQueries';
 
@@ -29,7 +29,11 @@ export function RentProofScreen() {
           months.length > 0 ? (
             <RentProofForm paidMonthsQuery={paidMonthsQuery} />
           ) : (
-            <PayResult result="noPaidMonth" />
+            <ResultState
+              icon="file-certificate-outline"
+              title={t('rentProof.empty.title')}
+              message={t('rentProof.empty.message')}
+            />
           )
         }
       </QueryContent>

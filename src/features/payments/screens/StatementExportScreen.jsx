@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { QueryContent } from '../../../components/QueryContent';
+import { ResultState } from '../../../components/ResultState';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Skeleton, SkeletonRows } from '../../../components/Skeleton';
 import { ExportFormatField } from '../components/ExportFormatField';
-import { PayResult } from '../components/PayResult';
 import { StatementExportFooter } from '../components/StatementExportFooter';
 import { YearFilter } from '../components/YearFilter';
 import { useLedgerQuery } from '../hooks/paymentQueries';
@@ -17,7 +17,15 @@ function StatementExportForm({ years }) {
   const { t } = useTranslation('payments');
   const [year, setYear] = useState(null);
   const [format, setFormat] = useState('pdf');
-  if (years.length === 0) return <PayResult result="noEntry" />;
+  if (years.length === 0) {
+    return (
+      <ResultState
+        icon="file-table-outline"
+        title={t('statementExport.empty.title')}
+        message={t('statementExport.empty.message')}
+      />
+    );
+  }
 
   return (
     <>

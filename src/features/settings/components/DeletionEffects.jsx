@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconTile } from '../../../components/IconTile';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { useAccount } from '../../../contexts/AccountContext';
 
 const EFFECT_ICONS = {
@@ -30,22 +28,18 @@ function listEffects({ leases, otherAccounts }) {
 
 function EffectGroup({ label, tone, effects }) {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion.effects' });
-  if (effects.length === 0) return null;
 
   return (
-    <View>
-      <SectionLabel label={label} />
-      <RowGroup>
-        {effects.map((effect) => (
-          <ListRow
-            key={effect}
-            leading={<IconTile icon={EFFECT_ICONS[effect]} tone={tone} />}
-            title={t(`${effect}.title`)}
-            subtitle={t(`${effect}.detail`)}
-          />
-        ))}
-      </RowGroup>
-    </View>
+    <LabeledRowGroup label={label}>
+      {effects.map((effect) => (
+        <ListRow
+          key={effect}
+          leading={<IconTile icon={EFFECT_ICONS[effect]} tone={tone} />}
+          title={t(`${effect}.title`)}
+          subtitle={t(`${effect}.detail`)}
+        />
+      ))}
+    </LabeledRowGroup>
   );
 }
 

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RowGroup } from '../../../components/RowGroup';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useNotificationPreferences } from '../hooks/useNotificationPreferences';
 
@@ -12,18 +10,15 @@ export function NotificationSection() {
   const { preferences, setPreference } = useNotificationPreferences();
 
   return (
-    <View>
-      <SectionLabel label={t('notifications.title')} />
-      <RowGroup>
-        {NOTIFICATION_KINDS.map((kind) => (
-          <SwitchRow
-            key={kind}
-            title={t(`notifications.${kind}`)}
-            isOn={preferences[kind]}
-            onChange={(isOn) => setPreference(kind, isOn)}
-          />
-        ))}
-      </RowGroup>
-    </View>
+    <LabeledRowGroup label={t('notifications.title')}>
+      {NOTIFICATION_KINDS.map((kind) => (
+        <SwitchRow
+          key={kind}
+          title={t(`notifications.${kind}`)}
+          isOn={preferences[kind]}
+          onChange={(isOn) => setPreference(kind, isOn)}
+        />
+      ))}
+    </LabeledRowGroup>
   );
 }

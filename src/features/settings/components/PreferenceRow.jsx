@@ -3,29 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
-import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { RadioRow } from '../../../components/RadioRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useServices } from '../../../contexts/ServicesContext';
-
-function OptionRow({ label, isSelected, onPress }) {
-  return (
-    <ListRow
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      title={label}
-      trailing={
-        isSelected ? (
-          <Icon name="radiobox-marked" color="brandText" />
-        ) : (
-          <Icon name="radiobox-blank" color="tertiaryText" />
-        )
-      }
-      onPress={onPress}
-    />
-  );
-}
 
 /** Shows the field `name` of preferencesStore, and opens a sheet to choose among `options`. */
 export function PreferenceRow({ name, options }) {
@@ -60,9 +41,9 @@ export function PreferenceRow({ name, options }) {
         <AppText color="secondaryText">{t('description')}</AppText>
         <RowGroup role="radiogroup" aria-label={title}>
           {options.map((option) => (
-            <OptionRow
+            <RadioRow
               key={option}
-              label={t(option)}
+              title={t(option)}
               isSelected={option === selectedOption}
               onPress={() => selectOption(option)}
             />

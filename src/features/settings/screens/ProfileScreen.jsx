@@ -1,13 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormLayout } from '../../../components/FormLayout';
 import { Icon } from '../../../components/Icon';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { TextField } from '../../../components/TextField';
 import { useAccount } from '../../../contexts/AccountContext';
 import { showToast } from '../../../utils/feedback';
@@ -51,16 +49,13 @@ export function ProfileScreen({ navigation }) {
           autoComplete="tel"
           onSubmitEditing={saveProfile}
         />
-        <View>
-          <SectionLabel label={t('email.label')} />
-          <RowGroup>
-            <ListRow
-              title={email}
-              subtitle={t('email.hint')}
-              trailing={<Icon name="lock-outline" color="tertiaryText" />}
-            />
-          </RowGroup>
-        </View>
+        <LabeledRowGroup label={t('email.label')}>
+          <ListRow
+            title={email}
+            subtitle={t('email.hint')}
+            trailing={<Icon name="lock-outline" color="tertiaryText" />}
+          />
+        </LabeledRowGroup>
       </FormLayout>
       <DiscardChangesGuard hasUnsavedChanges={hasEdits && !isSaved} />
     </Screen>

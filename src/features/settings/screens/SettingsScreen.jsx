@@ -1,12 +1,11 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
-import { SectionLabel } from '../../../components/SectionLabel';
 import { useAccount, useLease } from '../../../contexts/AccountContext';
 import { listAccountChoices } from '../../../utils/accountChoices';
 import { formatLeaseName } from '../../../utils/text';
@@ -48,13 +47,10 @@ export function SettingsScreen({ navigation }) {
         )}
         <NotificationSection />
         <PushPermissionRow />
-        <View>
-          <SectionLabel label={t('app')} />
-          <RowGroup>
-            <PreferenceRow name="language" options={['system', 'en', 'fr']} />
-            <PreferenceRow name="appearance" options={['system', 'light', 'dark']} />
-          </RowGroup>
-        </View>
+        <LabeledRowGroup label={t('app')}>
+          <PreferenceRow name="language" options={['system', 'en', 'fr']} />
+          <PreferenceRow name="appearance" options={['system', 'light', 'dark']} />
+        </LabeledRowGroup>
         <RowGroup>
           <DataExportRow />
           <SignOutRow />

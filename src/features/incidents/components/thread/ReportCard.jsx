@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
-import { PhotoThumbnail } from '../../../../components/PhotoThumbnail';
+import { PhotoGrid } from '../../../../components/PhotoGrid';
 import { StatusChip } from '../../../../components/StatusChip';
 import { useAccount } from '../../../../contexts/AccountContext';
 import { IncidentStatusChip } from '../IncidentStatusChip';
@@ -20,13 +20,7 @@ export function ReportCard({ incident }) {
   return (
     <Card style={styles.card}>
       <View style={[styles.report, isPhotoBesideText && styles.sideBySide]}>
-        {photos.length > 0 && (
-          <View style={styles.photos}>
-            {photos.map((photo, index) => (
-              <PhotoThumbnail key={photo.fileKey} files={photos} index={index} size={PHOTO_SIZE} />
-            ))}
-          </View>
-        )}
+        <PhotoGrid photos={photos} photoSize={PHOTO_SIZE} />
         <View style={styles.description}>
           <View style={styles.chips}>
             <IncidentStatusChip status={incident.status} />
@@ -52,7 +46,6 @@ const styles = StyleSheet.create({
   card: { gap: 18 },
   report: { gap: 12 },
   sideBySide: { flexDirection: 'row' },
-  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   description: { flexShrink: 1, gap: 8 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -2,24 +2,18 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
-import { Icon } from '../../../../components/Icon';
+import { STEP_MARKER_SIZE, StepMarker } from '../../../../components/StepMarker';
 import { useStyles } from '../../../../contexts/ThemeContext';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../../../styles/typography';
 import { STATUS_STEPS } from './statusSteps';
 
 const STEP_COUNT = STATUS_STEPS.length;
-const MARKER_SIZE = 28;
 const LABEL_WIDTH = 96;
-const MARKERS = {
-  completed: { name: 'check-circle', color: 'brandText' },
-  current: { name: 'record-circle', color: 'brandText' },
-  upcoming: { name: 'circle-outline', color: 'controlBorder' },
-};
 
-function selectMarker(index, currentIndex) {
-  if (index > currentIndex) return MARKERS.upcoming;
+function getStepState(index, currentIndex) {
+  if (index > currentIndex) return 'upcoming';
   const isLastStep = index === STEP_COUNT - 1;
-  return index < currentIndex || isLastStep ? MARKERS.completed : MARKERS.current;
+  return index < currentIndex || isLastStep ? 'done' : 'current';
 }
 
 export function StatusProgress({ status }) {
@@ -38,7 +32,7 @@ export function StatusProgress({ status }) {
         {STATUS_STEPS.map((step, index) => (
           <Fragment key={step.status}>
             {index > 0 && <View style={[styles.line, index <= currentIndex && styles.reached]} />}
-            <Icon size={MARKER_SIZE} {...selectMarker(index, currentIndex)} />
+            <StepMarker state={getStepState(index, currentIndex)} />
           </Fragment>
         ))}
       </View>
@@ -67,7 +61,9 @@ const createStyles = ({ colors }) =>
     markers: {
       flexDirection: 'row',
       alignItems: 'center',
-      paddingHorizontal: (LABEL_WIDTH - MARKER_SIZE) / 2,
+      gap: 2,
+      paddingVertical: 2,
+      paddingHorizontal: (LABEL_WIDTH - STEP_MARKER_SIZE) / 2,
     },
     line: { flex: 1, height: 2, borderRadius: 1, backgroundColor: colors.border },
     reached: { backgroundColor: colors.brandText },

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PermissionSheet } from '../../../../components/attachments/PermissionSheet';
+import { PhotosField } from '../../../../components/attachments/PhotosField';
 import { Button } from '../../../../components/Button';
 import { FormLayout } from '../../../../components/FormLayout';
 import { Notice } from '../../../../components/Notice';
@@ -9,7 +10,6 @@ import { TextField } from '../../../../components/TextField';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { ADDENDUM_LIMITS, findAddendumTextError } from '../../addendumRules';
 import { useAddendumForm } from '../../hooks/useAddendumForm';
-import { AddendumPhotos } from './AddendumPhotos';
 
 /** It stays on screen after the deadline, so that the user can copy an unsent text. */
 export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendum }, onSent }) {
@@ -69,7 +69,7 @@ export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendu
           readOnly={isSending}
           multiline
         />
-        <AddendumPhotos photos={photos} disabled={isSending || !canAddAddendum} />
+        <PhotosField photos={photos} disabled={isSending || !canAddAddendum} />
       </FormLayout>
       <PermissionSheet {...photos.permissionSheetProps} />
     </>

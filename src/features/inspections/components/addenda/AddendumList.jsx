@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../../components/IconTile';
+import { LabeledRowGroup } from '../../../../components/LabeledRowGroup';
 import { ListRow } from '../../../../components/ListRow';
 import { useAccount } from '../../../../contexts/AccountContext';
 import { useFormatters } from '../../../../hooks/useFormatters';
 import { CARD_PADDING } from '../../../../styles/metrics';
-import { LabeledRows } from '../LabeledRows';
 import { Observation } from '../Observation';
 
 export function AddendumList({ label, addenda }) {
@@ -19,7 +19,7 @@ export function AddendumList({ label, addenda }) {
   }
 
   return (
-    <LabeledRows label={label}>
+    <LabeledRowGroup label={label}>
       {addenda.map((addendum) => (
         <View key={addendum.id}>
           <ListRow
@@ -32,7 +32,7 @@ export function AddendumList({ label, addenda }) {
           </View>
         </View>
       ))}
-    </LabeledRows>
+    </LabeledRowGroup>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { LabeledRowGroup } from '../../../../components/LabeledRowGroup';
 import { AddendumList } from '../addenda/AddendumList';
-import { LabeledRows } from '../LabeledRows';
 import { ComparedKeyRow } from './ComparedKeyRow';
 import { ComparedMeterRow } from './ComparedMeterRow';
 import { ComparedRoomCard } from './ComparedRoomCard';
@@ -17,16 +17,16 @@ export function ComparedFindings({ comparison }) {
         <ComparedRoomCard key={index} pair={pair} />
       ))}
       <AddendumList label={t('comparison.addenda')} addenda={comparison.addenda} />
-      <LabeledRows label={t('meters')}>
+      <LabeledRowGroup label={t('meters')}>
         {comparison.meterReadings.map((pair, index) => (
           <ComparedMeterRow key={index} pair={pair} />
         ))}
-      </LabeledRows>
-      <LabeledRows label={t('keys')}>
+      </LabeledRowGroup>
+      <LabeledRowGroup label={t('keys')}>
         {comparison.keys.map((pair, index) => (
           <ComparedKeyRow key={index} pair={pair} />
         ))}
-      </LabeledRows>
+      </LabeledRowGroup>
     </>
   );
 }

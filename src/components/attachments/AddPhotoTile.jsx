@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { SOURCE_ICONS } from '../../../components/attachments/sourceIcons';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { useStyles, useTheme } from '../../../contexts/ThemeContext';
-import { RADII } from '../../../styles/metrics';
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../../styles/typography';
+import { useStyles, useTheme } from '../../contexts/ThemeContext';
+import { RADII } from '../../styles/metrics';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../styles/typography';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { SOURCE_ICONS } from './sourceIcons';
 
 const ICON_SIZE = 26;
 
 export function AddPhotoTile({ source, size, isBusy, disabled, onPress }) {
-  const { t } = useTranslation('incidents');
+  const { t } = useTranslation('uploads', { keyPrefix: 'photosField' });
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const label = t(`form.sources.${source}`);
+  const label = t(`sources.${source}`);
 
   return (
     <Touchable

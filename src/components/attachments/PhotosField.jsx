@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AttachmentErrors } from '../../../components/attachments/AttachmentErrors';
-import { AttachmentTile } from '../../../components/attachments/AttachmentTile';
-import { FieldError } from '../../../components/FieldError';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { SCREEN_PADDING } from '../../../styles/metrics';
-import { INCIDENT_LIMITS } from '../incidentRules';
+import { SCREEN_PADDING } from '../../styles/metrics';
+import { FieldError } from '../FieldError';
+import { SectionLabel } from '../SectionLabel';
 import { AddPhotoTile } from './AddPhotoTile';
+import { AttachmentErrors } from './AttachmentErrors';
+import { AttachmentTile } from './AttachmentTile';
 
 const PHOTO_SOURCES = ['camera', 'gallery'];
 const COLUMN_COUNT = 3;
@@ -20,15 +19,15 @@ function computeTileSize(windowWidth) {
 
 /** `photos` is the result of `useAttachments`. */
 export function PhotosField({ photos, error, disabled }) {
-  const { t } = useTranslation('incidents');
+  const { t } = useTranslation('uploads', { keyPrefix: 'photosField' });
   const tileSize = computeTileSize(useWindowDimensions().width);
   const { attachments } = photos;
 
   return (
     <View>
       <SectionLabel
-        label={t('form.photos')}
-        note={t('form.photoCount', { photoCount: attachments.length, ...INCIDENT_LIMITS })}
+        label={t('label')}
+        note={t('count', { photoCount: attachments.length, maxPhotoCount: photos.maxCount })}
       />
       <View style={styles.tiles}>
         {attachments.map((attachment) => (
