@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../contexts/AccountContext';
 import { useStyles } from '../contexts/ThemeContext';
-import { CARD_GAP, SCREEN_PADDING, TOUCH_TARGET_SIZE } from '../styles/metrics';
+import { TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../styles/typography';
 import { listAccountChoices } from '../utils/accountChoices';
 import { AppText } from './AppText';
@@ -13,18 +13,11 @@ import { IconButton } from './IconButton';
 import { LandlordLogo } from './LandlordLogo';
 import { Touchable } from './Touchable';
 
-const BACKDROP_HEIGHT = 64;
 const TEXT_PROPS = {
   color: 'onHeader',
   numberOfLines: 1,
   maxFontSizeMultiplier: FIXED_LAYOUT_MAX_FONT_SCALE,
 };
-
-/** Continues the header's color behind the top of the next card. It comes first in the content. */
-export function BrandBackdrop() {
-  const styles = useStyles(createStyles);
-  return <View style={styles.backdrop} />;
-}
 
 /** A first screen, headed by the landlord's identity. With several homes, it opens the chooser. */
 export function BrandScreen({ subtitle, actions = [], children }) {
@@ -76,11 +69,4 @@ const createStyles = ({ colors }) =>
       paddingLeft: 10,
     },
     names: { flexShrink: 1, paddingLeft: 12, paddingRight: 4 },
-    backdrop: {
-      height: BACKDROP_HEIGHT,
-      marginTop: -SCREEN_PADDING,
-      marginHorizontal: -SCREEN_PADDING,
-      marginBottom: 8 - BACKDROP_HEIGHT - CARD_GAP,
-      backgroundColor: colors.header,
-    },
   });

@@ -4,15 +4,19 @@ import { identity } from 'es-toolkit/function';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentPadding } from '../hooks/useContentPadding';
+import { getVisibleData } from '../services/queryCache';
 import { CARD_GAP, SCREEN_PADDING } from '../styles/metrics';
 import { AsOfTag } from './AsOfTag';
-import { ErrorMessage } from './ErrorState';
-import { loadNextPage, NextPageFooter } from './NextPageFooter';
-import { hasVisibleData } from './QueryContent';
+import { ErrorMessage } from './ErrorMessage';
+import { NextPageFooter } from './NextPageFooter';
 import { RowGroupCell } from './RowGroup';
 import { SectionLabel } from './SectionLabel';
 import { Skeleton, SkeletonRows } from './Skeleton';
 import { StateMessage } from './StateMessage';
+
+function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+}
 
 function ListPlaceholder({ query, emptyState, isBelowHeader }) {
   if (query.isPending) {
@@ -24,7 +28,7 @@ function ListPlaceholder({ query, emptyState, isBelowHeader }) {
   }
   return (
     <View style={[styles.placeholder, !isBelowHeader && styles.centeredPlaceholder]}>
-      {hasVisibleData(query) ? (
+      {getVisibleData(query) ? (
         <StateMessage {...emptyState} />
       ) : (
         <ErrorMessage error={query.error} onRetry={query.refetch} />
@@ -49,7 +53,7 @@ export function GroupedList({
   const padding = useContentPadding();
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const items = hasVisibleData(query) ? sortItems(query.data.items) : [];
+  const items = sortItems(getVisibleData(query)?.items ?? []);
 
   function getLabelAt(index) {
     return items[index] && getGroupLabel(items[index]);

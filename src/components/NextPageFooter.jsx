@@ -4,10 +4,6 @@ import { CARD_GAP } from '../styles/metrics';
 import { Button } from './Button';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
-export function loadNextPage(query) {
-  if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-}
-
 /** Ends a paged list. The button serves when scrolling could not load the next page. */
 export function NextPageFooter({ query }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { RESOURCES_BY_EVENT } from '../config/queryKeys';
+import { isNotAvailableError } from './apiError';
 
 // Realtime events refetch what changes, so this only bounds staleness when the socket is down.
 const STALE_TIME_MS = 30_000;
@@ -60,4 +61,9 @@ export function seedFromCachedLists(queryClient, reference) {
     initialDataUpdatedAt: () => findCachedListItem(queryClient, reference)?.updatedAt,
     refetchOnMount: 'always',
   };
+}
+
+/** Cached data outlives a failed refetch. It is undefined once the server has withdrawn access. */
+export function getVisibleData(query) {
+  return isNotAvailableError(query.error) ? undefined : query.data;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AsOfTag } from '../../../components/AsOfTag';
-import { BrandBackdrop, BrandScreen } from '../../../components/BrandScreen';
+import { BrandBackdrop } from '../../../components/BrandBackdrop';
+import { BrandScreen } from '../../../components/BrandScreen';
 import { CenteredContent } from '../../../components/CenteredContent';
 import { QueryContent } from '../../../components/QueryContent';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -12,7 +13,7 @@ import { ApplicationSkeleton } from '../components/ApplicationSkeleton';
 import { DecisionCard } from '../components/DecisionCard';
 import { MessageLandlordButton } from '../components/MessageLandlordButton';
 import { PieceList } from '../components/PieceList';
-import { useApplicationQuery } from '../hooks/useApplicationQuery';
+import { useApplicationQuery } from '../hooks/applicationQueries';
 
 export function ApplicationScreen() {
   const { t } = useTranslation('application');

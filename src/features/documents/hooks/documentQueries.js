@@ -4,11 +4,6 @@ import { useLease } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { seedFromCachedLists } from '../../../services/queryCache';
-import { sortByGroup } from '../documentGroups';
-
-function mergePagesByGroup({ pages }) {
-  return { items: sortByGroup(pages.flatMap((page) => page.items)) };
-}
 
 export function useDocumentsQuery() {
   const { documentsApi } = useServices();
@@ -16,7 +11,6 @@ export function useDocumentsQuery() {
   return usePagedQuery({
     queryKey: queryKeys.documents(leaseId),
     fetchPage: (cursor) => documentsApi.listDocuments({ leaseId, cursor }),
-    select: mergePagesByGroup,
   });
 }
 

@@ -1,4 +1,4 @@
-import { useApplicationQuery } from '../../application/hooks/useApplicationQuery';
+import { useApplicationQuery } from '../../application/hooks/applicationQueries';
 
 /** A submission can be replaced until the landlord decides on it, or declines its application. */
 export function useCanSubmit({ status, needsAction, applicationId }) {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { PdfSkeleton } from '../../../components/pdf/PdfSkeleton';
-import { hasVisibleData, QueryContent } from '../../../components/QueryContent';
+import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
+import { getVisibleData } from '../../../services/queryCache';
 import { DocumentRequest } from '../components/DocumentRequest';
 import { DocumentViewer } from '../components/DocumentViewer';
 import { useDocumentQuery } from '../hooks/documentQueries';
@@ -9,7 +10,7 @@ import { useDocumentQuery } from '../hooks/documentQueries';
 export function DocumentScreen({ route }) {
   const { t } = useTranslation('documents');
   const documentQuery = useDocumentQuery(route.params.documentId);
-  const hasFile = hasVisibleData(documentQuery) && documentQuery.data.fileKey !== null;
+  const hasFile = Boolean(getVisibleData(documentQuery)?.fileKey);
   if (hasFile) return <DocumentViewer documentQuery={documentQuery} />;
 
   return (

@@ -4,7 +4,7 @@ import { GroupedList } from '../../../components/GroupedList';
 import { Screen } from '../../../components/Screen';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { DocumentRow } from '../components/DocumentRow';
-import { getGroupName } from '../documentGroups';
+import { getGroupName, sortByGroup } from '../documentGroups';
 import { useDocumentsQuery } from '../hooks/documentQueries';
 
 export function DocumentsScreen({ navigation }) {
@@ -29,6 +29,7 @@ export function DocumentsScreen({ navigation }) {
     <Screen title={t('common:tabs.Documents')}>
       <GroupedList
         query={documentsQuery}
+        sortItems={sortByGroup}
         getGroupLabel={(document) => t(`group.${getGroupName(document)}`)}
         renderRow={(document) => <DocumentRow document={document} />}
         emptyState={emptyState}

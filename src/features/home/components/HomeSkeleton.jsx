@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { BrandBackdrop } from '../../../components/BrandScreen';
+import { BrandBackdrop } from '../../../components/BrandBackdrop';
 import { Card } from '../../../components/Card';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../components/Skeleton';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { BrandBackdrop, BrandScreen } from '../../../components/BrandScreen';
+import { BrandBackdrop } from '../../../components/BrandBackdrop';
+import { BrandScreen } from '../../../components/BrandScreen';
 import { QueryContent } from '../../../components/QueryContent';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useAccountQuery, useLease } from '../../../contexts/AccountContext';
@@ -8,8 +9,10 @@ import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { formatLeaseName } from '../../../utils/text';
 import { useNotificationsAction } from '../../notifications/hooks/useNotificationsAction';
 import { BalanceCard } from '../components/BalanceCard';
-import { BuildingSection, IncidentsSection, TodoSection } from '../components/HomeSections';
+import { BuildingSection } from '../components/BuildingSection';
 import { HomeSkeleton } from '../components/HomeSkeleton';
+import { IncidentsSection } from '../components/IncidentsSection';
+import { TodoSection } from '../components/TodoSection';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../../components/StatusChip';
-
-const STATUS_TONES = { received: 'warning', in_progress: 'info', resolved: 'success' };
+import { STATUS_TONES } from '../incidentStatus';
 
 export function IncidentStatusChip({ status, style }) {
   const { t } = useTranslation('incidents');

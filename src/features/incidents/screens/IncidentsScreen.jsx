@@ -7,7 +7,7 @@ import { useLease } from '../../../contexts/AccountContext';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { CARD_GAP } from '../../../styles/metrics';
 import { IncidentRow } from '../components/IncidentRow';
-import { useIncidentsQuery } from '../hooks/useIncidentsQuery';
+import { useIncidentsQuery } from '../hooks/incidentQueries';
 
 export function IncidentsScreen({ navigation }) {
   const { t } = useTranslation('incidents');

@@ -3,7 +3,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { FormSkeleton } from '../../documents/components/FormSkeleton';
 import { AddendumForm } from '../components/addenda/AddendumForm';
-import { useInspectionQuery } from '../hooks/useInspectionQuery';
+import { useInspectionQuery } from '../hooks/inspectionQueries';
 
 export function NewAddendumScreen({ navigation, route }) {
   const { t } = useTranslation('inspections');

@@ -3,8 +3,8 @@ import { useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Notice } from '../../../components/Notice';
-import { hasVisibleData } from '../../../components/QueryContent';
 import { ScreenFooter } from '../../../components/ScreenFooter';
+import { getVisibleData } from '../../../services/queryCache';
 import { useNewestMessagesQuery } from '../hooks/messageQueries';
 import { useOutbox } from '../hooks/useOutbox';
 import { Composer } from './Composer';
@@ -34,7 +34,7 @@ export function Thread({
 }) {
   const thread = useMemo(() => ({ type: threadType, id: threadId }), [threadType, threadId]);
   const messagesQuery = useNewestMessagesQuery(thread);
-  const isLoaded = hasVisibleData(messagesQuery);
+  const isLoaded = Boolean(getVisibleData(messagesQuery));
   const outbox = useOutbox(thread, messagesQuery.data);
   const listRef = useRef(null);
   useScrollToTop(listRef);

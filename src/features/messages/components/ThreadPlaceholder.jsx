@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ErrorMessage } from '../../../components/ErrorState';
+import { ErrorMessage } from '../../../components/ErrorMessage';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SCREEN_PADDING } from '../../../styles/metrics';
 import { ThreadSkeleton } from './ThreadSkeleton';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ErrorMessage } from '../../../components/ErrorState';
+import { ErrorMessage } from '../../../components/ErrorMessage';
 import { NextPageFooter } from '../../../components/NextPageFooter';
-import { hasVisibleData } from '../../../components/QueryContent';
+import { QueryContent } from '../../../components/QueryContent';
 import { Section } from '../../../components/Section';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { RADII } from '../../../styles/metrics';
@@ -22,20 +22,21 @@ function AnnouncementCards({ announcements }) {
 
 function OlderAnnouncements({ firstCursor }) {
   const query = useOlderAnnouncementsQuery(firstCursor);
+  const skeleton = (
+    <Skeleton isInline>
+      <SkeletonBlock height={100} radius={RADII.card} />
+    </Skeleton>
+  );
 
-  if (query.isPending) {
-    return (
-      <Skeleton isInline>
-        <SkeletonBlock height={100} radius={RADII.card} />
-      </Skeleton>
-    );
-  }
-  if (!hasVisibleData(query)) return <ErrorMessage error={query.error} onRetry={query.refetch} />;
   return (
-    <>
-      <AnnouncementCards announcements={query.data.items} />
-      <NextPageFooter query={query} />
-    </>
+    <QueryContent query={query} skeleton={skeleton} ErrorComponent={ErrorMessage}>
+      {({ items }) => (
+        <>
+          <AnnouncementCards announcements={items} />
+          <NextPageFooter query={query} />
+        </>
+      )}
+    </QueryContent>
   );
 }
 

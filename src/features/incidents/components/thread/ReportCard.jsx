@@ -12,7 +12,7 @@ import { VisitDetails } from './VisitDetails';
 const PHOTO_SIZE = 75;
 
 export function ReportCard({ incident }) {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation('incidents');
   const { photos, reporterName } = incident;
   const isByCoTenant = incident.userId !== useAccount().id && reporterName !== null;
   const isPhotoBesideText = photos.length === 1;
@@ -25,13 +25,13 @@ export function ReportCard({ incident }) {
           <View style={styles.chips}>
             <IncidentStatusChip status={incident.status} />
             {incident.isUrgent && (
-              <StatusChip label={t('incidents:urgent')} icon="alert-outline" tone="danger" />
+              <StatusChip label={t('urgent')} icon="alert-outline" tone="danger" />
             )}
           </View>
           <AppText selectable>{incident.text}</AppText>
           {isByCoTenant && (
             <AppText variant="caption" color="tertiaryText">
-              {t('incident.reportedBy', { name: reporterName })}
+              {t('thread.reportedBy', { name: reporterName })}
             </AppText>
           )}
         </View>

@@ -5,7 +5,7 @@ import { AppText } from '../../../../components/AppText';
 import { STEP_MARKER_SIZE, StepMarker } from '../../../../components/StepMarker';
 import { useStyles } from '../../../../contexts/ThemeContext';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../../../styles/typography';
-import { STATUS_STEPS } from './statusSteps';
+import { STATUS_STEPS } from '../../incidentStatus';
 
 const STEP_COUNT = STATUS_STEPS.length;
 const LABEL_WIDTH = 96;
@@ -20,7 +20,7 @@ export function StatusProgress({ status }) {
   const { t } = useTranslation('incidents');
   const styles = useStyles(createStyles);
   const currentIndex = STATUS_STEPS.findIndex((step) => step.status === status);
-  const label = t('messages:incident.progress', {
+  const label = t('thread.progress', {
     stepNumber: currentIndex + 1,
     stepCount: STEP_COUNT,
     status: t(`statuses.${status}`),

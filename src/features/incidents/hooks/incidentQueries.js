@@ -1,7 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../../../config/queryKeys';
 import { useLease } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { seedFromCachedLists } from '../../../services/queryCache';
 
 /** One list of the open incidents, then the resolved ones. Its cursor is `{ status, cursor }`. */
 export function useIncidentsQuery() {
@@ -18,7 +20,16 @@ export function useIncidentsQuery() {
   }
 
   return usePagedQuery({
-    queryKey: queryKeys.incidents(leaseId, 'all'),
+    queryKey: queryKeys.incidents(leaseId),
     fetchPage: (cursor) => fetchPage(cursor ?? { status: 'open' }),
+  });
+}
+
+export function useIncidentQuery(incidentId) {
+  const { incidentsApi, queryClient } = useServices();
+  return useQuery({
+    queryKey: queryKeys.incident(incidentId),
+    queryFn: () => incidentsApi.getIncident(incidentId),
+    ...seedFromCachedLists(queryClient, { resource: 'incidents', id: incidentId }),
   });
 }

@@ -4,3 +4,5 @@ export const STATUS_STEPS = [
   { status: 'in_progress', timeField: 'inProgressAt' },
   { status: 'resolved', timeField: 'resolvedAt' },
 ];
+
+export const STATUS_TONES = { received: 'warning', in_progress: 'info', resolved: 'success' };
