@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
 import { RADII, SCREEN_PADDING } from '../styles/metrics';
+import { SHADOWS } from '../styles/palette';
 
 export function Card({ style, ...props }) {
   const styles = useStyles(createStyles);
@@ -15,6 +16,6 @@ const createStyles = ({ colors }) =>
       borderColor: colors.border,
       borderRadius: RADII.card,
       backgroundColor: colors.surface,
-      boxShadow: '0 1px 4px rgba(17, 24, 39, 0.05)',
+      boxShadow: SHADOWS.card,
     },
   });

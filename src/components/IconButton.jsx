@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
-import { TOUCH_TARGET_SIZE } from '../styles/metrics';
+import { DISABLED_OPACITY, TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   badge: { top: 3, right: 1 },
 });

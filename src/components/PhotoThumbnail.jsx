@@ -5,18 +5,17 @@ import { StoredImage } from './StoredImage';
 import { Touchable } from './Touchable';
 
 /** The square thumbnail of `files[index]`. It opens all of `files` in the photo viewer. */
-export function PhotoThumbnail({ files, index, size, isCached = true }) {
+export function PhotoThumbnail({ files, index, size }) {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
 
   return (
     <Touchable
       aria-label={t('openPhoto', { photoNumber: index + 1, photoCount: files.length })}
-      onPress={() => navigation.navigate('PhotoViewer', { files, initialIndex: index, isCached })}
+      onPress={() => navigation.navigate('PhotoViewer', { files, initialIndex: index })}
     >
       <StoredImage
         file={files[index]}
-        isCached={isCached}
         style={{ width: size, height: size, borderRadius: RADII.tile }}
       />
     </Touchable>

@@ -18,7 +18,7 @@ export function Screen({ title, exit, actions = [], background = 'background', c
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  // Equal sides keep the title centred.
+  // Equal sides keep the title centered.
   const sideStyle = [styles.side, { width: TOUCH_TARGET_SIZE * Math.max(1, actions.length) }];
 
   return (

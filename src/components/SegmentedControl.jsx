@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
 import { RADII, TOUCH_TARGET_SIZE } from '../styles/metrics';
+import { SHADOWS } from '../styles/palette';
 import { AppText } from './AppText';
 import { TabList } from './TabList';
 import { Touchable } from './Touchable';
@@ -54,6 +55,6 @@ const createStyles = ({ colors, isDark }) =>
     },
     selected: {
       backgroundColor: isDark ? colors.controlBorder : colors.surface,
-      boxShadow: '0 1px 3px rgba(17, 24, 39, 0.14)',
+      boxShadow: SHADOWS.segment,
     },
   });

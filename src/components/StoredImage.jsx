@@ -6,13 +6,12 @@ import { useImageUrl } from '../hooks/useImageUrl';
 import { Icon } from './Icon';
 
 /**
- * The image of an API File, cached by its key. `style` sizes it. Without `isCached` it stays in
- * memory only, and without `label` it is decorative. `fallback` shows when it cannot load.
+ * The image of an API File, cached by its key. `style` sizes it. Without `label` it is
+ * decorative. `fallback` shows when it cannot load.
  */
 export function StoredImage({
   file,
   variant = 'thumbnail',
-  isCached = true,
   label,
   fallback,
   style,
@@ -37,7 +36,7 @@ export function StoredImage({
           accessibilityLabel={label ?? ''}
           source={{ uri: url, cacheKey }}
           recyclingKey={cacheKey}
-          cachePolicy={isCached ? 'memory-disk' : 'memory'}
+          cachePolicy="memory-disk"
           contentFit={variant === 'original' ? 'contain' : 'cover'}
           onError={reportFailure}
           style={StyleSheet.absoluteFill}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { SCREEN_PADDING } from '../styles/metrics';
+import { SHADOWS } from '../styles/palette';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -42,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     padding: 10,
-    boxShadow: '0 8px 24px rgba(17, 24, 39, 0.25)',
+    boxShadow: SHADOWS.toast,
   },
   message: { flex: 1 },
 });

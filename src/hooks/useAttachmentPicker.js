@@ -31,23 +31,22 @@ export function useAttachmentPicker({ draftName, maxCount, remainingCount, accep
   async function runPicker(source, replaceId) {
     if (source === 'camera' && !(await mediaPicker.requestCameraAccess())) {
       setDenial({ isVisible: true, replaceId });
-      return false;
+      return;
     }
 
     openPicker.updateDraft({ draftName, maxCount, replaceId });
     const selectionLimit = replaceId ? 1 : remainingCount;
     const files = await mediaPicker[PICKER_METHODS[source]]({ maxCount: selectionLimit });
     onPicked(files, replaceId);
-    return files.length > 0;
   }
 
-  /** Resolves to true when the user picked a file. It never rejects. */
+  /** It never rejects: a failure becomes a toast. */
   async function pickFrom(source, { replaceId = null } = {}) {
-    if (isPicking || (!replaceId && remainingCount === 0)) return false;
+    if (isPicking || (!replaceId && remainingCount === 0)) return;
 
     setIsPicking(true);
     try {
-      return await runPicker(source, replaceId);
+      await runPicker(source, replaceId);
     } catch (error) {
       showErrorToast(error);
       return false;

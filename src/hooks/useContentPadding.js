@@ -1,9 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_PADDING } from '../styles/metrics';
-
-const RAISED_TAB_CLEARANCE = 24;
+import { RAISED_TAB_CLEARANCE, SCREEN_PADDING } from '../styles/metrics';
 
 /** The padding that keeps scrolling content clear of the raised Home button or the home bar. */
 export function useContentPadding() {

@@ -12,7 +12,9 @@ export function useFileActions(file) {
 
   const downloadMutation = useMutation({
     mutationFn: async () => fileTransfer.saveFile(await fileLibrary.getLocalUri(file)),
-    onSuccess: (isSaved) => isSaved && showToast('success', t('saved')),
+    onSuccess(isSaved) {
+      if (isSaved) showToast('success', t('saved'));
+    },
     onError: showErrorToast,
   });
   const shareMutation = useMutation({

@@ -6,6 +6,7 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useStyles } from '../contexts/ThemeContext';
 import { RADII } from '../styles/metrics';
+import { SHADOWS } from '../styles/palette';
 
 const ICON_SIZE = 24;
 const RAISED_SIZE = 64;
@@ -67,7 +68,7 @@ const createStyles = ({ colors }) =>
       borderColor: colors.surface,
       borderRadius: RADII.pill,
       backgroundColor: colors.brand,
-      boxShadow: '0 2px 6px rgba(17, 24, 39, 0.18)',
+      boxShadow: SHADOWS.raisedTab,
     },
     badge: { top: -5, left: '50%', marginLeft: 4 },
     label: { fontSize: 11.5 },

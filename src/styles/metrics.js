@@ -3,6 +3,8 @@ export const CARD_GAP = 14;
 export const CARD_PADDING = 14;
 export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET_SIZE = 44;
+export const RAISED_TAB_CLEARANCE = 24;
+export const DISABLED_OPACITY = 0.45;
 export const ANIMATION_DURATION_MS = 220;
 
 export const RADII = { tile: 12, input: 12, card: 14, button: 14, sheet: 24, pill: 999 };

@@ -64,3 +64,11 @@ export const TONES = {
   info: { text: 'infoText', fill: 'infoFill' },
   danger: { text: 'dangerText', fill: 'dangerFill' },
 };
+
+/** `boxShadow` values. */
+export const SHADOWS = {
+  card: '0 1px 4px rgba(17, 24, 39, 0.05)',
+  segment: '0 1px 3px rgba(17, 24, 39, 0.14)',
+  raisedTab: '0 2px 6px rgba(17, 24, 39, 0.18)',
+  toast: '0 8px 24px rgba(17, 24, 39, 0.25)',
+};

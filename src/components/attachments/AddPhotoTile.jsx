@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
-import { RADII } from '../../styles/metrics';
+import { DISABLED_OPACITY, RADII } from '../../styles/metrics';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -58,5 +58,5 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.surface,
     },
     icon: { justifyContent: 'center', minHeight: ICON_SIZE },
-    disabled: { opacity: 0.45 },
+    disabled: { opacity: DISABLED_OPACITY },
   });

@@ -27,7 +27,8 @@ function DraftRecovery({ draftName, maxCount }) {
 
 /** Adds the photo of an interrupted picker to its draft at launch, before Android forgets it. */
 export function InterruptedPickRecovery() {
-  const [pickerAtLaunch] = useState(useOpenPicker().draft);
+  const openPicker = useOpenPicker();
+  const [pickerAtLaunch] = useState(openPicker.draft);
   const { draftName, maxCount } = pickerAtLaunch;
   return draftName && <DraftRecovery draftName={draftName} maxCount={maxCount} />;
 }

@@ -15,7 +15,7 @@ export function isEventOver(event) {
   return !isFuture(event.startAt) && !isEventInProgress(event);
 }
 
-/** A calendar needs an end, and a place such as "Courtyard" needs its building there. */
+/** A calendar needs an end, and a `place` such as "Courtyard" needs its residence and city. */
 export function buildCalendarEvent({ title, startAt, endAt, place }, { residenceName, city }) {
   return {
     title,

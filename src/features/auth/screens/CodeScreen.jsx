@@ -27,7 +27,9 @@ export function CodeScreen({ route }) {
 
   const signInMutation = useMutation({
     mutationFn: (enteredCode) => sessionManager.signIn({ email, code: enteredCode }),
-    onError: (error) => error.invalidFields?.includes('code') && setCode(''),
+    onError(error) {
+      if (error.invalidFields?.includes('code')) setCode('');
+    },
   });
   const resendMutation = useRequestCodeMutation({
     onSuccess() {

@@ -23,7 +23,10 @@ export function DocumentPreview({ document, contentQuery, isDisplayed, onDisplay
   const navigation = useNavigation();
   const title = getDocumentTitle(document, t);
   const file = getDocumentFile(document);
-  const handleRead = () => navigation.navigate('Pdf', { title, file });
+
+  function handleRead() {
+    navigation.navigate('Pdf', { title, file });
+  }
 
   return (
     <>

@@ -8,7 +8,8 @@ const UNLOADED_DOCUMENT = { applicationId: null };
 function RequestObserver({ documentId }) {
   const documentQuery = useDocumentQuery(documentId);
   const canSubmit = useCanSubmit(documentQuery.data ?? UNLOADED_DOCUMENT);
-  const deleteDraft = useEffectEvent(useSubmissionDraft(documentId).deleteDraft);
+  const submissionDraft = useSubmissionDraft(documentId);
+  const deleteDraft = useEffectEvent(submissionDraft.deleteDraft);
 
   // A cached status can be outdated, and deleted pages cannot be restored.
   const isDecided = documentQuery.isSuccess && documentQuery.isFetchedAfterMount && !canSubmit;

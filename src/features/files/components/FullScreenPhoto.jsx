@@ -7,7 +7,7 @@ import { StoredImage } from '../../../components/StoredImage';
 import { SCREEN_PADDING } from '../../../styles/metrics';
 
 /** The cached thumbnail lies under the original, so that a photo opens at once, offline too. */
-export function FullScreenPhoto({ file, label, isCached, isCurrent }) {
+export function FullScreenPhoto({ file, label, isCurrent }) {
   const { t } = useTranslation('files');
   const size = fitContainer(file.width / file.height, useWindowDimensions());
   const unavailableMessage = (
@@ -21,16 +21,10 @@ export function FullScreenPhoto({ file, label, isCached, isCurrent }) {
 
   return (
     <View aria-hidden={!isCurrent} style={size}>
-      <StoredImage
-        file={file}
-        isCached={isCached}
-        fallback={unavailableMessage}
-        style={StyleSheet.absoluteFill}
-      />
+      <StoredImage file={file} fallback={unavailableMessage} style={StyleSheet.absoluteFill} />
       <StoredImage
         file={file}
         variant="original"
-        isCached={isCached}
         label={label}
         fallback={false}
         style={styles.original}

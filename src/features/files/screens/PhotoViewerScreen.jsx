@@ -13,7 +13,7 @@ const MAX_ZOOM_SCALE = 4;
 const MOUNTED_PHOTO_COUNT = 3;
 
 export function PhotoViewerScreen({ navigation, route }) {
-  const { files, initialIndex, isCached = true } = route.params;
+  const { files, initialIndex } = route.params;
   const { t } = useTranslation('files');
   const galleryRef = useRef(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -25,14 +25,7 @@ export function PhotoViewerScreen({ navigation, route }) {
 
   function renderPhoto(file, index) {
     const label = t('photoPosition', { photoNumber: index + 1, photoCount: files.length });
-    return (
-      <FullScreenPhoto
-        file={file}
-        label={label}
-        isCached={isCached}
-        isCurrent={index === currentIndex}
-      />
-    );
+    return <FullScreenPhoto file={file} label={label} isCurrent={index === currentIndex} />;
   }
 
   return (

@@ -28,7 +28,7 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
           {notice}
         </AppText>
       )}
-      <ComposerAttachments files={files} isLocked={isSending} />
+      <ComposerAttachments files={files} disabled={isSending} />
       <CharacterCounter count={composer.characterCount} maxCount={MAX_CHARACTER_COUNT} />
       <View style={styles.inputRow}>
         <AttachButton files={files} acceptsPdf={acceptsPdf} disabled={isSending} />

@@ -6,7 +6,7 @@ import { SCREEN_PADDING } from '../../../styles/metrics';
 const TILE_SIZE = 80;
 
 /** `files` is the result of `useAttachments`. */
-export function ComposerAttachments({ files, isLocked }) {
+export function ComposerAttachments({ files, disabled }) {
   if (files.attachments.length === 0) return null;
 
   return (
@@ -22,7 +22,7 @@ export function ComposerAttachments({ files, isLocked }) {
             key={attachment.id}
             attachment={attachment}
             size={TILE_SIZE}
-            onRemove={isLocked ? undefined : files.removeAttachment}
+            onRemove={disabled ? undefined : files.removeAttachment}
             onRetry={files.retryAttachment}
           />
         ))}

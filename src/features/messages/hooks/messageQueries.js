@@ -26,17 +26,17 @@ export function useMessageHistory(thread, newestPage) {
     setHistory(mergeNewestPage(history, newestPage));
   }
 
-  const olderPageRequest = useMutation({
+  const olderPageMutation = useMutation({
     mutationFn: (cursor) => messagesApi.listMessages({ thread, cursor }),
     onSuccess: (page, cursor) =>
       setHistory((currentHistory) => appendOlderPage(currentHistory, { page, cursor })),
   });
 
   function loadOlderPage() {
-    if (history.nextCursor && !olderPageRequest.isPending) {
-      olderPageRequest.mutate(history.nextCursor);
+    if (history.nextCursor && !olderPageMutation.isPending) {
+      olderPageMutation.mutate(history.nextCursor);
     }
   }
 
-  return { history, loadOlderPage, olderPageError: olderPageRequest.error };
+  return { history, loadOlderPage, olderPageError: olderPageMutation.error };
 }

@@ -36,13 +36,9 @@ function useNotificationText({ kind, targetType, details }) {
     document: `document.${details.event}`,
     status: `status.${targetType}.${details.status}`,
   };
-  return {
-    title: t(titleKeys[kind]),
-    subject:
-      targetType === 'incident'
-        ? getCategoryLabel(details.category)
-        : (details.title ?? landlord.name),
-  };
+  const title = t(titleKeys[kind]);
+  if (targetType === 'incident') return { title, subject: getCategoryLabel(details.category) };
+  return { title, subject: details.title ?? landlord.name };
 }
 
 /** @param {{ notification: import('../../../services/apiTypes').Notification }} props */

@@ -24,16 +24,19 @@ export function PaymentsScreen() {
   const [isExportSheetVisible, setIsExportSheetVisible] = useState(false);
   const homeQuery = useHomeQuery();
   const transferQuery = useBankTransferQuery();
-  const years = useLedgerQuery(null).data?.years ?? [];
+  const fullLedgerQuery = useLedgerQuery(null);
+  const ledgerQuery = useLedgerQuery(year);
+  const paymentsQuery = usePaymentsQuery();
+  const years = fullLedgerQuery.data?.years ?? [];
 
   const views = {
     statement: {
-      query: useLedgerQuery(year),
+      query: ledgerQuery,
       getGroupLabel: (entry) => formatMonth(entry.date),
       renderRow: (entry) => <LedgerRow entry={entry} />,
     },
     history: {
-      query: usePaymentsQuery(),
+      query: paymentsQuery,
       getGroupLabel: (payment) => formatPattern(payment.date, 'yyyy'),
       renderRow: (payment) => <PaymentRow payment={payment} />,
     },

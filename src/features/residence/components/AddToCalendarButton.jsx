@@ -14,7 +14,9 @@ export function AddToCalendarButton({ event, style }) {
   const lease = useLease();
   const mutation = useMutation({
     mutationFn: () => openCalendarForm(buildCalendarEvent(event, lease)),
-    onSuccess: (result) => result === 'saved' && showToast('success', t('saved')),
+    onSuccess(result) {
+      if (result === 'saved') showToast('success', t('saved'));
+    },
     onError: () => showToast('error', t('unavailable')),
   });
 

@@ -6,9 +6,6 @@ import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { ApiError } from '../../../services/apiError';
 import { showToast } from '../../../utils/feedback';
 
-// Once its screen closes, a pending mutation is polled every gcTime, which the app sets to 0.
-const GC_TIME_MS = 500;
-
 /** Downloads the user's archive to a temporary file, then opens the share sheet. */
 export function useDataExport() {
   const { t } = useTranslation('settings');
@@ -34,11 +31,6 @@ export function useDataExport() {
   // Counted by key, because the download continues after its screen closes.
   const mutationKey = ['dataExport', userId];
   const isExporting = useIsMutating({ mutationKey }) > 0;
-  const { mutate } = useMutation({
-    mutationKey,
-    mutationFn: exportData,
-    onError: handleError,
-    gcTime: GC_TIME_MS,
-  });
+  const { mutate } = useMutation({ mutationKey, mutationFn: exportData, onError: handleError });
   return { isExporting, startExport: () => mutate() };
 }
