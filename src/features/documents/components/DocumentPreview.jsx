@@ -34,7 +34,7 @@ export function DocumentPreview({ document, contentQuery, isDisplayed, onDisplay
         <ListRow
           leading={<IconTile icon={DOCUMENT_TYPE_ICONS[document.type]} />}
           title={title}
-          subtitle={t('pageCount', { count: document.file.pageCount })}
+          subtitle={t('files:pageCount', { count: document.file.pageCount })}
           trailing={
             <AppText variant="label" weight="bold" color="brandText">
               {t('sign.read')}

@@ -30,7 +30,7 @@ function describeDocument(document, { t, formatShortDate }) {
 
   const pageCount = (document.signedFile ?? document.file)?.pageCount;
   return joinDetails(
-    pageCount && t('pageCount', { count: pageCount }),
+    pageCount && t('files:pageCount', { count: pageCount }),
     formatShortDate(document.signedAt ?? document.submittedAt ?? document.publishedAt),
   );
 }

@@ -30,14 +30,14 @@ function PdfAttachment({ file: { fileKey, name, pageCount } }) {
   }
 
   return (
-    <Touchable aria-label={t('pdf.open', { name })} onPress={handlePress} style={styles.pdf}>
+    <Touchable aria-label={t('openPdf', { name })} onPress={handlePress} style={styles.pdf}>
       <IconTile icon="file-document-outline" />
       <View style={styles.pdfText}>
         <AppText variant="label" numberOfLines={2}>
           {name}
         </AppText>
         <AppText variant="caption" color="tertiaryText">
-          {joinDetails('PDF', pageCount && t('pdf.pageCount', { count: pageCount }))}
+          {joinDetails('PDF', pageCount && t('files:pageCount', { count: pageCount }))}
         </AppText>
       </View>
     </Touchable>

@@ -26,7 +26,7 @@ export function MessageBubble({ message, isRead, isContinuation }) {
   const ownTextColor = hasFailed ? 'dangerText' : 'onBrand';
   const hasAttachments = message.attachments.length > 0;
 
-  const senderName = isOwn ? t('sender.you') : (message.senderName ?? t('sender.deleted'));
+  const senderName = isOwn ? t('you') : (message.senderName ?? t('common:formerTenant'));
   const status = message.pendingStatus ?? (isRead ? 'read' : 'sent');
   const details = joinDetails(formatTime(message.createdAt), isOwn && t(`status.${status}`));
 

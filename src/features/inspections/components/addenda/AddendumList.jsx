@@ -15,7 +15,7 @@ export function AddendumList({ label, addenda }) {
 
   function formatAuthor({ userId, fullName }) {
     if (userId === account.id) return t('you', { name: fullName });
-    return fullName ?? t('addendum.formerTenant');
+    return fullName ?? t('common:formerTenant');
   }
 
   return (
