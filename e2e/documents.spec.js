@@ -1,8 +1,14 @@
 import { buildScanPdf } from '../server/test/support/scanPdf';
 import { createApplicant, inviteTenant } from '../test/server/backOffice';
-import { createApplication, requestDocument, sendDocument } from '../test/server/documents';
-import { chooseFiles, drawSignature } from './support/documents';
+import {
+  createApplication,
+  createPdfFile,
+  requestDocument,
+  sendDocument,
+} from '../test/server/documents';
+import { drawSignature } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { openFilePicker, pickFiles } from './support/pickFiles';
 
 async function openDocument(app, fields) {
   const tenant = await inviteTenant();
@@ -35,10 +41,7 @@ test('with the camera denied, a picked PDF becomes submitted', async ({ app, pag
 
   await app.pressButton('Take a photo');
   await expect(app.getText('Camera access is off')).toBeVisible();
-  await chooseFiles(
-    { app, page },
-    { name: 'insurance.pdf', mimeType: 'application/pdf', buffer: await buildScanPdf() },
-  );
+  await pickFiles(page, () => openFilePicker(app), [await createPdfFile('insurance.pdf')]);
   await app.getControl('button', 'Preview insurance.pdf').waitFor();
   await app.pressButton('Send to landlord');
 

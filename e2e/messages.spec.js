@@ -1,5 +1,5 @@
 import { inviteTenant } from '../test/server/backOffice';
-import { sendNumberedMessages } from '../test/server/threads';
+import { sendNumberedMessages } from '../test/server/messages';
 import { expect, test } from './support/fixtures';
 
 test('in airplane mode, Home shows cached data and a message stays a draft', async ({

@@ -1,5 +1,5 @@
 import { createTenant } from '../test/server/backOffice';
-import { reportIncident } from '../test/server/reportIncident';
+import { reportIncident } from '../test/server/incidents';
 import { expect, test } from './support/fixtures';
 
 test("a notification leads to the landlord's reply and the new status", async ({ app }) => {

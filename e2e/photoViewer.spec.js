@@ -1,5 +1,5 @@
 import { createTenant } from '../test/server/backOffice';
-import { reportIncident } from '../test/server/reportIncident';
+import { reportIncident } from '../test/server/incidents';
 import { expect, test } from './support/fixtures';
 
 async function openFirstOfTwoPhotos({ app, page }) {

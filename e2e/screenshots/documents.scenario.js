@@ -1,8 +1,8 @@
 import { LOGINS } from '../../server/dev/seed/logins';
-import { buildScanPdf } from '../../server/test/support/scanPdf';
 import { getLandlordDate, inviteTenant } from '../../test/server/backOffice';
-import { requestDocument, sendDocument } from '../../test/server/documents';
-import { chooseFiles, drawSignature } from '../support/documents';
+import { createPdfFile, requestDocument, sendDocument } from '../../test/server/documents';
+import { drawSignature } from '../support/documents';
+import { openFilePicker, pickFiles } from '../support/pickFiles';
 import { getSeededUser, test } from './fixtures';
 
 test('signing', async ({ app, page, captureScreen, captureQueryStates }) => {
@@ -62,10 +62,10 @@ test('sending a requested document', async ({ app, page, captureScreen }) => {
   await app.pressButton(t('uploads.sources.camera'));
   await captureScreen('submit-camera-denied', app.getText(t('uploads.cameraDenied.title')));
 
-  await chooseFiles({ app, page }, [
-    { name: 'front.png', mimeType: 'image/png', buffer: photo },
-    { name: 'back.pdf', mimeType: 'application/pdf', buffer: await buildScanPdf() },
-    { name: 'notes.pdf', mimeType: 'application/pdf', buffer: Buffer.from('plain text') },
+  await pickFiles(page, () => openFilePicker(app), [
+    { name: 'front.png', contentType: 'image/png', content: photo },
+    await createPdfFile('back.pdf'),
+    { name: 'notes.pdf', contentType: 'application/pdf', content: Buffer.from('plain text') },
   ]);
   await captureScreen('submit-pages', app.getText(t('documents.submit.pages')));
 

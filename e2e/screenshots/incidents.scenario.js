@@ -1,14 +1,14 @@
 import { LOGINS } from '../../server/dev/seed/logins';
 import { createTenant, inviteTenant } from '../../test/server/backOffice';
-import { reportIncident } from '../../test/server/reportIncident';
+import { downloadFile } from '../../test/server/documents';
+import { reportIncident } from '../../test/server/incidents';
 import { pickFiles } from '../support/pickFiles';
 import { getSeededUser, test } from './fixtures';
 
 const TEXT_FILE = { name: 'notes.jpg', contentType: 'image/jpeg', content: Buffer.from('Notes') };
 
-async function downloadPhoto({ url, name, contentType }) {
-  const response = await fetch(url);
-  return { name, contentType, content: Buffer.from(await response.arrayBuffer()) };
+async function downloadPhoto(photo) {
+  return { ...photo, content: await downloadFile(photo) };
 }
 
 async function downloadSeededPhotos(admin) {

@@ -1,8 +1,8 @@
 import { LOGINS } from '../../server/dev/seed/logins';
 import { createPhotoFile } from '../../test/app/sampleFiles';
 import { createTenant } from '../../test/server/backOffice';
-import { reportIncident } from '../../test/server/reportIncident';
-import { createPdfFile } from '../../test/server/threads';
+import { createPdfFile } from '../../test/server/documents';
+import { reportIncident } from '../../test/server/incidents';
 import { pickFiles } from '../support/pickFiles';
 import { getSeededUser, test } from './fixtures';
 
@@ -22,7 +22,7 @@ test('the conversation', async ({ app, page, captureScreen, captureQueryStates }
   await pickFiles(page, () => app.pressButton(t('uploads.sources.files')), [
     createPhotoFile(),
     createPhotoFile(),
-    await createPdfFile(tenant, 'Attestation d’assurance habitation.pdf'),
+    await createPdfFile('Attestation d’assurance habitation.pdf'),
   ]);
   await composer.fill('Here are the photos and my certificate.');
   await captureScreen('messages-draft', app.getControl('button', t('uploads.remove')));

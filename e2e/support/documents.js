@@ -17,11 +17,3 @@ export async function drawSignature({ app, page }) {
   for (const point of nextPoints) await sendTouch('touchMove', [point]);
   await sendTouch('touchEnd', []);
 }
-
-/** Presses the last "Choose a file", which is the sheet's when one is open, and picks `files`. */
-export async function chooseFiles({ app, page }, files) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await app.getControl('button', app.t('uploads.sources.files')).last().click();
-  const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles(files);
-}

@@ -9,3 +9,8 @@ export async function pickFiles(page, openPicker, files) {
     })),
   );
 }
+
+/** Presses the last "Choose a file", which is the sheet's when one is open. */
+export function openFilePicker(app) {
+  return app.getControl('button', app.t('uploads.sources.files')).last().click();
+}

@@ -9,9 +9,9 @@ import {
 } from '../../test/app/renderApp';
 import { createApplicant, createTenant, recordPayment } from '../../test/server/backOffice';
 import { createApplication, publishInspection, sendDocument } from '../../test/server/documents';
-import { reportIncident } from '../../test/server/reportIncident';
+import { reportIncident } from '../../test/server/incidents';
+import { sendLandlordMessage } from '../../test/server/messages';
 import { postAnnouncement } from '../../test/server/residence';
-import { sendLandlordMessage } from '../../test/server/threads';
 
 const createPayment = (tenant) => recordPayment(tenant, { amountCents: 20000 });
 const createAnnouncement = (tenant) => postAnnouncement(tenant, { title: 'Water cut' });

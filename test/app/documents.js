@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { loadDisplayedPdf, openApp, pressButton, pressControl, pressTab } from './renderApp';
+import { loadDisplayedPdf } from './pdfViewer';
+import { openApp, pressButton, pressControl, pressTab } from './renderApp';
 
 const SIGNATURE_POINTS = [
   { x: 40, y: 120 },

@@ -40,6 +40,8 @@ class PhoneWebSocket extends NodeWebSocket {
 export const network = {
   globals: { fetch: fetchThroughPhoneNetwork, WebSocket: PhoneWebSocket },
   requestLines: [],
+  countRequests: (requestLine) =>
+    network.requestLines.filter((line) => line === requestLine).length,
   hasOpenSocket: () => [...sockets].some((socket) => socket.readyState === socket.OPEN),
   dropSockets: () => sockets.forEach((socket) => socket.terminate()),
 
@@ -57,6 +59,16 @@ export const network = {
   intercept: (requestLine, interceptor) => interceptors.set(requestLine, interceptor),
   restore: (requestLine) => interceptors.delete(requestLine),
   holdRequest: (requestLine) => network.intercept(requestLine, waitUntilReset),
+  /** Returns the function that lets the delayed requests, and later ones, reach the server. */
+  delayRequests(requestLine) {
+    let releaseRequests;
+    const release = new Promise((resolve) => {
+      releaseRequests = resolve;
+    });
+    network.intercept(requestLine, (sendRequest) => release.then(sendRequest));
+    return releaseRequests;
+  },
+
   answerWithProblem(requestLine, { status, code }) {
     network.intercept(requestLine, () => Response.json({ code }, { status }));
   },

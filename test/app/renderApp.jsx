@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/App';
+import { network } from './network';
 import { createPhone } from './phone';
 
 export function renderApp(phone = createPhone()) {
@@ -49,16 +50,6 @@ export function waitForCachedText(phone, text) {
   return waitFor(() => expect(phone.storage.values.get('palier.cache')).toContain(text));
 }
 
-export async function sendPdfViewerMessage(message) {
-  fireEvent(await screen.findByTestId('pdf-web-view'), 'message', JSON.stringify(message));
-}
-
-/** Plays the viewer page's part, and returns the bytes that the app gave it to display. */
-export async function loadDisplayedPdf(phone) {
-  await sendPdfViewerMessage({ type: 'ready' });
-  await sendPdfViewerMessage({ type: 'position', pageNumber: 1, pageCount: 1 });
-  await sendPdfViewerMessage({ type: 'loaded' });
-
-  const chunks = phone.pdfMessages.splice(0).filter((message) => message.type === 'chunk');
-  return Buffer.concat(chunks.map((chunk) => Buffer.from(chunk.base64, 'base64')));
+export function waitForOpenSocket() {
+  return waitFor(() => expect(network.hasOpenSocket()).toBe(true));
 }

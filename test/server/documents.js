@@ -79,3 +79,8 @@ export async function downloadFile({ url }) {
   const response = await fetch(url);
   return Buffer.from(await response.arrayBuffer());
 }
+
+/** A one-page PDF for `phone.mediaPicker.queueFiles`. */
+export async function createPdfFile(name) {
+  return { name, contentType: 'application/pdf', content: await buildScanPdf() };
+}

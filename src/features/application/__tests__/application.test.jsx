@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { loadDisplayedPdf, openApp, pressButton } from '../../../../test/app/renderApp';
+import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
+import { openApp, pressButton } from '../../../../test/app/renderApp';
 import { createPhotoFile } from '../../../../test/app/sampleFiles';
 import { createApplicant } from '../../../../test/server/backOffice';
 import { createApplication, submitDocument } from '../../../../test/server/documents';

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findSignInButton } from '../../../../test/app/auth';
 import { network } from '../../../../test/app/network';
 import {
   createSignedInPhone,
@@ -8,10 +9,6 @@ import {
   waitForCachedText,
 } from '../../../../test/app/renderApp';
 import { createTenant } from '../../../../test/server/backOffice';
-
-function findSignInButton() {
-  return screen.findByRole('button', { name: 'Send my code' });
-}
 
 it('asks to sign in after a reinstall that kept the keychain', async () => {
   const phone = createSignedInPhone(await createTenant());

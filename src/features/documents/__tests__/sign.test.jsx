@@ -9,7 +9,8 @@ import {
   tickConfirmation,
 } from '../../../../test/app/documents';
 import { network } from '../../../../test/app/network';
-import { fillField, loadDisplayedPdf, openApp, pressButton } from '../../../../test/app/renderApp';
+import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
+import { fillField, openApp, pressButton } from '../../../../test/app/renderApp';
 import { createTenant } from '../../../../test/server/backOffice';
 import { replaceDocumentFile, sendDocument, signRecord } from '../../../../test/server/documents';
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openDocumentRow } from '../../../../test/app/documents';
-import { loadDisplayedPdf, openApp, pressButton } from '../../../../test/app/renderApp';
+import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
+import { openApp, pressButton } from '../../../../test/app/renderApp';
 import { createTenant, inviteTenant } from '../../../../test/server/backOffice';
 import {
   downloadFile,
@@ -80,13 +81,20 @@ it('withdraws Replace when the landlord accepts the submission', async () => {
   expect(screen.queryByRole('button', { name: 'Replace' })).not.toBeOnTheScreen();
 });
 
-it('shows the note of a rejection and offers to upload again', async () => {
+it('shows the note of a rejection', async () => {
   const { tenant, document } = await openSubmittedDocument();
 
   await tenant.admin.post(`/admin/documents/${document.id}/rejection`, { note: 'Blurred' });
 
   expect(await screen.findByText('Please send it again: “Blurred”')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Upload' })).toBeOnTheScreen();
+});
+
+it('offers to upload again after a rejection', async () => {
+  const { tenant, document } = await openSubmittedDocument();
+
+  await tenant.admin.post(`/admin/documents/${document.id}/rejection`, { note: 'Blurred' });
+
+  expect(await screen.findByRole('button', { name: 'Upload' })).toBeOnTheScreen();
 });
 
 it('offers no upload after a final rejection', async () => {

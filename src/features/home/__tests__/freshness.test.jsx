@@ -1,13 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 import { network } from '../../../../test/app/network';
 import {
-  createSignedInPhone,
   openApp,
-  pressButton,
-  renderApp,
   restartApp,
   waitForCachedText,
+  waitForOpenSocket,
 } from '../../../../test/app/renderApp';
 import { createTenant, recordPayment } from '../../../../test/server/backOffice';
 
@@ -33,7 +31,7 @@ describe('a recorded payment', () => {
 
   it('appears after the socket reconnects', async () => {
     const { tenant } = await openHome();
-    await waitFor(() => expect(network.hasOpenSocket()).toBe(true));
+    await waitForOpenSocket();
 
     network.dropSockets();
     await recordPayment(tenant, { amountCents: 20000 });
@@ -95,20 +93,5 @@ describe('a cold start', () => {
     restartApp(phone);
 
     expect(await screen.findByTestId('balance')).toHaveTextContent('750.00 €');
-  });
-});
-
-describe('a screen that crashes', () => {
-  it('offers a way back', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-    network.intercept('GET /home', () => Response.json({}));
-    renderApp(createSignedInPhone(await createTenant()));
-    await screen.findByText('Something went wrong');
-    consoleError.mockRestore();
-
-    network.restore('GET /home');
-    await pressButton('Back to the start');
-
-    expect(await screen.findByText('Balance due')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { network } from '../../../../test/app/network';
-import { fillField, pressButton, pressControl, restartApp } from '../../../../test/app/renderApp';
 import {
   listIncidents,
   navigateToForm,
@@ -8,7 +6,9 @@ import {
   openForm,
   sendReport,
   TEXT_LABEL,
-} from './incidentActions';
+} from '../../../../test/app/incidents';
+import { network } from '../../../../test/app/network';
+import { fillField, pressButton, pressControl, restartApp } from '../../../../test/app/renderApp';
 
 async function sendAndLoseResponse() {
   network.loseResponse('POST /incidents');

@@ -1,9 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { openSettings } from 'expo-linking';
+import {
+  addPhotos,
+  navigateToForm,
+  openFilledForm,
+  openForm,
+  TEXT_LABEL,
+} from '../../../../test/app/incidents';
 import { pressButton, restartApp } from '../../../../test/app/renderApp';
 import { createPhotoFile } from '../../../../test/app/sampleFiles';
-import { addPhotos, navigateToForm, openFilledForm, openForm, TEXT_LABEL } from './incidentActions';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import {
+  listIncidents,
+  openFilledForm,
+  sendReport,
+  TEXT_LABEL,
+} from '../../../../test/app/incidents';
 import { network } from '../../../../test/app/network';
 import { pressButton } from '../../../../test/app/renderApp';
 import { createPhotoFile } from '../../../../test/app/sampleFiles';
-import { listIncidents, openFilledForm, sendReport, TEXT_LABEL } from './incidentActions';
-
-function countUploadRequests() {
-  return network.requestLines.filter((line) => line === 'POST /files').length;
-}
 
 async function failFirstOfTwoUploads() {
   const files = [createPhotoFile({ name: 'first.png' }), createPhotoFile({ name: 'second.png' })];
@@ -67,7 +68,7 @@ it('retries a failed upload alone', async () => {
 
   await pressButton('Retry uploading first.png');
 
-  await waitFor(() => expect(countUploadRequests()).toBe(3));
+  await waitFor(() => expect(network.countRequests('POST /files')).toBe(3));
   await screen.findByRole('button', { name: 'Remove first.png' });
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   expect(network.requestLines).not.toContain('POST /incidents');
@@ -92,7 +93,7 @@ it('uploads again after the server has deleted an unattached upload', async () =
 
   await sendReport();
 
-  expect(countUploadRequests()).toBe(2);
+  expect(network.countRequests('POST /files')).toBe(2);
 });
 
 it('names a photo that the system has deleted from the phone', async () => {

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { network } from '../../../../test/app/network';
-import { fillField, pressButton, pressControl } from '../../../../test/app/renderApp';
-import { createTenant } from '../../../../test/server/backOffice';
-import { reportIncident } from '../../../../test/server/reportIncident';
-import { postAppointment, updateResidence } from '../../../../test/server/residence';
 import {
   listIncidents,
   openFilledForm,
   openForm,
   openIncidentList,
   sendReport,
-} from './incidentActions';
+} from '../../../../test/app/incidents';
+import { network } from '../../../../test/app/network';
+import { fillField, pressButton, pressControl } from '../../../../test/app/renderApp';
+import { createTenant } from '../../../../test/server/backOffice';
+import { reportIncident } from '../../../../test/server/incidents';
+import { postAppointment, updateResidence } from '../../../../test/server/residence';
 
 const AVAILABILITY_LABEL = 'When are you home? (optional)';
 const CONTACTS = [{ name: 'On-call technician', phone: '3949', isEmergency: true }];

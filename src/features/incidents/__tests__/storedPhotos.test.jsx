@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openIncidentList } from '../../../../test/app/incidents';
 import { network } from '../../../../test/app/network';
 import { createTenant } from '../../../../test/server/backOffice';
-import { reportIncident } from '../../../../test/server/reportIncident';
-import { openIncidentList } from './incidentActions';
+import { reportIncident } from '../../../../test/server/incidents';
 
 jest.mock('expo-image', () => ({ Image: require('react-native').View }));
 
@@ -55,5 +55,5 @@ it('stops renewing when the renewed URL fails too', async () => {
   fireEvent(await findImage(), 'error');
 
   expect(screen.queryByTestId('stored-image')).not.toBeOnTheScreen();
-  expect(network.requestLines.filter((line) => line === urlRequestLine)).toHaveLength(1);
+  expect(network.countRequests(urlRequestLine)).toBe(1);
 });

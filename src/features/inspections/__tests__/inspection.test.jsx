@@ -5,12 +5,8 @@ import {
   pressDocumentRow,
   submitSignForm,
 } from '../../../../test/app/documents';
-import {
-  fillField,
-  loadDisplayedPdf,
-  pressButton,
-  restartApp,
-} from '../../../../test/app/renderApp';
+import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
+import { fillField, pressButton, restartApp } from '../../../../test/app/renderApp';
 import { createTenant } from '../../../../test/server/backOffice';
 import { downloadFile, publishInspection, signRecord } from '../../../../test/server/documents';
 

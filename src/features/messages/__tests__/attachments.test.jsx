@@ -4,12 +4,13 @@ import {
   openEmptyConversation,
   restartOnMessages,
   sendMessage,
-} from '../../../../test/app/messaging';
+} from '../../../../test/app/messages';
 import { network } from '../../../../test/app/network';
-import { loadDisplayedPdf, pressButton } from '../../../../test/app/renderApp';
+import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
+import { pressButton } from '../../../../test/app/renderApp';
 import { createPhotoFile } from '../../../../test/app/sampleFiles';
-import { createTenant } from '../../../../test/server/backOffice';
-import { createPdfFile, listStoredTexts } from '../../../../test/server/threads';
+import { createPdfFile } from '../../../../test/server/documents';
+import { listStoredTexts } from '../../../../test/server/messages';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -75,17 +76,30 @@ describe('an attachment', () => {
     await pressButton('Send');
 
     await screen.findByText(/· Sent$/);
-    expect(network.requestLines.filter((line) => line === 'POST /files')).toHaveLength(2);
+    expect(network.countRequests('POST /files')).toBe(2);
   });
+});
 
-  it('opens in the viewer when it is a PDF, and leaves no copy on the phone', async () => {
-    const pdf = await createPdfFile(await createTenant(), 'pièce d’identité.pdf');
+describe('a sent PDF', () => {
+  async function openSentPdf() {
+    const pdf = await createPdfFile('pièce d’identité.pdf');
     const { phone } = await openWithAttachment(pdf);
     await pressButton('Send');
-
     await pressButton('Open pièce d’identité.pdf');
+    return { pdf, phone };
+  }
+
+  it('opens in the viewer', async () => {
+    const { pdf, phone } = await openSentPdf();
 
     expect(await loadDisplayedPdf(phone)).toEqual(pdf.content);
+  });
+
+  it('leaves no copy on the phone once displayed', async () => {
+    const { phone } = await openSentPdf();
+
+    await loadDisplayedPdf(phone);
+
     expect(phone.fileTransfer.files.size).toBe(0);
   });
 });

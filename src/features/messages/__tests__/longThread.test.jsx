@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
-import { openMessages, typeMessage } from '../../../../test/app/messaging';
+import { openMessages, typeMessage } from '../../../../test/app/messages';
 import { network } from '../../../../test/app/network';
-import { pressButton } from '../../../../test/app/renderApp';
+import { pressButton, waitForOpenSocket } from '../../../../test/app/renderApp';
 import { createTenant } from '../../../../test/server/backOffice';
-import { sendLandlordMessage, sendNumberedMessages } from '../../../../test/server/threads';
+import { sendLandlordMessage, sendNumberedMessages } from '../../../../test/server/messages';
 import { MessageBubble } from '../components/MessageBubble';
 
 jest.mock('../components/MessageBubble', () => {
@@ -28,7 +28,7 @@ async function openThreadOf(messageCount) {
   // A read receipt causes refetches of its own.
   network.answerWithProblem('POST /messages/read', { status: 500 });
   await openMessages(tenant);
-  await waitFor(() => expect(network.hasOpenSocket()).toBe(true));
+  await waitForOpenSocket();
   await screen.findByText(`Message ${messageCount}`);
   return tenant;
 }
@@ -56,7 +56,7 @@ describe('a long thread', () => {
     await sendLandlordMessage(tenant, 'Newest');
 
     await waitForLoadedCount(121);
-    expect(network.requestLines.filter((line) => line === 'GET /messages')).toHaveLength(1);
+    expect(network.countRequests('GET /messages')).toBe(1);
   });
 
   it('offers to retry an older page that failed', async () => {

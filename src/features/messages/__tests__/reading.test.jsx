@@ -1,14 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import {
-  openEmptyConversation,
-  openMessages,
-  restartOnMessages,
-} from '../../../../test/app/messaging';
+import { openEmptyConversation, openMessages } from '../../../../test/app/messages';
 import { network } from '../../../../test/app/network';
-import { pressTab, waitForCachedText } from '../../../../test/app/renderApp';
+import { pressTab } from '../../../../test/app/renderApp';
 import { createTenant } from '../../../../test/server/backOffice';
-import { sendLandlordMessage } from '../../../../test/server/threads';
+import { sendLandlordMessage } from '../../../../test/server/messages';
 
 function setAppState(appState) {
   AppState.currentState = appState;
@@ -71,18 +67,6 @@ describe("the landlord's messages", () => {
 
     const separators = await screen.findAllByText(/Mar 2024$/);
     expect(separators.map((text) => text.props.children)).toEqual(['2 Mar 2024', '1 Mar 2024']);
-  });
-
-  it('show with their time after a cold start without a network', async () => {
-    const { tenant, phone } = await openEmptyConversation();
-    await sendLandlordMessage(tenant, 'The plate has arrived');
-    await waitForCachedText(phone, '"text":"The plate has arrived"');
-    network.setConnected(false);
-
-    await restartOnMessages(phone);
-
-    expect(await screen.findByText('The plate has arrived')).toBeOnTheScreen();
-    expect(screen.getByText(/^As of/)).toBeOnTheScreen();
   });
 });
 

@@ -6,29 +6,16 @@ import {
   restartOnMessages,
   sendMessage,
   typeMessage,
-} from '../../../../test/app/messaging';
+} from '../../../../test/app/messages';
 import { network } from '../../../../test/app/network';
 import { pressButton } from '../../../../test/app/renderApp';
 import { createApplicant } from '../../../../test/server/backOffice';
-import { listStoredTexts, sendLandlordMessage } from '../../../../test/server/threads';
+import { listStoredTexts, sendLandlordMessage } from '../../../../test/server/messages';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
 }));
-
-/** Delays the next send until the returned function is called. */
-function delayNextSend() {
-  let releaseRequest;
-  const release = new Promise((resolve) => {
-    releaseRequest = resolve;
-  });
-  network.intercept('POST /messages', (sendRequest) => {
-    network.restore('POST /messages');
-    return release.then(sendRequest);
-  });
-  return releaseRequest;
-}
 
 async function openWithFailedMessage() {
   const conversation = await openEmptyConversation();
@@ -50,7 +37,7 @@ async function sendWhileOffline() {
 describe('a message', () => {
   it('moves from the composer to the thread while it is being sent', async () => {
     await openEmptyConversation();
-    const releaseRequest = delayNextSend();
+    const releaseRequest = network.delayRequests('POST /messages');
 
     await sendMessage('Hello');
 
@@ -81,8 +68,10 @@ describe('a message', () => {
 
   it('never overtakes a slower earlier one', async () => {
     const { tenant } = await openEmptyConversation();
-    const releaseRequest = delayNextSend();
+    const releaseRequest = network.delayRequests('POST /messages');
     await sendMessage('First');
+    await waitFor(() => expect(network.requestLines).toContain('POST /messages'));
+    network.restore('POST /messages');
     await sendMessage('Second');
     await screen.findByText('Second');
 

@@ -6,6 +6,7 @@ import {
   openApp,
   pressButton,
   renderApp,
+  waitForOpenSocket,
 } from '../../../../test/app/renderApp';
 import {
   createLandlord,
@@ -13,6 +14,7 @@ import {
   createTenant,
   inviteTenant,
 } from '../../../../test/server/backOffice';
+import { postAnnouncement } from '../../../../test/server/residence';
 
 async function openRegisteredApp(tenant) {
   const registration = new Promise((resolve) => {
@@ -20,16 +22,12 @@ async function openRegisteredApp(tenant) {
   });
   const phone = await openApp(tenant);
   await registration;
-  await waitFor(() => expect(network.hasOpenSocket()).toBe(true));
+  await waitForOpenSocket();
   return phone;
 }
 
-async function receiveAnnouncement({ pushGateway }, { admin, lease }) {
-  await admin.post('/admin/announcements', {
-    residenceId: lease.residenceId,
-    title: 'New bike room',
-    body: 'Your badge opens it.',
-  });
+async function receiveAnnouncement({ pushGateway }, tenant) {
+  await postAnnouncement(tenant, { title: 'New bike room', body: 'Your badge opens it.' });
   await waitFor(() => expect(pushGateway.banners).toHaveLength(1));
   return pushGateway.banners[0];
 }

@@ -77,7 +77,7 @@ it('offers no amount once the balance is paid', async () => {
   await recordPayment(tenant, { amountCents: 125050 });
 
   await screen.findByText(/^You have nothing to pay/);
-  expect(screen.queryByRole('button', { name: 'Copy the amount' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Copy the amount' })).not.toBeOnTheScreen();
 });
 
 it('warns while a co-tenant pays online', async () => {

@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { network } from '../../../../test/app/network';
-import {
-  loadDisplayedPdf,
-  openApp,
-  pressButton,
-  pressControl,
-  pressTab,
-} from '../../../../test/app/renderApp';
+import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
+import { openApp, pressButton, pressControl, pressTab } from '../../../../test/app/renderApp';
 import {
   createLandlord,
   createTenant,
@@ -86,7 +81,7 @@ describe('statement export', () => {
 
     await pressControl('radio', '2025');
 
-    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
   });
 
   it('is refused offline', async () => {

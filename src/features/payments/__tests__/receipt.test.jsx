@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { network } from '../../../../test/app/network';
-import {
-  loadDisplayedPdf,
-  openApp,
-  pressButton,
-  pressTab,
-  sendPdfViewerMessage,
-} from '../../../../test/app/renderApp';
+import { loadDisplayedPdf, sendPdfViewerMessage } from '../../../../test/app/pdfViewer';
+import { openApp, pressButton, pressTab } from '../../../../test/app/renderApp';
 import { createTenant, recordPayment } from '../../../../test/server/backOffice';
 
 async function openPayment() {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findSignInButton } from '../../../../test/app/auth';
 import { network } from '../../../../test/app/network';
 import { pressButton } from '../../../../test/app/renderApp';
-import { findSignInButton, openSettings } from '../../../../test/app/settings';
+import { openSettings } from '../../../../test/app/settings';
 
 /** Returns the function that completes the download. */
 function holdDownload({ fileTransfer }) {

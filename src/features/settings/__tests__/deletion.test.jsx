@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { findSignInButton, signIn } from '../../../../test/app/auth';
 import { network } from '../../../../test/app/network';
 import { openApp, pressButton, pressTab } from '../../../../test/app/renderApp';
-import { findSignInButton, openSettings, signIn } from '../../../../test/app/settings';
+import { openSettings } from '../../../../test/app/settings';
 import { createApplicant } from '../../../../test/server/backOffice';
 
 async function openConfirmation() {
@@ -57,5 +58,5 @@ it('lists no lease record for an applicant', async () => {
   await pressButton('Delete my account');
 
   await screen.findByText('What is deleted');
-  expect(screen.queryByText(/lease/i)).toBeNull();
+  expect(screen.queryByText(/lease/i)).not.toBeOnTheScreen();
 });

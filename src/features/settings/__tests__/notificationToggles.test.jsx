@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { network } from '../../../../test/app/network';
-import { pressControl } from '../../../../test/app/renderApp';
+import { pressControl, waitForOpenSocket } from '../../../../test/app/renderApp';
 import { openSettings } from '../../../../test/app/settings';
 
 function findSwitch(name, checked) {
@@ -12,16 +12,6 @@ async function setSwitch(name, isOn) {
   await findSwitch(name, isOn);
 }
 
-/** Holds every save until the returned function is called. */
-function holdSaves() {
-  let releaseSaves;
-  const release = new Promise((resolve) => {
-    releaseSaves = resolve;
-  });
-  network.intercept('PATCH /me', (sendRequest) => release.then(sendRequest));
-  return releaseSaves;
-}
-
 async function getSavedPreferences(tenant) {
   const account = await tenant.api.get('/me');
   return account.notificationPreferences;
@@ -29,7 +19,7 @@ async function getSavedPreferences(tenant) {
 
 it('moves before the server answers', async () => {
   await openSettings();
-  holdSaves();
+  network.holdRequest('PATCH /me');
 
   await pressControl('switch', 'Replies');
 
@@ -38,7 +28,7 @@ it('moves before the server answers', async () => {
 
 it('saves the last state of each toggle after quick taps', async () => {
   const { tenant } = await openSettings();
-  const releaseSaves = holdSaves();
+  const releaseSaves = network.delayRequests('PATCH /me');
 
   await setSwitch('Replies', false);
   await setSwitch('Documents', false);
@@ -79,7 +69,7 @@ it('rolls back with a message while offline', async () => {
 
 it('follows a change made on another phone', async () => {
   const { tenant } = await openSettings();
-  await waitFor(() => expect(network.hasOpenSocket()).toBe(true));
+  await waitForOpenSocket();
 
   await tenant.api.patch('/me', { notificationPreferences: { reply: false } });
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findSignInButton } from '../../../../test/app/auth';
 import { network } from '../../../../test/app/network';
 import {
   createSignedInPhone,
@@ -9,7 +10,7 @@ import {
   restartApp,
   waitForCachedText,
 } from '../../../../test/app/renderApp';
-import { findSignInButton, openSettings } from '../../../../test/app/settings';
+import { openSettings } from '../../../../test/app/settings';
 import { createApplicant, createTenant } from '../../../../test/server/backOffice';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
@@ -30,7 +31,7 @@ describe('Settings', () => {
   it('offers no switch with a single home', async () => {
     await openSettings();
 
-    expect(screen.queryByRole('button', { name: 'Switch home' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Switch home' })).not.toBeOnTheScreen();
   });
 
   it('has no back arrow for an applicant', async () => {
@@ -39,7 +40,7 @@ describe('Settings', () => {
     await pressTab('Settings');
 
     await screen.findByText('Notify me about');
-    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
   });
 });
 

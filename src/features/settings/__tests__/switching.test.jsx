@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { findSignInButton, signIn } from '../../../../test/app/auth';
+import { navigateToForm, TEXT_LABEL } from '../../../../test/app/incidents';
 import { network } from '../../../../test/app/network';
 import {
   fillField,
@@ -9,7 +11,6 @@ import {
   restartApp,
   waitForCachedText,
 } from '../../../../test/app/renderApp';
-import { findSignInButton, signIn } from '../../../../test/app/settings';
 import {
   createApplicant,
   createLandlord,
@@ -17,7 +18,6 @@ import {
   createTenant,
   inviteTenant,
 } from '../../../../test/server/backOffice';
-import { navigateToForm, TEXT_LABEL } from '../../incidents/__tests__/incidentActions';
 
 const createOtherLandlord = () => createLandlord({ name: 'Quai Nord' });
 const getSameLandlord = (tenant) => tenant.admin;
@@ -89,7 +89,9 @@ describe.each([
     await switchHome(/Parking 7/);
 
     await screen.findByText('Les Acacias · Parking 7');
-    expect(screen.queryByText(/750\.00|Apt 3B/, { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByText(/750\.00|Apt 3B/, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it("hides the previous home's draft", async () => {

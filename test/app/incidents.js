@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, openApp, pressButton, pressTab } from '../../../../test/app/renderApp';
-import { createPhotoFile } from '../../../../test/app/sampleFiles';
-import { createTenant } from '../../../../test/server/backOffice';
+import { createTenant } from '../server/backOffice';
+import { fillField, openApp, pressButton, pressTab } from './renderApp';
+import { createPhotoFile } from './sampleFiles';
 
 export const TEXT_LABEL = 'What’s wrong?';
 

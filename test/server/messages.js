@@ -1,5 +1,3 @@
-import { recordPayment } from './backOffice';
-
 export function sendLandlordMessage({ admin, userId }, text, attachmentKeys) {
   return admin.post(`/admin/users/${userId}/messages`, { text, attachmentKeys });
 }
@@ -15,12 +13,4 @@ export async function sendNumberedMessages(user, messageCount) {
 export async function listStoredTexts({ admin, userId }) {
   const { items } = await admin.get(`/admin/users/${userId}/messages`);
   return items.map((message) => message.text).reverse();
-}
-
-/** Returns the `{ name, contentType, content }` of a PDF that the server renders as a receipt. */
-export async function createPdfFile(tenant, name) {
-  const { receipt } = await recordPayment(tenant, { amountCents: 100 });
-  const { url, contentType } = await tenant.admin.get(`/admin/files/${receipt.fileKey}/url`);
-  const response = await fetch(url);
-  return { name, contentType, content: Buffer.from(await response.arrayBuffer()) };
 }
