@@ -19,6 +19,7 @@ for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   if (developmentSources.length > 0) {
     throw new Error(`${platform} bundle contains ${developmentSources.join(', ')}`);
   }
-  if (size > MAX_BUNDLE_BYTES)
+  if (size > MAX_BUNDLE_BYTES) {
     throw new Error(`${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
+  }
 }

@@ -5,8 +5,9 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium() {
   const candidatePaths = CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true }));
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

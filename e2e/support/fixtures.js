@@ -11,8 +11,9 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => consoleProblems.push(error.stack));
     page.on('console', (message) => {
       const isProblem = ['warning', 'error'].includes(message.type());
-      if (isProblem && !BROWSER_MESSAGE_PATTERN.test(message.text()))
+      if (isProblem && !BROWSER_MESSAGE_PATTERN.test(message.text())) {
         consoleProblems.push(message.text());
+      }
     });
 
     await provide(createAppDriver(page, locale.slice(0, 2)));

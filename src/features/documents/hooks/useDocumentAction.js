@@ -11,8 +11,9 @@ export function useDocumentAction(document) {
 
   if (inspection) {
     const onPress = () => navigation.navigate('Inspection', { inspectionId: inspection.id });
-    if (status === 'to_sign')
+    if (status === 'to_sign') {
       return { label: t('action.reviewAndSign'), icon: 'draw-pen', onPress };
+    }
     return { label: t('action.openInspection'), variant: 'tonal', onPress };
   }
   if (status === 'to_sign') {
@@ -21,8 +22,9 @@ export function useDocumentAction(document) {
   }
   if (canSubmit) {
     const onPress = () => navigation.navigate('SubmitDocument', { documentId });
-    if (status === 'requested')
+    if (status === 'requested') {
       return { label: t('action.upload'), icon: 'tray-arrow-up', onPress };
+    }
     return { label: t('action.replace'), icon: 'file-replace-outline', variant: 'tonal', onPress };
   }
   return null;

@@ -11,8 +11,9 @@ export function BalanceStatusChip({ home }) {
   const { formatMoney } = useFormatters();
   const { balanceCents, overdueCents, balanceDueDate, today } = home;
 
-  if (balanceCents <= 0)
+  if (balanceCents <= 0) {
     return <StatusChip tone="success" icon="check" label={t('status.settled')} />;
+  }
   if (overdueCents >= balanceCents) return <StatusChip tone="danger" label={t('status.overdue')} />;
   if (overdueCents > 0) {
     return (

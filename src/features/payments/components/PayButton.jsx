@@ -20,10 +20,12 @@ export function PayButton({ home, showsAmount, style }) {
       <Button label={t('pay.inProgress')} icon="clock-outline" variant="tonal" {...buttonProps} />
     );
   }
-  if (payability === 'nothingDue')
+  if (payability === 'nothingDue') {
     return <Button label={t('pay.title')} disabled {...buttonProps} />;
-  if (isOffline)
+  }
+  if (isOffline) {
     return <Button label={t('common:states.offline.title')} disabled {...buttonProps} />;
+  }
 
   const label = showsAmount
     ? t('pay.withAmount', { amount: formatMoney(home.balanceCents) })
