@@ -10,7 +10,7 @@ function failRequest() {
   throw new TypeError('fetch failed');
 }
 
-// A request that never settled would keep its mutation's timer, and Jest, running.
+// A request that never settled would keep axios's timeout, and with it Jest, running.
 function waitUntilReset() {
   return new Promise((resolve) => heldRequestResolvers.push(resolve)).then(failRequest);
 }
