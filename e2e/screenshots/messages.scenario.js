@@ -88,5 +88,5 @@ test('threads without messages', async ({ app, captureScreen }) => {
   await app.goBack();
   await admin.delete(`/admin/leases/${tenant.lease.id}/tenants/${tenant.userId}`);
   await app.pressButton(/^Leak under the sink/);
-  await captureScreen('incident-read-only', app.getText(t('messages.incident.readOnly')));
+  await captureScreen('incident-read-only', app.getText(t('incidents.thread.readOnly')));
 });

@@ -24,7 +24,9 @@ export function useSignMutation(documentId) {
     });
     if (inspection) {
       await inspectionsApi.signInspection(inspection.id, { imageKey, docHash, remarks });
-    } else await documentsApi.signDocument(documentId, { imageKey, docHash });
+    } else {
+      await documentsApi.signDocument(documentId, { imageKey, docHash });
+    }
   }
 
   async function handleSuccess() {
