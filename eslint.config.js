@@ -37,6 +37,7 @@ module.exports = defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': [
@@ -77,10 +78,6 @@ module.exports = defineConfig([
     files: ['server/**', 'e2e/**'],
     // The resolver of eslint-plugin-import does not read the "exports" field of packages.
     rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] },
-  },
-  {
-    files: ['server/**'],
-    rules: { curly: ['error', 'multi-line'] },
   },
   {
     files: ['**/__tests__/**', 'test/**'],
