@@ -17,6 +17,9 @@ const { port, previewDirectory, template, createsTemplate } = JSON.parse(process
 function addTestRoutes({ devRouter, dependencies }) {
   devRouter.use(express.static(previewDirectory));
   devRouter.post('/dev/landlords', async (_request, response) => {
+    // Each test creates a landlord and signs in, and together they would exceed the limit per IP.
+    await dependencies.db.query("DELETE FROM rate_limits WHERE key LIKE 'sign_in_per_ip:%'");
+
     const fields = { name: 'Tilleul Gestion', paymentProfileId: 'pro_test' };
     response.json(await createLandlord(dependencies, fields));
   });
