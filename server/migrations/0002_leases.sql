@@ -52,7 +52,8 @@ SELECT
   CASE WHEN lease_tenants.removed_at IS NULL THEN leases.status ELSE 'ended' END AS status,
   coalesce(lease_tenants.removed_at, 'infinity') AS visible_until
 FROM lease_tenants
-JOIN leases ON leases.id = lease_tenants.lease_id;
+-- Every tenancy has a lease. LEFT lets the planner drop the join when no column of it is read.
+LEFT JOIN leases ON leases.id = lease_tenants.lease_id;
 
 CREATE TABLE invites (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
