@@ -88,7 +88,11 @@ test('an inspection', async ({ app, page, captureScreen, captureQueryStates }) =
   await app.pressTab(t('common.tabs.Documents'));
   await captureQueryStates('inspection', {
     path: '/inspections/.+',
-    openScreen: () => app.getText(t('inspections.kind.move_in')).last().click(),
+    openScreen: () =>
+      page
+        .getByRole('button')
+        .filter({ has: page.getByText(t('inspections.kind.move_in')) })
+        .click(),
   });
   await captureScreen('inspection', app.getText('Living room'));
 

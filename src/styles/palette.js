@@ -5,7 +5,7 @@ export const FIXED_COLORS = {
   white: '#FFFFFF',
   black: '#000000',
   ink: '#111827',
-  scrim: 'rgba(17, 24, 39, 0.6)',
+  scrim: 'rgba(3, 7, 18, 0.62)',
   overlay: 'rgba(17, 24, 39, 0.86)',
   alert: '#DC2626',
   skyline: '#76A4F5',

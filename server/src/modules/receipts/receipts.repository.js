@@ -4,7 +4,7 @@ import { executeStatement, queryColumn, queryRow, sql } from '../../db/queries.j
 export function buildReceiptJson(visibleUntil) {
   return sql`(
     SELECT json_build_object(
-      'fileKey', file_key, 'fileName', files.name, 'number', number, 'periodLabel', period_label,
+      'fileKey', file_key, 'number', number, 'periodLabel', period_label,
       'id', receipts.id, 'paymentId', payment_id, 'issuedAt', issued_at,
       'periods', ARRAY(
         SELECT to_json(period) FROM jsonb_to_recordset(content -> 'periods')
@@ -12,7 +12,6 @@ export function buildReceiptJson(visibleUntil) {
       )
     )
     FROM receipts
-    JOIN files ON files.key = receipts.file_key
     WHERE payment_id = payments.id AND issued_at < ${visibleUntil}
   )`;
 }

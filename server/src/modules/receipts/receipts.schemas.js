@@ -12,7 +12,6 @@ export const receiptSchema = z
     id: idSchema,
     paymentId: idSchema,
     fileKey: idSchema,
-    fileName: z.string(),
     number: z.string().meta({ example: '2026-0148' }),
     periodLabel: z.string().meta({ description: "In the landlord's locale." }),
     issuedAt: timestampSchema,
