@@ -7,6 +7,7 @@ export function ScrollContent({ contentContainerStyle, ...props }) {
   const padding = useContentPadding();
   return (
     <ScrollView
+      tabIndex={0}
       contentContainerStyle={[padding, { gap: CARD_GAP }, contentContainerStyle]}
       {...props}
     />

@@ -29,8 +29,11 @@ export async function openApp(user, phone = createSignedInPhone(user)) {
   return phone;
 }
 
-export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+// The query and the event share one tick, because a response could replace the element in between.
+export function pressControl(role, name) {
+  return waitFor(() => {
+    fireEvent.press(screen.getByRole(role, { name, disabled: false }));
+  });
 }
 
 export function pressButton(name) {
@@ -41,8 +44,10 @@ export function pressTab(name) {
   return pressControl('tab', name);
 }
 
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export function fillField(label, text) {
+  return waitFor(() => {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  });
 }
 
 /** Waits until the phone's stored cache contains `text`. */
