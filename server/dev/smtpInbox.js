@@ -31,6 +31,8 @@ export async function startSmtpInbox() {
       events.emit('message', message);
     }),
   });
+  // A client that is killed during a message resets its connection.
+  smtpServer.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
