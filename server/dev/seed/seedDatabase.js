@@ -1,6 +1,6 @@
 import { queryRow, sql } from '../../src/db/queries.js';
 import { runInTransaction } from '../../src/db/transaction.js';
-import { createApiClient } from '../apiClient.js';
+import { signIn } from '../signIn.js';
 import { LOGINS } from './logins.js';
 import { seedConversations } from './seedConversations.js';
 import { seedDocuments } from './seedDocuments.js';
@@ -12,14 +12,6 @@ import { startSeedServer } from './seedServer.js';
 
 function inviteApplicant(admin, { email, fullName }) {
   return admin.post('/admin/invites', { email, fullName, role: 'applicant' });
-}
-
-async function signIn({ baseUrl, inbox }, { email }) {
-  const anonymousClient = createApiClient({ baseUrl });
-  await anonymousClient.post('/auth/code', { email });
-  const { signInCode: code } = inbox.listMessages(email).find((message) => message.signInCode);
-  const { token, userId } = await anonymousClient.post('/auth/verify', { email, code });
-  return { ...createApiClient({ baseUrl, token }), userId };
 }
 
 /** Signing in also activates each account, so the logins outlive their invites. */

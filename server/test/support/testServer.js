@@ -16,7 +16,8 @@ import { startRealtimeServer } from '../../src/realtime/realtimeServer.js';
 /** Each test starts at this time: 10:00 on 8 January 2027 in Paris. */
 const START_TIME = '2027-01-08T09:00:00Z';
 
-async function startTestServer() {
+/** `stop` drops the database at `databaseUrl`. */
+export async function startTestServer({ databaseUrl }) {
   const httpServer = createServer().listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const url = `http://127.0.0.1:${httpServer.address().port}`;
@@ -24,7 +25,7 @@ async function startTestServer() {
   const standIns = await startStandIns({ publicUrl: url, loopbackUrl: url });
   const settings = {
     ...standIns.settings,
-    DATABASE_URL: await createTemporaryDatabase({ templateUrl: inject('templateUrl') }),
+    DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
     STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'palier-test-')),
   };
@@ -47,7 +48,9 @@ async function startTestServer() {
 }
 
 /** The server of the current test file. It runs no job until the test asks for it. */
-export const server = await startTestServer();
+export const server = await startTestServer({
+  databaseUrl: await createTemporaryDatabase({ templateUrl: inject('templateUrl') }),
+});
 
 export async function resetServer() {
   server.clock.setTime(START_TIME);
