@@ -3,12 +3,12 @@ import { LANDLORD_JSON } from '../landlords/landlords.repository.js';
 import { DEFAULT_LEASE_ORDER } from '../leases/leases.repository.js';
 import { buildCanSignInCondition, USER_COLUMNS } from '../users/users.repository.js';
 
-/** The API's LeaseSummary. The query must join `lease_access`, `leases` and `residences`. */
+/** The API's LeaseSummary. The query must join `lease_access` and its `residences` row. */
 export const LEASE_SUMMARY_JSON = sql`
   json_build_object(
-    'id', leases.id, 'residenceName', residences.name, 'city', residences.city,
-    'unitLabel', leases.unit_label, 'startDate', leases.start_date, 'endDate', leases.end_date,
-    'status', lease_access.status
+    'id', lease_access.lease_id, 'residenceName', residences.name, 'city', residences.city,
+    'unitLabel', lease_access.unit_label, 'startDate', lease_access.start_date,
+    'endDate', lease_access.end_date, 'status', lease_access.status
   )`;
 
 export function selectAccounts(db, { email, currentTime }) {
@@ -20,8 +20,7 @@ export function selectAccounts(db, { email, currentTime }) {
         (
           SELECT coalesce(json_agg(${LEASE_SUMMARY_JSON} ORDER BY ${DEFAULT_LEASE_ORDER}), '[]')
           FROM lease_access
-          JOIN leases ON leases.id = lease_access.lease_id
-          JOIN residences ON residences.id = leases.residence_id
+          JOIN residences ON residences.id = lease_access.residence_id
           WHERE lease_access.user_id = users.id
         ) AS leases
       FROM users

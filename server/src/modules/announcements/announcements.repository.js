@@ -35,7 +35,8 @@ export function buildVisibleAnnouncementsQuery({ userId, leaseId, currentTime, .
     SELECT ${ANNOUNCEMENT_COLUMNS}, ${buildTimeCursor(sql`published_at`)} AS cursor
     FROM announcements
     JOIN ${buildResidenceAccessQuery({ userId, leaseId })} AS access USING (residence_id)
-    WHERE published_at <= ${currentTime} AND greatest(created_at, published_at) < visible_until
+    WHERE published_at <= ${currentTime}
+      AND greatest(created_at, published_at, edited_at) < visible_until
     ${paginateByTime(sql`published_at`, page)}`;
 }
 
@@ -77,12 +78,12 @@ export function insertAnnouncement(
   );
 }
 
-export function saveAnnouncement(db, { id, title, body, publishedAt, isScheduled }) {
+export function saveAnnouncement(db, { id, title, body, publishedAt, isScheduled, editedAt }) {
   return queryRow(
     db,
     sql`
       UPDATE announcements
-      SET title = ${title}, body = ${body}, published_at = ${publishedAt},
+      SET title = ${title}, body = ${body}, published_at = ${publishedAt}, edited_at = ${editedAt},
         is_notified = is_notified AND NOT ${isScheduled}
       WHERE id = ${id}
       RETURNING ${ANNOUNCEMENT_COLUMNS}`,

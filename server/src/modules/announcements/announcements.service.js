@@ -93,7 +93,11 @@ export function updateAnnouncement({ db, clock }, { landlordId, announcementId, 
 
     const currentTime = clock.getCurrentTime();
     const isScheduled = isAfter(fields.publishedAt, currentTime);
-    const announcement = await saveAnnouncement(transaction, { ...fields, isScheduled });
+    const announcement = await saveAnnouncement(transaction, {
+      ...fields,
+      isScheduled,
+      editedAt: currentTime,
+    });
     if (isScheduled) {
       await withdrawNotifications(transaction, { targetId: announcementId });
     } else {

@@ -1,6 +1,7 @@
 import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
 import { paginateNewestFirst } from '../../http/pagination.js';
 import { buildExpiryStatus } from './documentExpiry.js';
+import { buildRemovalJson } from './signatures.repository.js';
 
 // Added to the sequence number of a pending document, so that one cursor sorts those first.
 const PENDING_CURSOR_OFFSET = 10 ** 14;
@@ -65,7 +66,7 @@ function buildLandlordColumns(currentTime) {
 function buildUserColumns(userId, currentTime) {
   return sql`
     ${COMMON_COLUMNS}, ${buildUserStatus(userId)} AS status,
-    ${buildIsPendingCondition(userId)} AS needs_action,
+    ${buildIsPendingCondition(userId)} AS needs_action, ${buildRemovalJson(userId)} AS removal,
     ${buildExpiryStatus(currentTime)} AS expiry_status`;
 }
 
@@ -119,9 +120,10 @@ export function selectUserDocuments(db, { userId, leaseId, currentTime, ...page 
   );
 }
 
+/** Removed tenants are left out, because they read no later change. */
 export function selectReaderIds(db, { documentId }) {
   return queryColumn(
     db,
-    sql`SELECT user_id FROM document_access WHERE document_id = ${documentId}`,
+    sql`SELECT user_id FROM document_access WHERE document_id = ${documentId} AND visible_until = 'infinity'`,
   );
 }

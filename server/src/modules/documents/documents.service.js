@@ -21,24 +21,29 @@ import {
   selectUserDocuments,
 } from './documentReads.repository.js';
 import { insertDocument, saveDocument } from './documents.repository.js';
+import { applyRemovalToDocument } from './signingAtRemoval.js';
 
 const SHARED_DOCUMENT_TYPES = ['lease', 'amendment', 'inspection'];
 
+function presentDocument(dependencies, row) {
+  return presentDocumentFiles(dependencies, applyRemovalToDocument(row));
+}
+
 function buildDocumentPage(dependencies, rows, page) {
-  const documents = rows.map((row) => presentDocumentFiles(dependencies, row));
+  const documents = rows.map((row) => presentDocument(dependencies, row));
   return buildPage(documents, page);
 }
 
 export async function getDocument(dependencies, { landlordId, documentId }) {
   const currentTime = dependencies.clock.getCurrentTime();
   const row = await findDocument(dependencies.db, { landlordId, documentId, currentTime });
-  return presentDocumentFiles(dependencies, requireRecord(row, 'document'));
+  return presentDocument(dependencies, requireRecord(row, 'document'));
 }
 
 export async function getUserDocument(dependencies, { userId, documentId }) {
   const currentTime = dependencies.clock.getCurrentTime();
   const row = await findUserDocument(dependencies.db, { userId, documentId, currentTime });
-  return presentDocumentFiles(dependencies, requireRecord(row, 'document'));
+  return presentDocument(dependencies, requireRecord(row, 'document'));
 }
 
 export async function listDocuments(dependencies, parameters) {

@@ -17,7 +17,7 @@ export function buildUpcomingEventsQuery({ userId, leaseId, currentTime, limit }
     JOIN ${buildResidenceAccessQuery({ userId, leaseId })} AS access USING (residence_id)
     WHERE (lease_id IS NULL OR lease_id = ${leaseId})
       AND coalesce(end_at, start_at) > ${currentTime}::timestamptz - interval '2 days'
-      AND listed_until > ${currentTime} AND created_at < visible_until
+      AND listed_until > ${currentTime} AND greatest(created_at, edited_at) < visible_until
     ORDER BY start_at, sequence_number
     LIMIT ${limit}`;
 }
@@ -26,7 +26,7 @@ export function buildUpcomingEventsQuery({ userId, leaseId, currentTime, limit }
 export const INCIDENT_APPOINTMENTS = sql`ARRAY(
   SELECT to_json(event) FROM (
     SELECT ${EVENT_COLUMNS} FROM events
-    WHERE incident_id = incidents.id AND created_at < incidents.visible_until
+    WHERE incident_id = incidents.id AND greatest(created_at, edited_at) < incidents.visible_until
     ORDER BY start_at, sequence_number
   ) AS event
 )`;
@@ -79,15 +79,24 @@ export function insertEvent(db, event) {
   );
 }
 
-export function saveEvent(db, { id, incidentId, type, title, startAt, endAt, place }) {
+export function saveEvent(db, { id, incidentId, type, title, startAt, endAt, place, editedAt }) {
   return queryRow(
     db,
     sql`
       UPDATE events
       SET type = ${type}, title = ${title}, start_at = ${startAt}, end_at = ${endAt},
-        place = ${place}, incident_id = ${incidentId}
+        place = ${place}, incident_id = ${incidentId}, edited_at = ${editedAt}
       WHERE id = ${id}
       RETURNING ${EVENT_COLUMNS}`,
+  );
+}
+
+export function moveLeaseEvents(db, { leaseId, residenceId }) {
+  return executeStatement(
+    db,
+    sql`
+      UPDATE events SET residence_id = ${residenceId}
+      WHERE lease_id = ${leaseId} AND residence_id <> ${residenceId}`,
   );
 }
 

@@ -72,7 +72,7 @@ export function updateEvent({ db, clock }, { landlordId, eventId, changes }) {
     await validateIncidentLink(transaction, { ...fields, landlordId });
 
     const createdAt = clock.getCurrentTime();
-    const event = await saveEvent(transaction, fields);
+    const event = await saveEvent(transaction, { ...fields, editedAt: createdAt });
     await publishThreadUpdate(transaction, event);
     if (previous.incidentId !== event.incidentId) await publishThreadUpdate(transaction, previous);
     if (SCHEDULE_FIELDS.some((field) => event[field] !== previous[field])) {

@@ -50,7 +50,7 @@ export function findHome(db, { userId, leaseId, currentTime }) {
         ${buildUnreadCounts({ userId, leaseId })} AS unread_counts
       FROM lease_access
       JOIN leases ON leases.id = lease_access.lease_id
-      JOIN residences ON residences.id = leases.residence_id
+      JOIN residences ON residences.id = lease_access.residence_id
       JOIN landlords ON landlords.id = leases.landlord_id
       CROSS JOIN LATERAL (SELECT ${buildLandlordToday(currentTime)} AS today OFFSET 0) AS calendar
       CROSS JOIN LATERAL get_balance(leases.id, lease_access.visible_until) AS balance

@@ -1,6 +1,7 @@
 // Each function returns a subquery, so that Home takes one statement.
 import { sql } from '../../db/queries.js';
 import { buildUpcomingEventsQuery } from '../events/events.repository.js';
+import { buildVisibleStatus } from '../incidents/incidents.repository.js';
 import { buildUnreadNotificationCount } from '../notifications/notifications.repository.js';
 
 const MAX_OPEN_INCIDENT_COUNT = 3;
@@ -30,9 +31,10 @@ export function buildThreadsClause({ userId }) {
 }
 
 export function buildOpenIncidents({ leaseId }) {
+  const status = buildVisibleStatus(sql`lease_access.visible_until`);
   return sql`ARRAY(
     SELECT json_build_object(
-      'id', id, 'category', category, 'room', room, 'text', text, 'status', status,
+      'id', id, 'category', category, 'room', room, 'text', text, 'status', ${status},
       'createdAt', created_at, 'unreadCount', unread_count,
       'photos', ARRAY(
         SELECT summary FROM incident_photos JOIN file_summaries USING (file_key)
@@ -41,7 +43,7 @@ export function buildOpenIncidents({ leaseId }) {
     )
     FROM threads
     JOIN incidents ON incidents.id = threads.thread_id
-    WHERE incidents.lease_id = ${leaseId} AND status <> 'resolved'
+    WHERE incidents.lease_id = ${leaseId} AND ${status} <> 'resolved'
     ORDER BY sequence_number DESC
     LIMIT ${MAX_OPEN_INCIDENT_COUNT}
   )`;

@@ -4,7 +4,21 @@ import { INCIDENT_APPOINTMENTS } from '../events/events.repository.js';
 import { buildLandlordUnreadCount } from '../messages/readReceipts.repository.js';
 import { buildIncidentRatings } from './ratings.repository.js';
 
-/** The incidents that `caller` can read, each with `visible_until` and `can_reply`. */
+const REPORT_COLUMNS = sql`
+  id, sequence_number, incidents.lease_id, incidents.user_id, category, room, text, is_urgent,
+  is_entry_allowed, availability, created_at`;
+
+/** The status that an `incidents` row had at `visibleUntil`. */
+export function buildVisibleStatus(visibleUntil) {
+  return sql`
+    CASE
+      WHEN incidents.resolved_at < ${visibleUntil} THEN 'resolved'
+      WHEN incidents.in_progress_at < ${visibleUntil} THEN 'in_progress'
+      ELSE 'received'
+    END`;
+}
+
+/** The incidents as `caller` reads them, each with `visible_until` and `can_reply`. */
 function buildReadableIncidents({ landlordId, userId }) {
   if (!userId) {
     return sql`(
@@ -13,8 +27,16 @@ function buildReadableIncidents({ landlordId, userId }) {
     ) AS incidents`;
   }
   return sql`(
-    SELECT incidents.*, visible_until, can_reply FROM incidents
+    SELECT ${REPORT_COLUMNS}, visible_until, can_reply, changes.*,
+      ${buildVisibleStatus(sql`visible_until`)} AS status,
+      coalesce(changes.resolved_at, changes.in_progress_at, created_at) AS updated_at
+    FROM incidents
     JOIN incident_access ON incident_access.incident_id = incidents.id
+    CROSS JOIN LATERAL (
+      SELECT
+        CASE WHEN in_progress_at < visible_until THEN in_progress_at END AS in_progress_at,
+        CASE WHEN resolved_at < visible_until THEN resolved_at END AS resolved_at
+    ) AS changes
     WHERE incident_access.user_id = ${userId}
   ) AS incidents`;
 }

@@ -1,4 +1,5 @@
 import { presentDocumentFiles } from '../documents/documentFiles.js';
+import { applyRemovalToInspection } from '../documents/signingAtRemoval.js';
 import { presentFile } from '../files/signedUrls.js';
 import { compareInspections } from './inspectionComparison.js';
 
@@ -16,7 +17,8 @@ function presentPhotos(dependencies, { photosByKey, ...row }) {
 }
 
 export function presentInspection(dependencies, { moveIn, ...row }) {
-  const inspection = presentPhotos(dependencies, presentDocumentFiles(dependencies, row));
+  const visibleRow = applyRemovalToInspection(row);
+  const inspection = presentPhotos(dependencies, presentDocumentFiles(dependencies, visibleRow));
   const comparison = moveIn && compareInspections(presentPhotos(dependencies, moveIn), inspection);
   return { ...inspection, comparison };
 }

@@ -5,6 +5,7 @@ import {
   buildUserStatus,
   SIGNING_COLUMNS,
 } from '../documents/documentReads.repository.js';
+import { buildRemovalJson } from '../documents/signatures.repository.js';
 import { ADDENDUM_DEADLINE, buildAddenda, buildCanAddAddendum } from './addenda.repository.js';
 
 const INSPECTION_TABLES = sql`
@@ -57,7 +58,7 @@ function buildUserColumns(userId, currentTime) {
   return sql`
     ${COMMON_COLUMNS},
     CASE WHEN ${documentStatus} = 'signed' THEN 'signed' ELSE 'to_sign' END AS status,
-    ${documentStatus} = 'to_sign' AS needs_action,
+    ${documentStatus} = 'to_sign' AS needs_action, ${buildRemovalJson(userId)} AS removal,
     (
       SELECT remarks FROM signatures WHERE document_id = documents.id AND user_id = ${userId}
     ) AS tenant_remarks,

@@ -90,16 +90,20 @@ export function upsertLeaseTenant(db, { leaseId, userId, addedAt }) {
     sql`
       INSERT INTO lease_tenants (lease_id, user_id, added_at)
       VALUES (${leaseId}, ${userId}, ${addedAt})
-      ON CONFLICT (user_id, lease_id) DO UPDATE SET removed_at = NULL`,
+      ON CONFLICT (user_id, lease_id) DO UPDATE
+      SET removed_at = NULL, final_residence_id = NULL, final_unit_label = NULL,
+        final_end_date = NULL`,
   );
 }
 
-export function markLeaseTenantRemoved(db, { leaseId, userId, removedAt }) {
+export function markLeaseTenantRemoved(db, { lease, userId, removedAt }) {
   return executeStatement(
     db,
     sql`
-      UPDATE lease_tenants SET removed_at = ${removedAt}
-      WHERE lease_id = ${leaseId} AND user_id = ${userId}`,
+      UPDATE lease_tenants
+      SET removed_at = ${removedAt}, final_residence_id = ${lease.residenceId},
+        final_unit_label = ${lease.unitLabel}, final_end_date = ${lease.endDate}
+      WHERE lease_id = ${lease.id} AND user_id = ${userId}`,
   );
 }
 
@@ -117,19 +121,33 @@ export function findLeaseAccess(db, { userId, leaseId }) {
   );
 }
 
-/** Returns the `dwelling` and the current `tenantNames`, as PDFs print them. */
-export function findLeaseParties(db, { leaseId }) {
+const DWELLING_JSON = sql`
+  json_build_object('unitLabel', unit_label, 'residenceName', name, 'address', address, 'city', city)`;
+
+/** Returns the `dwelling` as `userId` reads it. */
+export function findVisibleDwelling(db, { userId, leaseId }) {
   return queryRow(
     db,
     sql`
-      SELECT
-        json_build_object(
-          'unitLabel', unit_label, 'residenceName', name, 'address', address, 'city', city
-        ) AS dwelling,
+      SELECT ${DWELLING_JSON} AS dwelling FROM lease_access
+      JOIN residences ON residences.id = residence_id
+      WHERE user_id = ${userId} AND lease_id = ${leaseId}`,
+  );
+}
+
+/** Returns the `dwelling` and `tenantNames` that PDFs print: the current ones without `tenantsAt`. */
+export function findLeaseParties(db, { leaseId, tenantsAt }) {
+  const isTenant = tenantsAt
+    ? sql`added_at <= ${tenantsAt} AND coalesce(removed_at, 'infinity') > ${tenantsAt}`
+    : sql`removed_at IS NULL`;
+  return queryRow(
+    db,
+    sql`
+      SELECT ${DWELLING_JSON} AS dwelling,
         ARRAY(
           SELECT full_name FROM lease_tenants
           JOIN users ON users.id = user_id
-          WHERE lease_id = leases.id AND removed_at IS NULL
+          WHERE lease_id = leases.id AND ${isTenant}
           ORDER BY added_at
         ) AS tenant_names
       FROM leases

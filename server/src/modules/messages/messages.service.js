@@ -23,9 +23,16 @@ function presentMessage(dependencies, message) {
   };
 }
 
+function hideLaterReadTime(message, { visibleUntil }) {
+  const isReadLater = message.readAt && new Date(message.readAt) >= visibleUntil;
+  return isReadLater ? { ...message, readAt: null } : message;
+}
+
 export async function listMessages(dependencies, parameters) {
   const rows = await selectMessages(dependencies.db, parameters);
-  const messages = rows.map((row) => presentMessage(dependencies, row));
+  const messages = rows.map((row) =>
+    presentMessage(dependencies, hideLaterReadTime(row, parameters.thread)),
+  );
   return buildPage(messages, parameters);
 }
 

@@ -11,7 +11,6 @@ import { insertPayment, savePayment } from './payments.repository.js';
 
 async function bookPayment(transaction, { payment, context }) {
   const t = getTranslator(context.landlord.locale, 'payments');
-  const createdAt = context.currentTime;
   await postLedgerEntry(transaction, {
     leaseId: payment.leaseId,
     date: payment.date,
@@ -19,10 +18,15 @@ async function bookPayment(transaction, { payment, context }) {
     kind: 'payment',
     amountCents: -payment.amountCents,
     paymentId: payment.id,
-    createdAt,
+    // The entry is visible to whoever reads the payment, even a tenant removed while it was pending.
+    createdAt: payment.createdAt,
   });
   await issueReceipt(transaction, { payment, context });
-  await publishPaymentChange(transaction, { payment, type: 'payment.recorded', createdAt });
+  await publishPaymentChange(transaction, {
+    payment,
+    type: 'payment.recorded',
+    createdAt: context.currentTime,
+  });
 }
 
 export function recordPayment({ db, clock }, { landlordId, leaseId, amountCents, method, date }) {

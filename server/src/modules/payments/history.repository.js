@@ -1,7 +1,7 @@
 import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
 import { buildTimeCursor, paginateByTime } from '../../http/timePagination.js';
 import { buildVisibleUntil } from '../ledger/ledger.repository.js';
-import { buildReceiptJson } from '../receipts/receipts.repository.js';
+import { RECEIPT_JSON } from '../receipts/receipts.repository.js';
 import { buildInProgressCondition, PAYMENT_COLUMNS } from './payments.repository.js';
 
 const API_COLUMNS = sql`
@@ -9,7 +9,7 @@ const API_COLUMNS = sql`
   CASE WHEN reversed_at < reader.visible_until
     THEN json_build_object('reason', reversal_reason, 'reversedAt', reversed_at)
   END AS reversal,
-  ${buildReceiptJson(sql`reader.visible_until`)} AS receipt`;
+  ${RECEIPT_JSON} AS receipt`;
 
 /** The FROM and WHERE clauses for what `userId` can read, or the landlord without `userId`. */
 function buildVisiblePaymentsSource({ landlordId, userId, leaseId = sql`payments.lease_id` }) {

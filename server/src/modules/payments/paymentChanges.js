@@ -1,7 +1,8 @@
 import { runInTransaction } from '../../db/transaction.js';
+import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
-import { lockLease, publishLeaseEvent } from '../leases/leases.service.js';
-import { findPayment, insertPaymentAlert } from './payments.repository.js';
+import { lockLease } from '../leases/leases.service.js';
+import { findPayment, insertPaymentAlert, selectPaymentReaderIds } from './payments.repository.js';
 
 /** Runs `operation(transaction, currentPayment)` under the lock of the payment's lease. */
 export function runWithLockedPayment(db, { id, landlordId, leaseId }, operation) {
@@ -24,15 +25,15 @@ function recordPaymentActivity(transaction, { payment, type, details, createdAt 
   });
 }
 
-/** Reports a change to the landlord's feed, where its type is `type`, and to the tenants. */
+/** Reports a change to the landlord's feed, where its type is `type`, and to its readers. */
 export async function publishPaymentChange(transaction, { payment, type, createdAt }) {
   const { amountCents, method, source, failureReason } = payment;
   const details = { amountCents, method, source, failureReason };
   await recordPaymentActivity(transaction, { payment, type, details, createdAt });
-  await publishLeaseEvent(transaction, {
-    leaseId: payment.leaseId,
+  await publishEvent(transaction, {
+    userIds: await selectPaymentReaderIds(transaction, payment),
     type: type === 'payment.recorded' ? type : 'payment.updated',
-    data: { paymentId: payment.id },
+    data: { leaseId: payment.leaseId, paymentId: payment.id },
   });
 }
 

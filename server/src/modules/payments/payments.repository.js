@@ -1,4 +1,4 @@
-import { executeStatement, queryRow, queryRows, sql } from '../../db/queries.js';
+import { executeStatement, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
 
 /** The columns that the API's Payment exposes. */
 export const PAYMENT_COLUMNS = sql`
@@ -24,6 +24,14 @@ export function findPendingPayment(db, { leaseId }) {
   return queryRow(
     db,
     sql`SELECT ${STORED_COLUMNS} FROM payments WHERE lease_id = ${leaseId} AND status = 'pending'`,
+  );
+}
+
+/** The lease's tenants, and those removed since the payment was created. */
+export function selectPaymentReaderIds(db, { leaseId, createdAt }) {
+  return queryColumn(
+    db,
+    sql`SELECT user_id FROM lease_access WHERE lease_id = ${leaseId} AND visible_until > ${createdAt}`,
   );
 }
 

@@ -1,20 +1,18 @@
 import { executeStatement, queryColumn, queryRow, sql } from '../../db/queries.js';
 
-/** The API's Receipt for the query's `payments` row, if it was issued before `visibleUntil`. */
-export function buildReceiptJson(visibleUntil) {
-  return sql`(
-    SELECT json_build_object(
-      'fileKey', file_key, 'number', number, 'periodLabel', period_label,
-      'id', receipts.id, 'paymentId', payment_id, 'issuedAt', issued_at,
-      'periods', ARRAY(
-        SELECT to_json(period) FROM jsonb_to_recordset(content -> 'periods')
-          AS period (month text, "isPaidInFull" boolean, "remainingCents" bigint)
-      )
+/** The API's Receipt for the query's `payments` row. */
+export const RECEIPT_JSON = sql`(
+  SELECT json_build_object(
+    'fileKey', file_key, 'number', number, 'periodLabel', period_label,
+    'id', receipts.id, 'paymentId', payment_id, 'issuedAt', issued_at,
+    'periods', ARRAY(
+      SELECT to_json(period) FROM jsonb_to_recordset(content -> 'periods')
+        AS period (month text, "isPaidInFull" boolean, "remainingCents" bigint)
     )
-    FROM receipts
-    WHERE payment_id = payments.id AND issued_at < ${visibleUntil}
-  )`;
-}
+  )
+  FROM receipts
+  WHERE payment_id = payments.id
+)`;
 
 function findReceiptWhere(db, condition) {
   return queryRow(

@@ -54,8 +54,10 @@ async function storeReceipt(transaction, { leaseId, paymentId, content, context 
 /** Call it under the lease's lock, after the ledger entry. `context` is the landlord context. */
 export async function issueReceipt(transaction, { payment, context }) {
   const { id: paymentId, leaseId } = payment;
+  // The tenants can change while an online payment is pending, and its payer must be named.
+  const tenantsAt = payment.source === 'online' ? payment.createdAt : undefined;
   const content = {
-    ...(await findLeaseParties(transaction, { leaseId })),
+    ...(await findLeaseParties(transaction, { leaseId, tenantsAt })),
     landlord: pick(context.landlord, LANDLORD_FIELDS),
     payment: pick(payment, ['amountCents', 'date', 'method', 'source']),
   };

@@ -42,7 +42,8 @@ export function selectResidents(db, { residenceId, leaseId }) {
     db,
     sql`
       SELECT DISTINCT ON (user_id) user_id, lease_id FROM lease_access
-      WHERE residence_id = ${residenceId} AND status = 'active'
+      JOIN leases ON leases.id = lease_id
+      WHERE leases.residence_id = ${residenceId} AND lease_access.status = 'active'
         ${filterBy(sql`lease_id`, leaseId ?? undefined)}
       ORDER BY user_id, ${DEFAULT_LEASE_ORDER}`,
   );

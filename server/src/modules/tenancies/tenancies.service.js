@@ -17,7 +17,7 @@ export function removeTenant(dependencies, { landlordId, leaseId, userId }) {
     if (!lease.tenantIds.includes(userId)) throw new NotFoundError('tenant not found');
 
     const removedAt = clock.getCurrentTime();
-    await markLeaseTenantRemoved(transaction, { leaseId, userId, removedAt });
+    await markLeaseTenantRemoved(transaction, { lease, userId, removedAt });
     await stopAwaitingSigner({ ...dependencies, db: transaction }, { userId, leaseId });
     await recordActivity(transaction, {
       landlordId,
