@@ -1,23 +1,14 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import pg from 'pg';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createApiClient } from '../../dev/apiClient.js';
-import { createTemporaryDatabase } from '../../dev/databases.js';
 import { API_KEYS, LOGINS } from '../../dev/seed/logins.js';
 import { signIn } from '../../dev/signIn.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 import { startTestServer } from '../support/testServer.js';
 import { readComparableBody, readComparableContent } from './comparableValues.js';
 import { listRecordedVersions, readRecording } from './recordings.js';
-
-async function restoreDatabase({ databaseDump }) {
-  const databaseUrl = await createTemporaryDatabase();
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(databaseDump).finally(() => client.end());
-  return databaseUrl;
-}
+import { restoreDatabase } from './restoreDatabase.js';
 
 async function restoreFiles({ storedFiles }, storageDirectory) {
   for (const [relativePath, content] of Object.entries(storedFiles)) {

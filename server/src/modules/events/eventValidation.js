@@ -1,7 +1,7 @@
 import { isAfter } from 'date-fns/isAfter';
 import { requireRecord, ValidationError } from '../../errors.js';
 import { findIncidentAccess } from '../incidents/incidents.repository.js';
-import { getLease } from '../leases/leases.service.js';
+import { lockLease } from '../leases/leases.service.js';
 import { getResidence } from '../residences/residences.service.js';
 
 export function validateEvent({ type, leaseId, startAt, endAt }) {
@@ -15,11 +15,12 @@ export function validateEvent({ type, leaseId, startAt, endAt }) {
   }
 }
 
-export async function validateAudience(db, { landlordId, residenceId, leaseId }) {
-  await getResidence({ db }, { landlordId, residenceId });
+export async function validateAudience(transaction, { landlordId, residenceId, leaseId }) {
+  await getResidence({ db: transaction }, { landlordId, residenceId });
   if (!leaseId) return;
 
-  const lease = await getLease({ db }, { landlordId, leaseId });
+  // The lock keeps the lease in its residence until the event is stored.
+  const lease = await lockLease(transaction, { landlordId, leaseId });
   if (lease.residenceId !== residenceId) {
     throw new ValidationError([{ field: 'leaseId', message: 'must be a lease of residenceId' }]);
   }

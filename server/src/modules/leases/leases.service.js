@@ -3,6 +3,7 @@ import { ConflictError, requireRecord, ValidationError } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
 import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
+import { moveLeaseEvents } from '../events/events.repository.js';
 import { getResidence } from '../residences/residences.service.js';
 import {
   findLease,
@@ -71,6 +72,7 @@ export function updateLease({ db, clock }, { landlordId, leaseId, changes }) {
     await validateLease(transaction, { ...lease, landlordId });
 
     await saveLease(transaction, lease);
+    await moveLeaseEvents(transaction, { leaseId, residenceId: lease.residenceId });
     await recordActivity(transaction, {
       landlordId,
       type: 'lease.updated',
