@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LOCALES } from '../locales/index.js';
 
 export const MAX_AMOUNT_CENTS = 100_000_000;
+export const MAX_NOTE_LENGTH = 1000;
 const MAX_LABEL_LENGTH = 200;
 const MAX_ADDRESS_LENGTH = 300;
 const MAX_EMAIL_LENGTH = 254;
@@ -43,6 +44,11 @@ export const labelSchema = createTextSchema({ maxLength: MAX_LABEL_LENGTH }).ove
 );
 
 export const addressSchema = createTextSchema({ maxLength: MAX_ADDRESS_LENGTH });
+
+/** Text that may be left empty, which is stored as null. */
+export const optionalNoteSchema = createTextSchema({ minLength: 0, maxLength: MAX_NOTE_LENGTH })
+  .transform((text) => text || null)
+  .nullish();
 
 export const emailSchema = z
   .string()

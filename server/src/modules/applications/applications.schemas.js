@@ -1,11 +1,15 @@
 import { z } from 'zod';
-import { idSchema, labelSchema, timestampSchema } from '../../http/fieldSchemas.js';
+import {
+  idSchema,
+  labelSchema,
+  optionalNoteSchema,
+  timestampSchema,
+} from '../../http/fieldSchemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
   documentSchema,
   documentStatusSchema,
   documentTypeSchema,
-  optionalNoteSchema,
 } from '../documents/documents.schemas.js';
 
 const MAX_PIECE_COUNT_PER_REQUEST = 30;

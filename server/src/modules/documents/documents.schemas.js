@@ -1,21 +1,14 @@
 import { z } from 'zod';
 import {
-  createTextSchema,
   dateSchema,
   idSchema,
   labelSchema,
   leaseQuerySchema,
+  optionalNoteSchema,
   timestampSchema,
 } from '../../http/fieldSchemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { fileSchema } from '../files/files.schemas.js';
-
-export const MAX_NOTE_LENGTH = 1000;
-
-/** Text that may be left empty, which is stored as null. */
-export const optionalNoteSchema = createTextSchema({ minLength: 0, maxLength: MAX_NOTE_LENGTH })
-  .transform((text) => text || null)
-  .nullish();
 
 export const documentTypeSchema = z.enum([
   'lease',

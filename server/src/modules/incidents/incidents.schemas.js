@@ -3,10 +3,10 @@ import {
   createTextSchema,
   idSchema,
   labelSchema,
+  optionalNoteSchema,
   timestampSchema,
 } from '../../http/fieldSchemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { optionalNoteSchema } from '../documents/documents.schemas.js';
 import { eventSchema } from '../events/events.schemas.js';
 import { fileSchema, uniqueFileKeysSchema } from '../files/files.schemas.js';
 

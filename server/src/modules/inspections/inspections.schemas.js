@@ -5,15 +5,15 @@ import {
   dateSchema,
   idSchema,
   labelSchema,
+  MAX_NOTE_LENGTH,
+  optionalNoteSchema,
   timestampSchema,
 } from '../../http/fieldSchemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import {
   documentSchema,
   inspectionKindSchema,
-  MAX_NOTE_LENGTH,
   newSignatureSchema,
-  optionalNoteSchema,
 } from '../documents/documents.schemas.js';
 import { fileSchema } from '../files/files.schemas.js';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../../http/fieldSchemas.js';
-import { expiryDateSchema, MAX_NOTE_LENGTH } from '../documents/documents.schemas.js';
+import { createTextSchema, idSchema, MAX_NOTE_LENGTH } from '../../http/fieldSchemas.js';
+import { expiryDateSchema } from '../documents/documents.schemas.js';
 
 const MAX_SUBMISSION_FILE_COUNT = 20;
 
