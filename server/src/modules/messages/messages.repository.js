@@ -48,14 +48,15 @@ export function selectLastDirectMessages(db, { landlordId, ...page }) {
   return queryRows(
     db,
     sql`
-      SELECT ${MESSAGE_COLUMNS}, messages.sequence_number AS cursor, users.full_name,
-        ${buildLandlordUnreadCount(sql`users.id`)} AS unread_count
-      FROM users
+      SELECT ${MESSAGE_COLUMNS}, last_sequence_number AS cursor,
+        (SELECT full_name FROM users WHERE id = user_id) AS full_name,
+        ${buildLandlordUnreadCount(sql`user_id`)} AS unread_count
+      FROM conversations
       CROSS JOIN LATERAL (
-        SELECT * FROM messages WHERE thread_id = users.id ORDER BY sequence_number DESC LIMIT 1
+        SELECT * FROM messages WHERE thread_id = user_id ORDER BY sequence_number DESC LIMIT 1
       ) AS messages
-      WHERE users.landlord_id = ${landlordId}
-      ${paginateNewestFirst(sql`messages.sequence_number`, page)}`,
+      WHERE conversations.landlord_id = ${landlordId}
+      ${paginateNewestFirst(sql`last_sequence_number`, page)}`,
   );
 }
 
