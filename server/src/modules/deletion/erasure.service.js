@@ -7,6 +7,7 @@ import { lockLease, publishLeaseEvent } from '../leases/leases.service.js';
 import { withdrawNotifications } from '../notifications/notifications.service.js';
 import { findPendingPayment } from '../payments/payments.repository.js';
 import { endUserSessions } from '../sessions/sessions.service.js';
+import { publishAccountUpdate } from '../users/accountEvents.js';
 import {
   deleteDraftInspectionsOfVacantLease,
   deleteUnreadableDocuments,
@@ -37,6 +38,7 @@ async function eraseUser(transaction, { landlordId, userId }) {
   const fileKeys = await selectUserFileKeys(transaction, { userId });
 
   await endUserSessions(transaction, { userId });
+  await publishAccountUpdate(transaction, { userIds: [userId] });
   await detachUploadsFromThreads(transaction, { userId });
   await clearVisitDetails(transaction, { userId });
   await clearSignerEmail(transaction, { userId });

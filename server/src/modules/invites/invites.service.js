@@ -2,11 +2,11 @@ import { addDays } from 'date-fns/addDays';
 import { runInTransaction } from '../../db/transaction.js';
 import { requireRecord, ValidationError } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
-import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { getApplication } from '../applications/applications.service.js';
 import { upsertLeaseTenant } from '../leases/leases.repository.js';
 import { lockLease } from '../leases/leases.service.js';
+import { publishAccountUpdate } from '../users/accountEvents.js';
 import { markUserActivated, recomputeUserRole, upsertUser } from '../users/users.repository.js';
 import { enqueueInvitationEmail, INVITE_TTL_DAYS } from './invitationDelivery.js';
 import {
@@ -73,7 +73,7 @@ export function createInvite({ db, clock }, fields) {
       createdAt,
     });
     await enqueueInvitationEmail(transaction, { landlordId, inviteId: invite.id });
-    await publishEvent(transaction, { userIds: [user.id], type: 'account.updated' });
+    await publishAccountUpdate(transaction, { userIds: [user.id] });
     return invite;
   });
 }

@@ -59,7 +59,7 @@ export function selectSignedInUserIds(db, { landlordId }) {
     db,
     sql`
       SELECT id FROM users
-      WHERE landlord_id = ${landlordId} AND id IN (SELECT user_id FROM session_tokens)`,
+      WHERE landlord_id = ${landlordId} AND email IN (SELECT email FROM sessions)`,
   );
 }
 

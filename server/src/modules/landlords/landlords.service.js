@@ -1,11 +1,11 @@
 import { computeSha256, generateToken } from '../../crypto.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, requireRecord, UnauthorizedError, ValidationError } from '../../errors.js';
-import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
 import { deleteUnreferencedFiles } from '../files/fileDeletion.js';
 import { attachFiles } from '../files/files.service.js';
+import { publishAccountUpdate } from '../users/accountEvents.js';
 import {
   findApiKeyOwner,
   findLandlord,
@@ -125,7 +125,7 @@ export function updateLandlord(dependencies, { landlordId, changes }) {
       createdAt: clock.getCurrentTime(),
     });
     const userIds = await selectSignedInUserIds(transaction, { landlordId });
-    await publishEvent(transaction, { userIds, type: 'account.updated' });
+    await publishAccountUpdate(transaction, { userIds });
     return presentAdminLandlord(dependencies, landlord);
   });
 }

@@ -5,6 +5,7 @@ import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { moveLeaseEvents } from '../events/events.repository.js';
 import { getResidence } from '../residences/residences.service.js';
+import { publishAccountUpdate } from '../users/accountEvents.js';
 import {
   findLease,
   insertLease,
@@ -80,7 +81,7 @@ export function updateLease({ db, clock }, { landlordId, leaseId, changes }) {
       leaseId,
       createdAt: clock.getCurrentTime(),
     });
-    await publishLeaseEvent(transaction, { leaseId, type: 'account.updated' });
+    await publishAccountUpdate(transaction, { userIds: lease.tenantIds, data: { leaseId } });
     return lease;
   });
 }

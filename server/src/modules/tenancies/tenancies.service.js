@@ -1,12 +1,12 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError } from '../../errors.js';
-import { publishEvent } from '../../realtime/events.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { stopAwaitingSigner } from '../documents/signatures.service.js';
 import { deleteInvites } from '../invites/invites.repository.js';
 import { getInvite, recordInviteActivity } from '../invites/invites.service.js';
 import { deleteLeaseTenant, markLeaseTenantRemoved } from '../leases/leases.repository.js';
 import { lockLease } from '../leases/leases.service.js';
+import { publishAccountUpdate } from '../users/accountEvents.js';
 import { recomputeUserRole } from '../users/users.repository.js';
 
 /** For a tenant who moves out: they keep read access to the records created until now. */
@@ -27,7 +27,7 @@ export function removeTenant(dependencies, { landlordId, leaseId, userId }) {
       userId,
       createdAt: removedAt,
     });
-    await publishEvent(transaction, { userIds: lease.tenantIds, type: 'account.updated' });
+    await publishAccountUpdate(transaction, { userIds: lease.tenantIds });
   });
 }
 
@@ -51,6 +51,6 @@ export function withdrawInvite(dependencies, { landlordId, inviteId }) {
       type: 'invite.withdrawn',
       createdAt: clock.getCurrentTime(),
     });
-    await publishEvent(transaction, { userIds: [userId], type: 'account.updated' });
+    await publishAccountUpdate(transaction, { userIds: [userId] });
   });
 }

@@ -1,4 +1,11 @@
-import { executeStatement, filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
+import {
+  executeStatement,
+  filterBy,
+  queryColumn,
+  queryRow,
+  queryRows,
+  sql,
+} from '../../db/queries.js';
 import { paginateNewestFirst } from '../../http/pagination.js';
 import { LANDLORD_JSON } from '../landlords/landlords.repository.js';
 
@@ -47,6 +54,14 @@ export function selectUsers(db, { landlordId, email, ...page }) {
       SELECT ${USER_COLUMNS}, sequence_number AS cursor FROM users
       WHERE landlord_id = ${landlordId} ${filterBy(sql`email`, email)}
       ${paginateNewestFirst(sql`sequence_number`, page)}`,
+  );
+}
+
+/** Returns `userIds` and the users of other landlords who have one of their addresses. */
+export function selectSameAddressUserIds(db, { userIds }) {
+  return queryColumn(
+    db,
+    sql`SELECT id FROM users WHERE email IN (SELECT email FROM users WHERE id = ANY(${userIds}))`,
   );
 }
 
