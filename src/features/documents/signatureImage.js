@@ -7,7 +7,7 @@ export const STROKE_WIDTH = 2.5;
 const PIXELS_PER_POINT = 2;
 const TYPED_NAME_FONT_SIZE = 30;
 const TYPED_NAME_MAX_WIDTH = 320;
-// The fonts of iOS and Android come first, because Figtree overlaps stacked accents ("Nguyễn").
+// The fonts of iOS and Android come first, because Figtree lacks letters of some names ("Phương").
 const TYPED_NAME_FONT_FAMILIES = ['Helvetica Neue', 'sans-serif', FONTS.medium];
 
 /** Returns, as a base64 PNG, what `drawContent(canvas)` draws on white. Sizes are in points. */
