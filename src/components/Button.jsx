@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { BUTTON_HEIGHT, RADII, TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,7 +14,7 @@ const VARIANTS = {
 };
 const DISABLED_VARIANT = { fill: 'neutralFill', text: 'tertiaryText' };
 
-/** While `isBusy`, it shows progress and ignores presses. */
+/** While `isBusy`, it shows progress and ignores presses. Large text takes the icon's width. */
 export function Button({
   label,
   icon,
@@ -25,6 +26,7 @@ export function Button({
   ...props
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { fill, border, text } = disabled ? DISABLED_VARIANT : VARIANTS[variant];
   const colorStyle = {
     backgroundColor: colors[fill],
@@ -40,7 +42,7 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={text} />}
+      {icon && !isBusy && !hasLargeText && <Icon name={icon} size={20} color={text} />}
       <AppText
         variant={isSmall ? 'label' : 'button'}
         color={text}
@@ -65,6 +67,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.button,
   },
-  small: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADII.pill },
+  small: { minHeight: TOUCH_TARGET_SIZE, borderRadius: RADII.chip },
   label: { flexShrink: 1 },
 });

@@ -37,7 +37,7 @@ const createStyles = ({ colors }) =>
       paddingVertical: 4,
       borderWidth: 1,
       borderColor: colors.border,
-      borderRadius: RADII.pill,
+      borderRadius: RADII.chip,
       backgroundColor: colors.surface,
     },
     label: { flexShrink: 1 },

@@ -1,17 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { CARD_PADDING, TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { AppText } from './AppText';
 
 /** A label with its `value`, or with `children` in the value's position. */
 export function DetailRow({ label, value, children }) {
+  const isStacked = useHasLargeText();
+
   return (
-    <View accessible style={styles.row}>
-      <AppText color="secondaryText" style={styles.label}>
+    <View accessible style={[styles.row, !isStacked && styles.sideBySide]}>
+      <AppText color="secondaryText" style={!isStacked && styles.label}>
         {label}
       </AppText>
-      <View style={styles.value}>
+      <View style={isStacked ? styles.stackedValue : styles.value}>
         {children ?? (
-          <AppText weight="semiBold" align="right" selectable>
+          <AppText weight="semiBold" align={isStacked ? 'left' : 'right'} selectable>
             {value}
           </AppText>
         )}
@@ -22,13 +25,12 @@ export function DetailRow({ label, value, children }) {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
   },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { flex: 1 },
   value: { maxWidth: '62%' },
+  stackedValue: { alignItems: 'flex-start' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 export function FieldError({ message }) {
   useAnnouncement(message);
@@ -9,7 +9,7 @@ export function FieldError({ message }) {
 
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle-outline" size={18} color="dangerText" />
+      <InlineIcon name="alert-circle-outline" size={18} color="dangerText" />
       <AppText
         role="alert"
         variant="caption"

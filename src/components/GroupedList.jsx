@@ -4,6 +4,7 @@ import { identity } from 'es-toolkit/function';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentPadding } from '../hooks/useContentPadding';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { getVisibleData } from '../services/queryCache';
 import { CARD_GAP, SCREEN_PADDING } from '../styles/metrics';
 import { AsOfTag } from './AsOfTag';
@@ -19,6 +20,9 @@ function loadNextPage(query) {
 }
 
 function ListPlaceholder({ query, emptyState, isBelowHeader }) {
+  const hasLargeText = useHasLargeText();
+  const isCentered = !isBelowHeader && !hasLargeText;
+
   if (query.isPending) {
     return (
       <Skeleton isInline>
@@ -27,7 +31,7 @@ function ListPlaceholder({ query, emptyState, isBelowHeader }) {
     );
   }
   return (
-    <View style={[styles.placeholder, !isBelowHeader && styles.centeredPlaceholder]}>
+    <View style={[styles.placeholder, isCentered && styles.centeredPlaceholder]}>
       {getVisibleData(query) ? (
         <StateMessage {...emptyState} />
       ) : (

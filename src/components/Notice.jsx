@@ -4,7 +4,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADII } from '../styles/metrics';
 import { TONES } from '../styles/palette';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 /** An inline message. With `isAlert`, the screen reader speaks it when it appears. */
 export function Notice({ message, icon = 'information-outline', tone = 'info', isAlert }) {
@@ -14,7 +14,7 @@ export function Notice({ message, icon = 'information-outline', tone = 'info', i
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon} size={20} color={text} />
+      <InlineIcon name={icon} size={20} color={text} />
       <AppText
         role={isAlert ? 'alert' : undefined}
         weight="medium"

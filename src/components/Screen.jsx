@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../styles/typography';
 import { AppText } from './AppText';
@@ -18,8 +19,10 @@ export function Screen({ title, exit, actions = [], background = 'background', c
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  // Equal sides keep the title centered.
-  const sideStyle = [styles.side, { width: TOUCH_TARGET_SIZE * Math.max(1, actions.length) }];
+  const isCompact = useIsCompactLayout();
+  // Equal sides keep the title centered, unless it needs their width.
+  const minButtonCount = isCompact ? 1 : Math.max(1, actions.length);
+  const sideStyle = [styles.side, { minWidth: TOUCH_TARGET_SIZE * minButtonCount }];
 
   return (
     <View style={[styles.screen, { backgroundColor: colors[background] }]}>
@@ -40,7 +43,7 @@ export function Screen({ title, exit, actions = [], background = 'background', c
               variant="header"
               color="onHeader"
               align="center"
-              numberOfLines={1}
+              numberOfLines={isCompact ? 2 : 1}
               maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
             >
               {title}
@@ -61,5 +64,5 @@ export function Screen({ title, exit, actions = [], background = 'background', c
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   side: { flexDirection: 'row' },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 4 },
 });

@@ -18,6 +18,13 @@ export function SectionLabel({ label, note, noteColor = 'tertiaryText', style })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 2, paddingTop: 6, paddingBottom: 10 },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 12,
+    paddingHorizontal: 2,
+    paddingTop: 6,
+    paddingBottom: 10,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

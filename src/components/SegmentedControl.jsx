@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
 import { RADII, TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { SHADOWS } from '../styles/palette';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../styles/typography';
 import { AppText } from './AppText';
 import { TabList } from './TabList';
 import { Touchable } from './Touchable';
@@ -29,6 +30,7 @@ export function SegmentedControl({ options, value, onChange }) {
               variant="label"
               align="center"
               color={isSelected ? 'primaryText' : 'secondaryText'}
+              maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
             >
               {option.label}
             </AppText>

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 4,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.chip,
   },
   label: { flexShrink: 1 },
 });

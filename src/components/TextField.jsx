@@ -55,7 +55,8 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.surface,
       color: colors.primaryText,
     },
-    multiline: { minHeight: 112, paddingTop: 14, textAlignVertical: 'top' },
+    // A long text scrolls inside the field, which keeps its counter and its error in view.
+    multiline: { minHeight: 112, maxHeight: 220, paddingTop: 14, textAlignVertical: 'top' },
     focused: {
       borderColor: colors.brandText,
       outlineColor: colors.brandText,

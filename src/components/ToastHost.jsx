@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SCREEN_PADDING } from '../styles/metrics';
 import { SHADOWS } from '../styles/palette';
 import { AppText } from './AppText';
@@ -10,10 +11,12 @@ import { IconTile } from './IconTile';
 const TOP_MARGIN = 8;
 
 function ToastCard({ icon, tone, text1, isVisible }) {
+  const hasLargeText = useHasLargeText();
   if (!text1) return null;
+
   return (
     <View testID="toast" aria-hidden={!isVisible} style={styles.container}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !hasLargeText && styles.sideBySide]}>
         <IconTile icon={icon} tone={tone} />
         <AppText weight="semiBold" style={styles.message}>
           {text1}
@@ -38,12 +41,7 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   // The toast covers the header, whose buttons must stay usable.
   container: { width: '100%', paddingHorizontal: SCREEN_PADDING, pointerEvents: 'none' },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: 10,
-    boxShadow: SHADOWS.toast,
-  },
-  message: { flex: 1 },
+  card: { gap: 6, padding: 10, boxShadow: SHADOWS.toast },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  message: { flexShrink: 1 },
 });

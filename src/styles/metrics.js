@@ -7,4 +7,5 @@ export const RAISED_TAB_CLEARANCE = 24;
 export const DISABLED_OPACITY = 0.45;
 export const ANIMATION_DURATION_MS = 220;
 
-export const RADII = { tile: 12, input: 12, card: 14, button: 14, sheet: 24, pill: 999 };
+// `chip` draws a pill around one line of text, and stays clear of a label that wraps.
+export const RADII = { tile: 12, input: 12, card: 14, button: 14, chip: 22, sheet: 24, pill: 999 };

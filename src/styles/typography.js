@@ -39,3 +39,6 @@ export const TEXT_VARIANTS = {
 
 /** The largest font scale of text in bars, badges and tiles, whose size is fixed. */
 export const FIXED_LAYOUT_MAX_FONT_SCALE = 1.3;
+
+/** Large variants grow less than body text, as the systems' own do, so that a word fits its line. */
+export const MAX_FONT_SCALES = { amount: 1.5, display: 1.5, title: 1.5 };

@@ -32,6 +32,7 @@ export function DocumentStatusBanner({ document }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      tabIndex={0}
       style={styles.banner}
       contentContainerStyle={[styles.content, !isCompact && styles.sideBySide]}
     >
@@ -47,8 +48,9 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     banner: {
       flexGrow: 0,
+      flexShrink: 0,
       // A long rejection note scrolls instead of pushing the pages off the screen.
-      maxHeight: '25%',
+      maxHeight: '30%',
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
       backgroundColor: colors.surface,

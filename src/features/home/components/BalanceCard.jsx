@@ -4,7 +4,7 @@ import { Amount } from '../../../components/Amount';
 import { AppText } from '../../../components/AppText';
 import { AsOfTag } from '../../../components/AsOfTag';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/InlineIcon';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { PayButton } from '../../payments/components/PayButton';
 import { BalanceStatusChip } from './BalanceStatusChip';
@@ -37,7 +37,7 @@ export function BalanceCard({ homeQuery }) {
       </View>
       <Amount testID="balance" variant="amount" cents={Math.abs(home.balanceCents)} />
       <View style={styles.schedule}>
-        <Icon name="calendar-blank-outline" size={19} />
+        <InlineIcon name="calendar-blank-outline" size={19} />
         <AppText color="secondaryText" style={styles.scheduleText}>
           {scheduleText}
         </AppText>

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
 import { RADII, SCREEN_PADDING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
-import { TEXT_VARIANTS } from '../../../styles/typography';
+import { FIXED_LAYOUT_MAX_FONT_SCALE, TEXT_VARIANTS } from '../../../styles/typography';
 import { MAX_CHARACTER_COUNT, useComposer } from '../hooks/useComposer';
 import { AttachButton } from './AttachButton';
 import { CharacterCounter } from './CharacterCounter';
@@ -24,7 +24,13 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
   return (
     <View style={[styles.composer, { paddingBottom: bottomInset }]}>
       {notice && (
-        <AppText variant="caption" color="secondaryText" align="center" style={styles.notice}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          align="center"
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+          style={styles.notice}
+        >
           {notice}
         </AppText>
       )}

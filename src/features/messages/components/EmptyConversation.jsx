@@ -9,7 +9,7 @@ export function EmptyConversation({ query }) {
   const { landlord } = useAccount();
 
   return (
-    <CenteredContent>
+    <CenteredContent tabIndex={0}>
       <StateMessage
         icon="message-text-outline"
         title={t('empty.title')}

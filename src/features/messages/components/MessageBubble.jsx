@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { joinDetails } from '../../../utils/text';
 import { ATTACHMENTS_WIDTH, MessageAttachments } from './MessageAttachments';
 
@@ -20,6 +21,7 @@ export function MessageBubble({ message, isRead, isContinuation }) {
   const { t } = useTranslation('messages');
   const styles = useStyles(createStyles);
   const { formatTime } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const senderKind = getSenderKind(message, useAccount().id);
   const isOwn = senderKind === 'own';
   const hasFailed = message.pendingStatus === 'failed';
@@ -35,6 +37,7 @@ export function MessageBubble({ message, isRead, isContinuation }) {
       style={[
         styles.bubble,
         styles[senderKind],
+        hasLargeText && styles.wide,
         hasFailed && styles.failed,
         hasAttachments && styles.withAttachments,
       ]}
@@ -72,6 +75,7 @@ export function MessageBubble({ message, isRead, isContinuation }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     bubble: { maxWidth: '82%', borderRadius: BUBBLE_RADIUS },
+    wide: { maxWidth: '94%' },
     own: {
       alignSelf: 'flex-end',
       borderBottomRightRadius: SQUARE_CORNER_RADIUS,

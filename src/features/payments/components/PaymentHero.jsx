@@ -30,7 +30,7 @@ export function PaymentHero({ payment }) {
   return (
     <View style={styles.hero}>
       <IconTile isLarge {...PAYMENT_STATUS_STYLES[getDisplayStatus(payment)]} />
-      <View accessible>
+      <View accessible style={styles.text}>
         <Amount variant="amount" align="center" cents={payment.amountCents} />
         {outcomeLines.map((line) => (
           <AppText key={line} color="secondaryText" align="center">
@@ -44,4 +44,5 @@ export function PaymentHero({ payment }) {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: 12, paddingTop: 22, paddingBottom: 10 },
+  text: { alignSelf: 'stretch' },
 });

@@ -5,6 +5,7 @@ import { Card } from '../../../../components/Card';
 import { PhotoGrid } from '../../../../components/PhotoGrid';
 import { StatusChip } from '../../../../components/StatusChip';
 import { useAccount } from '../../../../contexts/AccountContext';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { IncidentStatusChip } from '../IncidentStatusChip';
 import { StatusProgress } from './StatusProgress';
 import { VisitDetails } from './VisitDetails';
@@ -15,7 +16,8 @@ export function ReportCard({ incident }) {
   const { t } = useTranslation('incidents');
   const { photos, reporterName } = incident;
   const isByCoTenant = incident.userId !== useAccount().id && reporterName !== null;
-  const isPhotoBesideText = photos.length === 1;
+  const hasLargeText = useHasLargeText();
+  const isPhotoBesideText = photos.length === 1 && !hasLargeText;
 
   return (
     <Card style={styles.card}>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
-import { Icon } from '../../../../components/Icon';
+import { InlineIcon } from '../../../../components/InlineIcon';
 
 function DetailLine({ icon, text }) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={18} />
+      <InlineIcon name={icon} size={18} />
       <AppText variant="caption" color="secondaryText" style={styles.text}>
         {text}
       </AppText>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { PermissionSheet } from '../../../../components/attachments/PermissionSheet';
 import { PhotosField } from '../../../../components/attachments/PhotosField';
 import { Button } from '../../../../components/Button';
@@ -18,13 +18,14 @@ export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendu
   const { text, setText, photos, isSending, sendAddendum } = useAddendumForm(id);
   const [isErrorShown, setIsErrorShown] = useState(false);
   const scrollViewRef = useRef(null);
+  const [textOffset, setTextOffset] = useState(0);
   const textError = findAddendumTextError(text);
   const textErrorMessage = textError && t(`addendum.errors.${textError}`, ADDENDUM_LIMITS);
 
   function handleSubmit() {
     setIsErrorShown(textError !== null);
     if (textError) {
-      scrollViewRef.current.scrollTo({ y: 0 });
+      scrollViewRef.current.scrollTo({ y: textOffset });
       return;
     }
     // The photos, at the end, show the progress of their uploads.
@@ -59,16 +60,18 @@ export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendu
             isAlert
           />
         )}
-        <TextField
-          label={t('addendum.text')}
-          placeholder={t('addendum.textPlaceholder')}
-          value={text}
-          onChangeText={setText}
-          error={isErrorShown ? textErrorMessage : null}
-          characterLimit={ADDENDUM_LIMITS.maxTextLength}
-          readOnly={isSending}
-          multiline
-        />
+        <View onLayout={(event) => setTextOffset(event.nativeEvent.layout.y)}>
+          <TextField
+            label={t('addendum.text')}
+            placeholder={t('addendum.textPlaceholder')}
+            value={text}
+            onChangeText={setText}
+            error={isErrorShown ? textErrorMessage : null}
+            characterLimit={ADDENDUM_LIMITS.maxTextLength}
+            readOnly={isSending}
+            multiline
+          />
+        </View>
         <PhotosField photos={photos} disabled={isSending || !canAddAddendum} />
       </FormLayout>
       <PermissionSheet {...photos.permissionSheetProps} />
