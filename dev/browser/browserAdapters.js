@@ -4,6 +4,7 @@ import { fileTransfer } from './fileTransfer';
 import { mediaPicker } from './mediaPicker';
 import { openCalendarForm } from './openCalendarForm';
 import { PdfFrame } from './PdfFrame';
+import { enableTextScaling } from './textScaling';
 
 const networkMonitor = {
   subscribe(listener) {
@@ -32,6 +33,7 @@ async function loadCanvasKit() {
 /** Without `apiUrl`, as in the exported preview, the API is the server that serves the page. */
 export async function loadBrowserAdapters({ apiUrl = window.location.origin }) {
   await loadCanvasKit();
+  enableTextScaling();
   // A multiline TextInput grows with its text on a phone, and a textarea does not by default.
   document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
 

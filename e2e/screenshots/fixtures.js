@@ -4,7 +4,9 @@ import { createClient } from '../../test/server/backOffice';
 import { startServer } from '../../test/server/startServer';
 import { test as appTest, expect } from '../support/fixtures';
 import { applyExtremeData } from './extremeData';
+import { captureScrolledContent } from './scrolledContent';
 
+const DEFAULT_BROWSER_FONT_SIZE = 16;
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 async function waitUntilStable(page) {
@@ -48,6 +50,16 @@ export async function getSeededUser(landlordName, loginName) {
 
 export const test = appTest.extend({
   hasExtremeData: [false, { option: true }],
+  fontScale: [1, { option: true }],
+
+  /** The preview derives its font scale from the browser's font size. */
+  async page({ page, fontScale }, provide) {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Page.setFontSizes', {
+      fontSizes: { standard: DEFAULT_BROWSER_FONT_SIZE * fontScale },
+    });
+    await provide(page);
+  },
 
   seededServer: [
     async ({ hasExtremeData }, provide) => {
@@ -62,12 +74,14 @@ export const test = appTest.extend({
   ],
 
   /** `captureScreen(name, locator)` waits for `locator`, saves a screenshot and runs axe-core. */
-  async captureScreen({ page }, provide, { project }) {
+  async captureScreen({ page, fontScale }, provide, { project }) {
     await provide(async (name, locator) => {
       await expect(locator.first()).toBeVisible();
       await waitUntilStable(page);
-      await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
+      const pathPrefix = `screenshots/${project.name}/${name}`;
+      await page.screenshot({ path: `${pathPrefix}.png` });
       expect.soft(await listSeriousViolations(page), name).toEqual([]);
+      if (fontScale > 1) await captureScrolledContent(page, pathPrefix);
     });
   },
 

@@ -23,5 +23,9 @@ export default defineConfig({
       name: 'dark-en-320-extreme',
       use: { colorScheme: 'dark', viewport: NARROW_VIEWPORT, hasExtremeData: true },
     },
+    {
+      name: 'light-fr-320-extreme-text-200',
+      use: { locale: 'fr-FR', viewport: NARROW_VIEWPORT, hasExtremeData: true, fontScale: 2 },
+    },
   ],
 });
