@@ -1,6 +1,12 @@
 import { LOGINS } from '../../server/dev/seed/logins';
-import { getLandlordDate, inviteTenant } from '../../test/server/backOffice';
-import { createPdfFile, requestDocument, sendDocument } from '../../test/server/documents';
+import { createTenant, getLandlordDate, inviteTenant } from '../../test/server/backOffice';
+import {
+  createPdfFile,
+  requestDocument,
+  sendDocument,
+  signRecord,
+  submitDocument,
+} from '../../test/server/documents';
 import { drawSignature } from '../support/documents';
 import { openFilePicker, pickFiles } from '../support/pickFiles';
 import { getSeededUser, test } from './fixtures';
@@ -40,6 +46,50 @@ test('signing', async ({ app, page, captureScreen, captureQueryStates }) => {
   await captureScreen('document-offline', app.getText(t('common.asOfTime')));
 });
 
+test('a document that cannot be signed', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const { admin } = await getSeededUser('tilleul', 'camille');
+  const tenant = await createTenant({ admin });
+  const document = await sendDocument(tenant);
+  await page.route('**/files/*/url', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(tenant.email);
+  await app.pressTab(t('common.tabs.Documents'));
+  await app.pressButton(/^Parking amendment/);
+  await captureScreen('document-error', app.getText(t('common.states.failed.title')));
+
+  await app.pressButton(t('documents.action.sign'));
+  await page.getByRole('checkbox').waitFor();
+  await captureScreen('sign-preview-error', app.getText(t('common.states.failed.title')));
+
+  await signRecord(tenant, `/documents/${document.id}`);
+  await captureScreen('sign-nothing', app.getText(t('documents.sign.nothingToSign')));
+});
+
+test('a request that is closed or withdrawn', async ({ app, captureScreen }) => {
+  const { t } = app;
+  const { admin } = await getSeededUser('tilleul', 'camille');
+  const tenant = await createTenant({ admin });
+  const submittedDocument = await requestDocument(tenant, { title: 'Home insurance' });
+  const withdrawnDocument = await requestDocument(tenant, { title: 'Tax notice' });
+  await submitDocument(tenant, submittedDocument.id);
+  await app.signIn(tenant.email);
+  await app.pressTab(t('common.tabs.Documents'));
+  await app.pressButton(/^Home insurance/);
+  await app.pressButton(t('documents.action.replace'));
+  await captureScreen('submit-replacement', app.getText(t('documents.submit.replaces')));
+
+  await admin.post(`/admin/documents/${submittedDocument.id}/acceptance`);
+  await captureScreen('submit-nothing', app.getText(t('documents.submit.nothingToSend')));
+
+  await app.pressButton(t('common.done'));
+  await captureScreen('document-accepted', app.getText(t('documents.banner.accepted')));
+
+  await app.goBack();
+  await app.pressButton(/^Tax notice/);
+  await admin.delete(`/admin/documents/${withdrawnDocument.id}`);
+  await captureScreen('document-withdrawn', app.getText(t('common.states.notAvailable.title')));
+});
+
 test('sending a requested document', async ({ app, page, captureScreen }) => {
   const { t } = app;
   const { admin, userId } = await getSeededUser('tilleul', 'camille');
@@ -71,6 +121,10 @@ test('sending a requested document', async ({ app, page, captureScreen }) => {
 
   await app.pressButton(t('documents.submit.preview'));
   await captureScreen('submit-preview', page.getByRole('dialog'));
+  await app.pressButton(t('documents.submit.closePreview'));
+
+  await app.getControl('button', t('documents.submit.preview')).last().click();
+  await captureScreen('submit-preview-error', app.getText(t('documents.submit.noPreview')));
   await app.pressButton(t('documents.submit.closePreview'));
 
   const heldRoutes = [];

@@ -3,6 +3,8 @@ import { createPhotoFile } from '../../test/app/sampleFiles';
 import { createTenant } from '../../test/server/backOffice';
 import { createPdfFile } from '../../test/server/documents';
 import { reportIncident } from '../../test/server/incidents';
+import { sendNumberedMessages } from '../../test/server/messages';
+import { expect } from '../support/fixtures';
 import { pickFiles } from '../support/pickFiles';
 import { getSeededUser, test } from './fixtures';
 
@@ -19,6 +21,7 @@ test('the conversation', async ({ app, page, captureScreen, captureQueryStates }
   await captureScreen('messages', app.getText(/^No need/));
 
   await app.pressButton(t('uploads.addPhotoOrFile'));
+  await captureScreen('messages-attach', app.getText(t('uploads.sources.files')));
   await pickFiles(page, () => app.pressButton(t('uploads.sources.files')), [
     createPhotoFile(),
     createPhotoFile(),
@@ -43,6 +46,24 @@ test('the conversation', async ({ app, page, captureScreen, captureQueryStates }
   await page.context().setOffline(true);
   await composer.fill('Thank you. '.repeat(365));
   await captureScreen('messages-offline-too-long', app.getText(t('messages.composer.tooLong')));
+});
+
+test('older messages that do not load', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const tenant = await getSeededUser('tilleul', 'camille');
+  const retryButton = app.getControl('button', t('messages.loadOlder'));
+  await sendNumberedMessages(tenant, 50);
+  await page.route('**/messages?cursor=*', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(tenant.email);
+  await app.pressTab(t('common.tabs.Messages'));
+
+  await expect(async () => {
+    await page.getByTestId('message-list').evaluate((list) => {
+      list.scrollTop = list.scrollHeight;
+    });
+    await expect(retryButton).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+  await captureScreen('messages-older-error', retryButton);
 });
 
 test('incident threads', async ({ app, captureScreen, captureQueryStates }) => {

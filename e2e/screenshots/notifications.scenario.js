@@ -28,4 +28,8 @@ test('a first launch', async ({ app, page, captureScreen }) => {
   await app.pressButton(t('common.notNow'));
   await app.pressButton(t('common.notifications'));
   await captureScreen('notifications-empty', app.getText(t('notifications.empty.title')));
+
+  await app.goBack();
+  await app.pressButton(t('common.tabs.Settings'));
+  await captureScreen('settings-push-off', app.getText(t('notifications.permissionOff')));
 });

@@ -1,5 +1,5 @@
 import { LOGINS } from '../../server/dev/seed/logins';
-import { createSession, inviteTenant } from '../../test/server/backOffice';
+import { createSession, inviteTenant, recordPayment } from '../../test/server/backOffice';
 import { getSeededUser, test } from './fixtures';
 
 function getCheckoutButton(page, name) {
@@ -36,6 +36,12 @@ test('paying', async ({ app, page, captureScreen, captureQueryStates }) => {
     openScreen: () => app.pressButton(t('payments.receipt.view')),
   });
   await captureScreen('receipt', app.getText(t('files.pagePosition')));
+
+  await app.goBack();
+  await app.goBack();
+  await app.pressTab(t('payments.history.title'));
+  await app.getText(t('payments.status.failed')).first().click();
+  await captureScreen('payment-failed', app.getText(t('payments.failureReason.declined')));
 });
 
 test('statement and history', async ({ app, page, captureScreen, captureQueryStates }) => {
@@ -68,6 +74,33 @@ test('statement and history', async ({ app, page, captureScreen, captureQuerySta
   await getCheckoutButton(page, 'Leave pending').click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen('pay-pending', app.getText(t('payments.result.pending.title')));
+
+  await app.pressButton(t('common.done'));
+  await app.getText(t('payments.status.pending')).click();
+  await captureScreen('payment-pending', app.getText(t('payments.detail.method')));
+});
+
+test('a payment that cannot start', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const { admin } = await getSeededUser('tilleul', 'camille');
+  const tenant = await inviteTenant({ admin, balanceCents: 75_000 });
+  await page.route('**/payments?*', (route) =>
+    route.fulfill({ status: 503, json: { code: 'payment_provider_unavailable' } }),
+  );
+  await app.signIn(tenant.email);
+  await app.pressButton(t('payments.pay.withAmount'));
+  await app.pressButton(t('payments.pay.confirm'));
+  await captureScreen('pay-provider-error', page.getByRole('alert'));
+
+  await admin.patch('/admin/landlord', { onlinePaymentEnabled: false });
+  await captureScreen('pay-unavailable', app.getText(t('payments.result.unavailable.title')));
+
+  await admin.patch('/admin/landlord', { onlinePaymentEnabled: true });
+  await recordPayment(tenant, { amountCents: 80_000 });
+  await captureScreen('pay-nothing-due', app.getText(t('payments.result.nothingDue.title')));
+
+  await app.pressButton(t('common.done'));
+  await captureScreen('home-credit', app.getText(t('payments.credit')));
 });
 
 test('a new lease', async ({ app, page, captureScreen }) => {
@@ -79,4 +112,7 @@ test('a new lease', async ({ app, page, captureScreen }) => {
 
   await app.pressTab(t('common.tabs.Payments'));
   await captureScreen('statement-empty', app.getText(t('payments.statement.empty.title')));
+
+  await app.pressTab(t('payments.history.title'));
+  await captureScreen('history-empty', app.getText(t('payments.history.empty.title')));
 });
