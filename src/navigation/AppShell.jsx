@@ -9,7 +9,7 @@ import { ToastHost } from '../components/ToastHost';
 import { AccountProvider } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
-import { consumeInitialUrl, LINKING_CONFIG } from './linking';
+import { useLinkingOptions } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 function buildNavigationTheme({ isDark, colors }) {
@@ -17,8 +17,19 @@ function buildNavigationTheme({ isDark, colors }) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
+function Navigation() {
+  const theme = useTheme();
+  const linking = useLinkingOptions();
+
+  return (
+    <NavigationContainer theme={buildNavigationTheme(theme)} linking={linking}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
+
 export function AppShell() {
-  const { linkPrefixes, queryClient } = useServices();
+  const { queryClient } = useServices();
   const theme = useTheme();
   const isRestoringCache = useIsRestoring();
 
@@ -32,19 +43,9 @@ export function AppShell() {
       <StatusBar style={theme.colors.onHeader === theme.colors.white ? 'light' : 'dark'} />
       {/* Cached data could crash the same screen again, so recovery refetches it. */}
       <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => queryClient.clear()}>
-        <NavigationContainer
-          theme={buildNavigationTheme(theme)}
-          linking={{
-            enabled: linkPrefixes.length > 0,
-            prefixes: linkPrefixes,
-            config: LINKING_CONFIG,
-            getInitialURL: consumeInitialUrl,
-          }}
-        >
-          <AccountProvider>
-            <RootNavigator />
-          </AccountProvider>
-        </NavigationContainer>
+        <AccountProvider>
+          <Navigation />
+        </AccountProvider>
       </ErrorBoundary>
       <ToastHost />
     </>
