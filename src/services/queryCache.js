@@ -24,10 +24,22 @@ export function createQueryClient() {
   });
 }
 
-async function refetchMatchingQueries(queryClient, predicate) {
+/** A concurrent event replaces the fetches in flight, so this also waits for their replacements. */
+async function waitForFetches(queryClient, predicate) {
+  const queries = queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' });
+  const fetches = queries.map((query) => query.promise).filter(Boolean);
+  if (fetches.length === 0) return;
+
+  await Promise.allSettled(fetches);
+  await waitForFetches(queryClient, predicate);
+}
+
+function refetchMatchingQueries(queryClient, predicate) {
   // A first fetch in flight may predate the change, and invalidation alone would not restart it.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
+  // Both calls share one tick, so that an earlier caller never finds a cancelled query idle.
+  queryClient.cancelQueries({ predicate });
+  queryClient.invalidateQueries({ predicate });
+  return waitForFetches(queryClient, predicate);
 }
 
 /** Refetches what `eventType` changes. Mutations call it too, since the socket can be down. */
@@ -61,6 +73,11 @@ export function seedFromCachedLists(queryClient, reference) {
     initialDataUpdatedAt: () => findCachedListItem(queryClient, reference)?.updatedAt,
     refetchOnMount: 'always',
   };
+}
+
+/** Query options for a list that a screen does not show, but whose items its rows open. */
+export function buildPreloadOptions(isEnabled) {
+  return { enabled: isEnabled, notifyOnChangeProps: [] };
 }
 
 /** Cached data outlives a failed refetch. It is undefined once the server has withdrawn access. */

@@ -1,0 +1,58 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { queryKeys } from '../../config/queryKeys';
+import { createQueryClient, refetchAfterEvent } from '../queryCache';
+
+const QUERY_KEY = queryKeys.incident('incident-1');
+
+/** Observes a query whose fetches stay pending until the test settles them through `fetches`. */
+function observeQuery(options) {
+  const queryClient = createQueryClient();
+  const fetches = [];
+  const queryFn = () => new Promise((resolve, reject) => fetches.push({ resolve, reject }));
+  new QueryObserver(queryClient, { queryKey: QUERY_KEY, queryFn, ...options }).subscribe(jest.fn());
+
+  async function refetchAndRead() {
+    await refetchAfterEvent(queryClient, 'incident.updated');
+    return queryClient.getQueryData(QUERY_KEY);
+  }
+
+  return { fetches, refetchAndRead };
+}
+
+describe('refetchAfterEvent', () => {
+  it('waits for the fetch of a concurrent event that replaces its own', async () => {
+    const { fetches, refetchAndRead } = observeQuery({ initialData: 'outdated' });
+    const result = refetchAndRead();
+    await waitFor(() => expect(fetches).toHaveLength(1));
+
+    refetchAndRead();
+    await waitFor(() => expect(fetches).toHaveLength(2));
+    refetchAndRead();
+    await waitFor(() => expect(fetches).toHaveLength(3));
+    fetches[2].resolve('current');
+
+    expect(await result).toBe('current');
+  });
+
+  it('discards a first fetch that began before the event', async () => {
+    const { fetches, refetchAndRead } = observeQuery();
+
+    const result = refetchAndRead();
+    await waitFor(() => expect(fetches).toHaveLength(2));
+    fetches[0].resolve('outdated');
+    fetches[1].resolve('current');
+
+    expect(await result).toBe('current');
+  });
+
+  it('resolves with the cached data in place when the refetch fails', async () => {
+    const { fetches, refetchAndRead } = observeQuery({ initialData: 'outdated' });
+
+    const result = refetchAndRead();
+    await waitFor(() => expect(fetches).toHaveLength(1));
+    fetches[0].reject(new Error('offline'));
+
+    expect(await result).toBe('outdated');
+  });
+});
