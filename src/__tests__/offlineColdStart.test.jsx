@@ -8,7 +8,12 @@ import {
   waitForCachedText,
 } from '../../test/app/renderApp';
 import { createApplicant, createTenant, recordPayment } from '../../test/server/backOffice';
-import { createApplication, publishInspection, sendDocument } from '../../test/server/documents';
+import {
+  createApplication,
+  publishInspection,
+  sendDocument,
+  signRecord,
+} from '../../test/server/documents';
 import { reportIncident } from '../../test/server/incidents';
 import { sendLandlordMessage } from '../../test/server/messages';
 import { postAnnouncement } from '../../test/server/residence';
@@ -16,6 +21,11 @@ import { postAnnouncement } from '../../test/server/residence';
 const createPayment = (tenant) => recordPayment(tenant, { amountCents: 20000 });
 const createAnnouncement = (tenant) => postAnnouncement(tenant, { title: 'Water cut' });
 const createMessage = (tenant) => sendLandlordMessage(tenant, 'The plumber comes at nine');
+
+async function publishSignedInspection(tenant) {
+  const { id } = await publishInspection(tenant);
+  await signRecord(tenant, `/inspections/${id}`);
+}
 
 // `queryKey` is the start of the screen's query key, and `expectedText` comes from its data.
 const READ_SCREENS = [
@@ -111,6 +121,55 @@ const READ_SCREENS = [
   },
 ];
 
+// `cachedText` is in the response that holds the record, and in no summary of it.
+const UNOPENED_DETAIL_SCREENS = [
+  {
+    name: 'an inspection of Documents',
+    createRecord: publishSignedInspection,
+    tabs: [/^Documents/],
+    button: 'Move-in inspection',
+    cachedText: 'Limescale on the tap.',
+    expectedText: 'Limescale on the tap.',
+  },
+  {
+    name: 'an inspection of Home',
+    createRecord: publishInspection,
+    button: 'Move-in inspection',
+    cachedText: 'Limescale on the tap.',
+    expectedText: 'Limescale on the tap.',
+  },
+  {
+    name: 'a document of Home',
+    createRecord: sendDocument,
+    button: 'Parking amendment',
+    cachedText: '"fileHash"',
+    expectedText: 'Continue to sign',
+  },
+  {
+    name: 'an incident of Home',
+    createRecord: reportIncident,
+    button: /Leak under the sink/,
+    cachedText: '"canReply"',
+    expectedText: 'In progress',
+  },
+  {
+    name: 'a payment of the statement',
+    createRecord: createPayment,
+    tabs: ['Payments'],
+    button: /^Cash payment/,
+    cachedText: '"periodLabel"',
+    expectedText: 'View receipt',
+  },
+  {
+    name: 'a piece of the application',
+    createUser: createApplicant,
+    createRecord: createApplication,
+    button: /Tax notice/,
+    cachedText: '"fileHash"',
+    expectedText: 'Send to landlord',
+  },
+];
+
 async function navigateToScreen({ tabs = [], button }) {
   for (const tab of tabs) await pressTab(tab);
   if (button) await pressButton(button);
@@ -135,3 +194,18 @@ it.each(READ_SCREENS)(
     expect(await screen.findByText(/^As of \d\d:\d\d$/)).toBeOnTheScreen();
   },
 );
+
+it.each(UNOPENED_DETAIL_SCREENS)('opens $name offline for the first time', async (detailScreen) => {
+  const { createUser = createTenant, createRecord, tabs, cachedText, expectedText } = detailScreen;
+  const user = await createUser();
+  await createRecord(user);
+  const phone = await openApp(user);
+  await navigateToScreen({ tabs });
+  await waitForCachedText(phone, cachedText);
+
+  network.setConnected(false);
+  restartApp(phone);
+  await navigateToScreen(detailScreen);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ export const queryKeys = {
   messages: (threadId) => ['messages', threadId],
   documents: (leaseId) => ['documents', 'list', leaseId],
   document: (documentId) => ['documents', 'detail', documentId],
+  inspections: (leaseId) => ['inspections', 'list', leaseId],
   inspection: (inspectionId) => ['inspections', 'detail', inspectionId],
   application: () => ['application'],
   residence: (leaseId) => ['residence', 'overview', leaseId],

@@ -2,6 +2,10 @@
 
 export function createInspectionsApi(httpClient) {
   return {
+    /** @returns {Promise<{ items: Inspection[], nextCursor: string | null }>} */
+    listInspections: ({ leaseId, cursor }) =>
+      httpClient.get('/inspections', { params: { leaseId, cursor } }),
+
     /** @returns {Promise<Inspection>} */
     getInspection: (inspectionId) => httpClient.get(`/inspections/${inspectionId}`),
 

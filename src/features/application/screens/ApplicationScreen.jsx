@@ -7,6 +7,8 @@ import { QueryContent } from '../../../components/QueryContent';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StateMessage } from '../../../components/StateMessage';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { buildPreloadOptions } from '../../../services/queryCache';
+import { useDocumentsQuery } from '../../documents/hooks/documentQueries';
 import { useNotificationsAction } from '../../notifications/hooks/useNotificationsAction';
 import { ApplicationCard } from '../components/ApplicationCard';
 import { ApplicationSkeleton } from '../components/ApplicationSkeleton';
@@ -20,6 +22,7 @@ export function ApplicationScreen() {
   const applicationQuery = useApplicationQuery();
   const refreshControl = useRefreshControl(applicationQuery);
   const notificationsAction = useNotificationsAction();
+  useDocumentsQuery(buildPreloadOptions(Boolean(applicationQuery.data)));
 
   function renderContent(application) {
     if (!application) {

@@ -5,12 +5,13 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { seedFromCachedLists } from '../../../services/queryCache';
 
-export function useDocumentsQuery() {
+export function useDocumentsQuery(options) {
   const { documentsApi } = useServices();
-  const { id: leaseId } = useLease();
+  const leaseId = useLease()?.id ?? null;
   return usePagedQuery({
     queryKey: queryKeys.documents(leaseId),
     fetchPage: (cursor) => documentsApi.listDocuments({ leaseId, cursor }),
+    ...options,
   });
 }
 

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { GroupedList } from '../../../components/GroupedList';
 import { Screen } from '../../../components/Screen';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { usePreloadedInspections } from '../../inspections/hooks/inspectionQueries';
 import { DocumentRow } from '../components/DocumentRow';
 import { getGroupName, sortByGroup } from '../documentGroups';
 import { useDocumentsQuery } from '../hooks/documentQueries';
@@ -11,6 +12,7 @@ export function DocumentsScreen({ navigation }) {
   const { t } = useTranslation('documents');
   const documentsQuery = useDocumentsQuery();
   const refreshControl = useRefreshControl(documentsQuery);
+  usePreloadedInspections(documentsQuery.data?.items);
 
   const emptyState = {
     icon: 'folder-open-outline',

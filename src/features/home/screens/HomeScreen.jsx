@@ -13,12 +13,14 @@ import { BuildingSection } from '../components/BuildingSection';
 import { HomeSkeleton } from '../components/HomeSkeleton';
 import { IncidentsSection } from '../components/IncidentsSection';
 import { TodoSection } from '../components/TodoSection';
+import { usePreloadedRecords } from '../hooks/usePreloadedRecords';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const lease = useLease();
   const homeQuery = useHomeQuery();
   const refreshControl = useRefreshControl(homeQuery, useAccountQuery());
+  usePreloadedRecords(homeQuery.data);
 
   const actions = [
     useNotificationsAction(),

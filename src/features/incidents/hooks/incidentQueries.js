@@ -6,7 +6,7 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { seedFromCachedLists } from '../../../services/queryCache';
 
 /** One list of the open incidents, then the resolved ones. Its cursor is `{ status, cursor }`. */
-export function useIncidentsQuery() {
+export function useIncidentsQuery(options) {
   const { incidentsApi } = useServices();
   const { id: leaseId } = useLease();
 
@@ -22,6 +22,7 @@ export function useIncidentsQuery() {
   return usePagedQuery({
     queryKey: queryKeys.incidents(leaseId),
     fetchPage: (cursor) => fetchPage(cursor ?? { status: 'open' }),
+    ...options,
   });
 }
 
