@@ -1,42 +1,89 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useIdempotencyKey } from './useIdempotencyKey';
+import { ApiError } from '../services/apiError';
+import { useDraftRequest } from './useDraftRequest';
+
+const KEY_REUSED_CODE = 'idempotency_key_reused';
+
+/** Resolves to the record, or to null when the server has stored another body under the key. */
+async function sendUnlessKeyIsUsed(sendRequest, request) {
+  try {
+    return await sendRequest(request);
+  } catch (error) {
+    if (error.code === KEY_REUSED_CODE) return null;
+    throw error;
+  }
+}
+
+/** Under a used key, a request creates nothing, and only the stored body returns its record. */
+async function findStoredRequest(sendRequest, { key, earlierBodyJsons = [] }) {
+  for (const bodyJson of earlierBodyJsons) {
+    const body = JSON.parse(bodyJson);
+    const record = await sendUnlessKeyIsUsed(sendRequest, { body, idempotencyKey: key });
+    if (record) return { body, record };
+  }
+  throw new ApiError({ code: KEY_REUSED_CODE, status: 409 });
+}
 
 /**
  * Uploads a draft's files, sends the draft, and deletes the files from the phone after a success.
+ *
+ * A failed request may have been stored, so an edit is sent under the same Idempotency-Key. When
+ * the server does hold an earlier body, `sendEdit(request, { body, record })` delivers what differs
+ * from it. Without `sendEdit`, the send fails with "idempotency_key_reused".
+ *
  * @param {object} options
  * @param {object} options.files The result of `useAttachments`.
  * @param {(fileKeys: string[]) => object} options.buildBody
- * @param {(request: { body: object, idempotencyKey: string }) => Promise<void>} options.sendRequest
+ * @param {(body: object, previousBody: object) => boolean} [options.isEdit] False for a new record.
+ * @param {(request: { body: object, idempotencyKey: string }) => Promise<object>} options.sendRequest
+ * @param {Function} [options.sendEdit]
+ * @param {(outcome: string) => unknown} options.onSuccess Gets "sent" or the result of `sendEdit`.
  */
 export function useSendDraftMutation({
   draftName,
   files,
   buildBody,
+  isEdit = () => true,
   sendRequest,
+  sendEdit,
   onSuccess,
   onError,
 }) {
-  const { getIdempotencyKey, clearIdempotencyKey } = useIdempotencyKey(draftName);
+  const { hasRequest, saveRequest, clearRequest } = useDraftRequest(draftName);
   const mutationKey = [draftName];
+
+  async function sendBody(body) {
+    const request = saveRequest(body, isEdit);
+    try {
+      await sendRequest({ body, idempotencyKey: request.key });
+      return 'sent';
+    } catch (error) {
+      if (error.code !== KEY_REUSED_CODE || !sendEdit) throw error;
+      const storedRequest = await findStoredRequest(sendRequest, request);
+      return sendEdit({ body, idempotencyKey: request.editKey }, storedRequest);
+    }
+  }
 
   const { mutate } = useMutation({
     mutationKey,
-    async mutationFn() {
-      const body = buildBody(await files.uploadAll());
-      await sendRequest({ body, idempotencyKey: getIdempotencyKey(body) });
-    },
-    onSuccess() {
+    mutationFn: async () => sendBody(buildBody(await files.uploadAll())),
+    onSuccess(outcome) {
       files.clearAttachments();
-      clearIdempotencyKey();
-      onSuccess();
+      clearRequest();
+      onSuccess(outcome);
     },
     async onError(error) {
       if (error.code === 'file_not_found') files.resetUploads();
+      if (error.code === KEY_REUSED_CODE) clearRequest();
       await onError(error);
     },
   });
   // Counted by key, because the form can be closed and opened again during a send.
   const isSending = useIsMutating({ mutationKey }) > 0;
 
-  return { isSending, sendDraft: (callbacks) => mutate(undefined, callbacks) };
+  return {
+    isSending,
+    hasUnconfirmedRequest: hasRequest,
+    sendDraft: (callbacks) => mutate(undefined, callbacks),
+  };
 }

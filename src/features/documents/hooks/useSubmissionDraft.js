@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAttachments } from '../../../hooks/useAttachments';
-import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
+import { useDraftRequest } from '../../../hooks/useDraftRequest';
 
 export const MAX_PAGE_COUNT = 20;
 
@@ -11,11 +11,11 @@ export const MAX_PAGE_COUNT = 20;
 export function useSubmissionDraft(documentId) {
   const draftName = `submission:${documentId}`;
   const pages = useAttachments({ draftName, maxCount: MAX_PAGE_COUNT, acceptsPdf: true });
-  const { clearIdempotencyKey } = useIdempotencyKey(draftName);
+  const { clearRequest } = useDraftRequest(draftName);
 
   function deleteDraft() {
     pages.clearAttachments();
-    clearIdempotencyKey();
+    clearRequest();
   }
 
   return { draftName, pages, deleteDraft };

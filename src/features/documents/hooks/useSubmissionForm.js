@@ -20,6 +20,8 @@ export function useSubmissionForm(documentId) {
     draftName,
     files: pages,
     buildBody: (fileKeys) => ({ fileKeys }),
+    // A submission replaces the previous one, so changed pages are never a duplicate.
+    isEdit: () => false,
     async sendRequest(request) {
       await documentsApi.submitDocument(documentId, request);
       await refetchAfterEvent(queryClient, 'document.updated');

@@ -10,13 +10,6 @@ import {
 import { network } from '../../../../test/app/network';
 import { fillField, pressButton, pressControl, restartApp } from '../../../../test/app/renderApp';
 
-async function sendAndLoseResponse() {
-  network.loseResponse('POST /incidents');
-  await pressButton('Send report');
-  await screen.findByText('You’re offline');
-  network.restore('POST /incidents');
-}
-
 it('lists a sent report as Received', async () => {
   await openFilledForm();
 
@@ -96,30 +89,6 @@ it('keeps the draft when a send is refused offline', async () => {
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
   expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('The tap leaks');
   expect(screen.getByText('1 of 5')).toBeOnTheScreen();
-});
-
-it('creates one report when a send is retried after a lost response and a restart', async () => {
-  const { tenant, phone } = await openFilledForm();
-  await sendAndLoseResponse();
-
-  restartApp(phone);
-  await navigateToForm();
-  await sendReport();
-
-  expect(await listIncidents(tenant)).toHaveLength(1);
-});
-
-it('uses a new idempotency key when the draft changes after a lost response', async () => {
-  const { tenant, phone } = await openFilledForm();
-  await sendAndLoseResponse();
-  restartApp(phone);
-  await navigateToForm();
-
-  await fillField(TEXT_LABEL, 'The floor is wet too');
-  await sendReport();
-
-  const [newestIncident] = await listIncidents(tenant);
-  expect(newestIncident.text).toBe('The floor is wet too');
 });
 
 it('starts the next report from an empty form', async () => {

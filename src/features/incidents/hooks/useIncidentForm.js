@@ -9,6 +9,7 @@ import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
 import { refetchAfterEvent } from '../../../services/queryCache';
 import { confirmSuccess } from '../../../utils/feedback';
 import { INCIDENT_LIMITS, validateIncident } from '../incidentRules';
+import { buildEditReply, isReportEdit } from '../reportEdit';
 
 const EMPTY_DRAFT = {
   category: 'other',
@@ -22,7 +23,7 @@ const EMPTY_DRAFT = {
 /** The lease's draft report, its validation errors, and the mutation that sends it. */
 export function useIncidentForm() {
   const { t } = useTranslation('incidents');
-  const { incidentsApi, queryClient } = useServices();
+  const { incidentsApi, messagesApi, queryClient } = useServices();
   const { showErrorToast } = useErrorMessages();
   const { id: leaseId } = useLease();
 
@@ -34,13 +35,24 @@ export function useIncidentForm() {
     draftName,
     files: photos,
     buildBody: (photoKeys) => ({ ...draft, text: draft.text.trim(), photoKeys }),
+    isEdit: isReportEdit,
     async sendRequest(request) {
-      await incidentsApi.createIncident(leaseId, request);
+      const incident = await incidentsApi.createIncident(leaseId, request);
       await refetchAfterEvent(queryClient, 'incident.updated');
+      return incident;
     },
-    onSuccess() {
+    async sendEdit({ body, idempotencyKey }, storedRequest) {
+      const reply = buildEditReply({ report: body, storedReport: storedRequest.body }, t);
+      if (!reply) return 'alreadySent';
+
+      const thread = { type: 'incident', id: storedRequest.record.id };
+      await messagesApi.sendMessage({ ...reply, thread, clientId: idempotencyKey });
+      refetchAfterEvent(queryClient, 'message.created');
+      return 'editSent';
+    },
+    onSuccess(outcome) {
       deleteDraft();
-      confirmSuccess(t('form.sent'));
+      confirmSuccess(t(`form.${outcome}`));
     },
     onError(error) {
       // A refused photo has its reason under the field.

@@ -92,3 +92,40 @@ it('keeps the text but stops sending when the period closes', async () => {
   expect(screen.getByRole('button', { name: 'Send addendum' })).toBeDisabled();
   expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('The blind sticks.');
 });
+
+describe('an addendum edited after a lost response', () => {
+  async function sendEditAfterLostResponse() {
+    const { tenant, inspection, phone } = await openForm();
+    const path = `/inspections/${inspection.id}`;
+    network.loseResponse(`POST ${path}/addenda`);
+    await pressButton('Send addendum');
+    await screen.findByText('You’re offline');
+    network.restore(`POST ${path}/addenda`);
+    restartApp(phone);
+    await pressDocumentRow('Move-in inspection');
+    await pressButton('Add an addendum');
+
+    await fillField(TEXT_LABEL, 'The bedroom blind sticks.');
+    await pressButton('Send addendum');
+    await screen.findByText(/^Your first version had already arrived/);
+    return { getInspection: () => tenant.api.get(path) };
+  }
+
+  it('stays in the form, and adds no second addendum', async () => {
+    const { getInspection } = await sendEditAfterLostResponse();
+
+    expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('The bedroom blind sticks.');
+    expect(await getInspection()).toMatchObject({ addenda: [{ text: 'The blind sticks.' }] });
+  });
+
+  it('becomes a second addendum at the next tap', async () => {
+    const { getInspection } = await sendEditAfterLostResponse();
+
+    await pressButton('Send as another addendum');
+
+    await screen.findByText('Addendum sent to your landlord');
+    expect(await getInspection()).toMatchObject({
+      addenda: [{ text: 'The blind sticks.' }, { text: 'The bedroom blind sticks.' }],
+    });
+  });
+});

@@ -36,7 +36,9 @@ export function useAddendumForm(inspectionId) {
     },
     async onError(error) {
       if (isConflictError(error)) await refetchAfterEvent(queryClient, 'document.updated');
-      if (!isFileRefused(error.code)) showErrorToast(error);
+      // An addendum cannot be edited or withdrawn, so the user decides whether to add another.
+      if (error.code === 'idempotency_key_reused') updateDraft({ isFirstVersionStored: true });
+      else if (!isFileRefused(error.code)) showErrorToast(error);
     },
   });
 
@@ -44,6 +46,7 @@ export function useAddendumForm(inspectionId) {
     text: draft.text,
     setText: (text) => updateDraft({ text }),
     photos,
+    isFirstVersionStored: Boolean(draft.isFirstVersionStored),
     isSending,
     sendAddendum: sendDraft,
   };

@@ -26,6 +26,14 @@ async function openWithAttachment(file = createPhotoFile()) {
   return conversation;
 }
 
+async function sendAndLoseResponse(phone, text) {
+  network.loseResponse('POST /messages');
+  await sendMessage(text);
+  await screen.findByTestId('toast');
+  network.restore('POST /messages');
+  await restartOnMessages(phone);
+}
+
 describe('an attachment', () => {
   it('can be sent without text', async () => {
     await openWithAttachment();
@@ -54,15 +62,37 @@ describe('an attachment', () => {
 
   it('is sent once when the first response is lost', async () => {
     const { tenant, phone } = await openWithAttachment();
-    network.loseResponse('POST /messages');
-    await sendMessage('Here it is');
-    await screen.findByTestId('toast');
-    network.restore('POST /messages');
-    await restartOnMessages(phone);
+    await sendAndLoseResponse(phone, 'Here it is');
 
     await pressButton('Send');
 
     await waitFor(() => expect(notificationAsync).toHaveBeenCalled());
+    expect(await listStoredTexts(tenant)).toEqual(['Here it is']);
+  });
+
+  it('is not sent again with a text that changed after a lost response', async () => {
+    const { tenant, phone } = await openWithAttachment();
+    await sendAndLoseResponse(phone, 'Here it is');
+
+    await sendMessage('Here is the meter');
+
+    await waitFor(() => expect(notificationAsync).toHaveBeenCalled());
+    expect(await tenant.api.get('/messages')).toMatchObject({
+      items: [
+        { text: 'Here is the meter', attachmentKeys: [] },
+        { text: 'Here it is', attachmentKeys: [expect.any(String)] },
+      ],
+    });
+  });
+
+  it('does not repeat the text when it is removed after a lost response', async () => {
+    const { tenant, phone } = await openWithAttachment();
+    await sendAndLoseResponse(phone, 'Here it is');
+
+    await pressButton(/^Remove /);
+    await pressButton('Send');
+
+    await screen.findByText('This message had already been sent.');
     expect(await listStoredTexts(tenant)).toEqual(['Here it is']);
   });
 

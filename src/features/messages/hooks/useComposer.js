@@ -1,8 +1,11 @@
+import { difference } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
 import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
+import { showToast } from '../../../utils/feedback';
 import { countCharacters } from '../../../utils/text';
 import { useMessageSender } from './useMessageSender';
 
@@ -15,6 +18,7 @@ const EMPTY_DRAFT = { text: '' };
  * until it is stored, so that a refused file can be removed and a failed upload retried.
  */
 export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, onSent }) {
+  const { t } = useTranslation('messages');
   const draftName = `message:${thread.id}`;
   const isOffline = useIsOffline();
   const { showErrorToast } = useErrorMessages();
@@ -22,12 +26,23 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
   const { draft, updateDraft, deleteDraft } = useDraft(draftName, EMPTY_DRAFT);
   const files = useAttachments({ draftName, maxCount: MAX_ATTACHMENT_COUNT, acceptsPdf });
 
-  const { isSending, sendDraft } = useSendDraftMutation({
+  async function sendEdit({ body, idempotencyKey }, { body: storedBody }) {
+    const text = body.text === storedBody.text ? '' : body.text;
+    const attachmentKeys = difference(body.attachmentKeys, storedBody.attachmentKeys);
+    if (!text && attachmentKeys.length === 0) return 'alreadySent';
+
+    await sendMessage({ text, attachmentKeys, clientId: idempotencyKey });
+    return 'editSent';
+  }
+
+  const { isSending, hasUnconfirmedRequest, sendDraft } = useSendDraftMutation({
     draftName,
     files,
     buildBody: (attachmentKeys) => ({ text: draft.text.trim(), attachmentKeys }),
     sendRequest: ({ body, idempotencyKey }) => sendMessage({ ...body, clientId: idempotencyKey }),
-    onSuccess() {
+    sendEdit,
+    onSuccess(outcome) {
+      if (outcome === 'alreadySent') showToast('info', t('composer.alreadySent'));
       deleteDraft();
       onSent();
     },
@@ -41,7 +56,7 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
   function submitDraft() {
     if (isOffline) {
       showErrorToast({ code: 'offline' });
-    } else if (hasAttachments) {
+    } else if (hasAttachments || hasUnconfirmedRequest) {
       sendDraft();
     } else {
       onSendText(draft.text.trim());

@@ -20,5 +20,6 @@ export function useMessageSender(thread) {
       prependMessage(page, message),
     );
     refetchAfterEvent(queryClient, 'message.created');
+    return message;
   };
 }

@@ -15,7 +15,8 @@ import { useAddendumForm } from '../../hooks/useAddendumForm';
 export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendum }, onSent }) {
   const { t } = useTranslation('inspections');
   const { formatLongDate } = useFormatters();
-  const { text, setText, photos, isSending, sendAddendum } = useAddendumForm(id);
+  const { text, setText, photos, isFirstVersionStored, isSending, sendAddendum } =
+    useAddendumForm(id);
   const [isErrorShown, setIsErrorShown] = useState(false);
   const scrollViewRef = useRef(null);
   const [textOffset, setTextOffset] = useState(0);
@@ -40,7 +41,7 @@ export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendu
         ref={scrollViewRef}
         footer={
           <Button
-            label={t('addendum.send')}
+            label={t(isFirstVersionStored ? 'addendum.sendAnother' : 'addendum.send')}
             isBusy={isSending}
             disabled={!canAddAddendum || photos.isPicking}
             onPress={handleSubmit}
@@ -73,6 +74,9 @@ export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendu
           />
         </View>
         <PhotosField photos={photos} disabled={isSending || !canAddAddendum} />
+        {isFirstVersionStored && (
+          <Notice tone="warning" message={t('addendum.alreadySent')} isAlert />
+        )}
       </FormLayout>
       <PermissionSheet {...photos.permissionSheetProps} />
     </>

@@ -1,0 +1,41 @@
+import { uniq } from 'es-toolkit/array';
+import { randomUUID } from 'expo-crypto';
+import { useDraft } from './useDraft';
+
+const NO_REQUEST = { bodyJson: null, key: null };
+
+/**
+ * What a draft has tried to send since its last success.
+ *
+ * @typedef {object} DraftRequest
+ * @property {string} bodyJson The latest body.
+ * @property {string} key The Idempotency-Key of every body, so the server stores one of them.
+ * @property {string[]} [earlierBodyJsons] The bodies before the latest edit, oldest first.
+ * @property {string} [editKey] An Idempotency-Key of the latest edit alone.
+ */
+
+/** Stores a draft's DraftRequest, across a restart too. Call `clearRequest` after a success. */
+export function useDraftRequest(draftName) {
+  const { draft: request, updateDraft, deleteDraft } = useDraft(`${draftName}:request`, NO_REQUEST);
+  const hasRequest = request.key !== null;
+
+  function buildRequest(body, isEdit) {
+    const bodyJson = JSON.stringify(body);
+    if (bodyJson === request.bodyJson) return request;
+    if (!hasRequest || !isEdit(body, JSON.parse(request.bodyJson))) {
+      return { bodyJson, key: randomUUID(), earlierBodyJsons: [] };
+    }
+
+    const earlierBodyJsons = uniq([...(request.earlierBodyJsons ?? []), request.bodyJson]);
+    return { bodyJson, key: request.key, earlierBodyJsons, editKey: randomUUID() };
+  }
+
+  /** A changed `body` gets a new key unless `isEdit(body, previousBody)` is true. */
+  function saveRequest(body, isEdit) {
+    const newRequest = buildRequest(body, isEdit);
+    updateDraft(newRequest);
+    return newRequest;
+  }
+
+  return { hasRequest, saveRequest, clearRequest: deleteDraft };
+}
