@@ -16,9 +16,15 @@ export function createPageSchema(itemSchema) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+/** The `parameterTypes` that `paginateNewestFirst` needs in a batched query. */
+export const PAGE_PARAMETER_TYPES = { cursor: 'bigint', limit: 'integer' };
+
 /** Ends a WHERE clause with the keyset condition, order and limit that `buildPage` expects. */
-export function paginateNewestFirst(sequenceColumn, { cursor = Number.MAX_SAFE_INTEGER, limit }) {
-  return sql`AND ${sequenceColumn} < ${cursor} ORDER BY ${sequenceColumn} DESC LIMIT ${limit + 1}`;
+export function paginateNewestFirst(sequenceColumn, { cursor, limit }) {
+  return sql`
+    AND ${sequenceColumn} < coalesce(${cursor}::bigint, ${Number.MAX_SAFE_INTEGER})
+    ORDER BY ${sequenceColumn} DESC
+    LIMIT ${limit} + 1`;
 }
 
 /** Builds a page from at most `limit + 1` rows that each have a `cursor` column. */

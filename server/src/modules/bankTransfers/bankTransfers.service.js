@@ -20,6 +20,6 @@ export async function getBankTransfer({ db, clock }, { userId, leaseId }) {
     recentIbanChangeAt: isIbanRecent ? ibanChangedAt : null,
     isPaymentInProgress,
   };
-  const qrCodeSvg = isPaymentInProgress ? null : await renderEpcQrCode(details);
+  const qrCodeSvg = isPaymentInProgress ? null : renderEpcQrCode(details);
   return { details: { ...details, qrCodeSvg } };
 }

@@ -1,9 +1,11 @@
 import { isSEPACountry } from 'ibantools';
-import QRCode from 'qrcode';
+import encodeQr from 'qr';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so the payload stays within its 331 bytes.
 const MAX_NAME_CODE_UNITS = 70;
 const MAX_EPC_AMOUNT_CENTS = 99_999_999_999;
+const QUIET_ZONE_MODULE_COUNT = 4;
+const WHITE_BACKGROUND = '<rect width="100%" height="100%" fill="#ffffff"/>';
 
 /** A line break would shift every later field of the payload, the IBAN included. */
 function formatName(name) {
@@ -37,12 +39,15 @@ function buildPayload({ beneficiaryName, iban, bic, amountCents, reference }) {
   return Object.values(fields).join('\n');
 }
 
-/** Resolves to the EPC069-12 code as a black-on-white SVG, or to null for an IBAN outside SEPA. */
-export async function renderEpcQrCode(transfer) {
+/** Returns the EPC069-12 code as a black-on-white SVG, or null for an IBAN outside SEPA. */
+export function renderEpcQrCode(transfer) {
   const countryCode = transfer.iban.slice(0, 2);
   if (!isSEPACountry(countryCode)) return null;
 
-  // Mixed segment modes would be smaller, but the standard's capacity assumes byte mode.
-  const segments = [{ data: Buffer.from(buildPayload(transfer)), mode: 'byte' }];
-  return QRCode.toString(segments, { type: 'svg', errorCorrectionLevel: 'M' });
+  const svg = encodeQr(buildPayload(transfer), 'svg', {
+    ecc: 'medium',
+    encoding: 'byte',
+    border: QUIET_ZONE_MODULE_COUNT,
+  });
+  return svg.replace('<path', `${WHITE_BACKGROUND}<path`);
 }

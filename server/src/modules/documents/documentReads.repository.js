@@ -1,5 +1,6 @@
+import { createBatchedQuery } from '../../db/batchedQuery.js';
 import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
-import { paginateNewestFirst } from '../../http/pagination.js';
+import { PAGE_PARAMETER_TYPES, paginateNewestFirst } from '../../http/pagination.js';
 import { buildExpiryStatus } from './documentExpiry.js';
 import { buildRemovalJson } from './signatures.repository.js';
 
@@ -102,23 +103,21 @@ export function findUserDocument(db, { userId, documentId, currentTime }) {
   );
 }
 
-export function selectUserDocuments(db, { userId, leaseId, currentTime, ...page }) {
-  return queryRows(
-    db,
-    sql`
-      SELECT ${buildUserColumns(userId, currentTime)}, sort_key.cursor
-      FROM documents, LATERAL (
-        SELECT sequence_number + CASE
-          WHEN ${buildIsPendingCondition(userId)} THEN ${PENDING_CURSOR_OFFSET}::bigint ELSE 0
-        END AS cursor
-        -- OFFSET 0 stops the planner from repeating the subquery at each use of cursor.
-        OFFSET 0
-      ) AS sort_key
-      WHERE ${buildIsReadableCondition(userId)}
-        AND (personal_user_id IS NOT NULL OR lease_id = ${leaseId})
-      ${paginateNewestFirst(sql`sort_key.cursor`, page)}`,
-  );
-}
+export const selectUserDocuments = createBatchedQuery(
+  { userId: 'uuid', leaseId: 'uuid', currentTime: 'timestamptz', ...PAGE_PARAMETER_TYPES },
+  ({ userId, leaseId, currentTime, ...page }) => sql`
+    SELECT ${buildUserColumns(userId, currentTime)}, sort_key.cursor
+    FROM documents, LATERAL (
+      SELECT sequence_number + CASE
+        WHEN ${buildIsPendingCondition(userId)} THEN ${PENDING_CURSOR_OFFSET}::bigint ELSE 0
+      END AS cursor
+      -- OFFSET 0 stops the planner from repeating the subquery at each use of cursor.
+      OFFSET 0
+    ) AS sort_key
+    WHERE ${buildIsReadableCondition(userId)}
+      AND (personal_user_id IS NOT NULL OR lease_id = ${leaseId})
+    ${paginateNewestFirst(sql`sort_key.cursor`, page)}`,
+);
 
 /** Removed tenants are left out, because they read no later change. */
 export function selectReaderIds(db, { documentId }) {

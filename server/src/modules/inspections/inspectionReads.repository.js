@@ -1,5 +1,6 @@
+import { createBatchedQuery, createBatchedRowQuery } from '../../db/batchedQuery.js';
 import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
-import { paginateNewestFirst } from '../../http/pagination.js';
+import { PAGE_PARAMETER_TYPES, paginateNewestFirst } from '../../http/pagination.js';
 import {
   buildIsReadableCondition,
   buildUserStatus,
@@ -85,22 +86,18 @@ export function selectInspections(db, { landlordId, leaseId, ...page }) {
   );
 }
 
-export function findUserInspection(db, { userId, inspectionId, currentTime }) {
-  return queryRow(
-    db,
-    sql`
-      SELECT ${buildUserColumns(userId, currentTime)} FROM ${INSPECTION_TABLES}
-      WHERE inspections.id = ${inspectionId} AND ${buildIsReadableCondition(userId)}`,
-  );
-}
+export const findUserInspection = createBatchedRowQuery(
+  { userId: 'uuid', inspectionId: 'uuid', currentTime: 'timestamptz' },
+  ({ userId, inspectionId, currentTime }) => sql`
+    SELECT ${buildUserColumns(userId, currentTime)} FROM ${INSPECTION_TABLES}
+    WHERE inspections.id = ${inspectionId} AND ${buildIsReadableCondition(userId)}`,
+);
 
-export function selectUserInspections(db, { userId, leaseId, currentTime, ...page }) {
-  return queryRows(
-    db,
-    sql`
-      SELECT ${buildUserColumns(userId, currentTime)}, inspections.sequence_number AS cursor
-      FROM ${INSPECTION_TABLES}
-      WHERE leases.id = ${leaseId} AND ${buildIsReadableCondition(userId)}
-      ${paginateNewestFirst(sql`inspections.sequence_number`, page)}`,
-  );
-}
+export const selectUserInspections = createBatchedQuery(
+  { userId: 'uuid', leaseId: 'uuid', currentTime: 'timestamptz', ...PAGE_PARAMETER_TYPES },
+  ({ userId, leaseId, currentTime, ...page }) => sql`
+    SELECT ${buildUserColumns(userId, currentTime)}, inspections.sequence_number AS cursor
+    FROM ${INSPECTION_TABLES}
+    WHERE leases.id = ${leaseId} AND ${buildIsReadableCondition(userId)}
+    ${paginateNewestFirst(sql`inspections.sequence_number`, page)}`,
+);

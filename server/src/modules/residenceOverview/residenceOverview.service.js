@@ -1,18 +1,10 @@
 import { requireRecord } from '../../errors.js';
 import { buildPage } from '../../http/pagination.js';
-import { findResidenceOverview } from './residenceOverview.repository.js';
-
-const MAX_EVENT_COUNT = 200;
-const MAX_ANNOUNCEMENT_COUNT = 10;
+import { findResidenceOverview, MAX_ANNOUNCEMENT_COUNT } from './residenceOverview.repository.js';
 
 export async function getResidenceOverview({ db, clock }, { userId, leaseId }) {
-  const overview = await findResidenceOverview(db, {
-    userId,
-    leaseId,
-    currentTime: clock.getCurrentTime(),
-    eventLimit: MAX_EVENT_COUNT,
-    announcementLimit: MAX_ANNOUNCEMENT_COUNT,
-  });
+  const currentTime = clock.getCurrentTime();
+  const overview = await findResidenceOverview(db, { userId, leaseId, currentTime });
   requireRecord(overview, 'residence');
 
   const page = buildPage(overview.announcements, { limit: MAX_ANNOUNCEMENT_COUNT });

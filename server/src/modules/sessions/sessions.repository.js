@@ -1,26 +1,25 @@
-import { executeStatement, filterBy, queryColumn, queryRow, sql } from '../../db/queries.js';
+import { createBatchedRowQuery } from '../../db/batchedQuery.js';
+import { executeStatement, queryColumn, queryRow, sql } from '../../db/queries.js';
 import { DEFAULT_LEASE_ORDER } from '../leases/leases.repository.js';
 
 /** Resolves the token and the requested or default lease in one round trip. */
-export function findSessionCaller(db, { tokenHash, leaseId, currentTime }) {
-  return queryRow(
-    db,
-    sql`
-      SELECT sessions.id AS session_id, sessions.email, sessions.idle_expires_at,
-        users.id AS user_id, users.landlord_id, users.role,
-        lease.lease_id, lease.status AS lease_status
-      FROM session_tokens
-      JOIN sessions ON sessions.id = session_tokens.session_id
-      JOIN users ON users.id = session_tokens.user_id AND users.email = sessions.email
-      LEFT JOIN LATERAL (
-        SELECT lease_id, status FROM lease_access
-        WHERE user_id = users.id ${filterBy(sql`lease_id`, leaseId)}
-        ORDER BY ${DEFAULT_LEASE_ORDER}
-        LIMIT 1
-      ) AS lease ON true
-      WHERE session_tokens.token_hash = ${tokenHash} AND sessions.expires_at > ${currentTime}`,
-  );
-}
+export const findSessionCaller = createBatchedRowQuery(
+  { tokenHash: 'bytea', leaseId: 'uuid', currentTime: 'timestamptz' },
+  ({ tokenHash, leaseId, currentTime }) => sql`
+    SELECT sessions.id AS session_id, sessions.email, sessions.idle_expires_at,
+      users.id AS user_id, users.landlord_id, users.role,
+      lease.lease_id, lease.status AS lease_status
+    FROM session_tokens
+    JOIN sessions ON sessions.id = session_tokens.session_id
+    JOIN users ON users.id = session_tokens.user_id AND users.email = sessions.email
+    LEFT JOIN LATERAL (
+      SELECT lease_id, status FROM lease_access
+      WHERE user_id = users.id AND (${leaseId} IS NULL OR lease_id = ${leaseId})
+      ORDER BY ${DEFAULT_LEASE_ORDER}
+      LIMIT 1
+    ) AS lease ON true
+    WHERE session_tokens.token_hash = ${tokenHash} AND sessions.expires_at > ${currentTime}`,
+);
 
 export function selectUserSessionIds(db, { userId }) {
   return queryColumn(db, sql`SELECT session_id FROM session_tokens WHERE user_id = ${userId}`);
