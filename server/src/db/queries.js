@@ -42,3 +42,9 @@ export function filterBy(column, value) {
 export function buildJsonArray(query) {
   return sql`(SELECT coalesce(json_agg(list_row), '[]') FROM (${query}) AS list_row)`;
 }
+
+/** Returns the rows of `query` through one JSON value, which parses faster than many wide rows. */
+export async function queryJsonRows(db, query) {
+  const { rows } = await queryRow(db, sql`SELECT ${buildJsonArray(query)} AS rows`);
+  return rows;
+}

@@ -16,7 +16,7 @@ export function selectLeaseFileKeys(db, { leaseId }) {
       WHERE lease_id = ${leaseId}
       UNION
       SELECT file_key FROM receipts JOIN payments ON payments.id = payment_id
-      WHERE lease_id = ${leaseId}`,
+      WHERE payments.lease_id = ${leaseId}`,
   );
 }
 
@@ -48,7 +48,7 @@ export function deleteUnreadableReceipts(db, { leaseId }) {
     db,
     sql`
       DELETE FROM receipts USING payments
-      WHERE payments.id = payment_id AND lease_id = ${leaseId}
+      WHERE payments.id = payment_id AND payments.lease_id = ${leaseId}
         AND NOT EXISTS (SELECT FROM receipt_file_access WHERE file_key = receipts.file_key)`,
   );
 }

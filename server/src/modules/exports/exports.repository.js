@@ -19,11 +19,36 @@ export function selectStatementEntries(db, tenant) {
   );
 }
 
-/**
- * Returns the debits that `tenant` can read, oldest first, with what settles each one. A reversed
- * payment settles nothing, even when the reversal came after the tenant's removal.
- */
-export function selectDebitSettlements(db, tenant) {
+// A reversal charges nothing.
+const IS_CHARGED = sql`entries.amount_cents > 0 AND entries.payment_id IS NULL`;
+
+// A reversed payment settles nothing, even when the reversal came after the tenant's removal.
+const SETTLES_ENTRY = sql`
+  allocation.lease_id = entries.lease_id AND debit_entry_id = entries.id
+  AND released_at IS NULL AND allocation.created_at < visible_until`;
+
+/** The newest `monthCount` months that charge rent and are settled, newest first. */
+function buildPaidMonthsQuery({ tenant, monthCount }) {
+  return sql`
+    SELECT to_char(date, 'YYYY-MM') AS month, sum(amount_cents) AS charged_cents
+    FROM ${buildVisibleEntries(tenant)}
+    CROSS JOIN LATERAL (
+      SELECT sum(amount_cents) AS settled_cents FROM ledger_allocations AS allocation
+      WHERE ${SETTLES_ENTRY}
+    ) AS settlement
+    WHERE ${IS_CHARGED}
+    GROUP BY month
+    HAVING bool_or(category = 'rent') AND sum(settled_cents) = sum(amount_cents)
+    ORDER BY month DESC
+    LIMIT ${monthCount}`;
+}
+
+export function selectPaidMonths(db, parameters) {
+  return queryRows(db, buildPaidMonthsQuery(parameters));
+}
+
+/** Returns the debits of the paid months, oldest first, with what settles each one. */
+export function selectPaidDebits(db, { tenant, monthCount }) {
   return queryRows(
     db,
     sql`
@@ -46,10 +71,11 @@ export function selectDebitSettlements(db, tenant) {
         FROM ledger_allocations AS allocation
         JOIN ledger_entries AS credit ON credit.id = credit_entry_id
         LEFT JOIN payments ON payments.id = credit.payment_id
-        WHERE debit_entry_id = entries.id AND released_at IS NULL
-          AND allocation.created_at < visible_until
+        WHERE ${SETTLES_ENTRY}
       ) AS settlement
-      WHERE amount_cents > 0 AND payment_id IS NULL
+      WHERE ${IS_CHARGED} AND to_char(date, 'YYYY-MM') IN (
+        SELECT month FROM (${buildPaidMonthsQuery({ tenant, monthCount })}) AS paid_months
+      )
       ORDER BY date, sequence_number`,
   );
 }

@@ -1,20 +1,16 @@
 import { max as getLatestDate } from 'date-fns/max';
-import { sumBy, takeRight } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { ConflictError } from '../../errors.js';
 import { getTranslator } from '../../locales/index.js';
 import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
 import { renderLandlordPdf } from '../landlords/landlordPdf.js';
-import { buildPeriods, isRentPaidInFull } from '../receipts/receiptContent.js';
+import { buildPeriods } from '../receipts/receiptContent.js';
 import { loadExportContext } from './exportContext.js';
 import { storeExport } from './exportFiles.js';
-import { selectDebitSettlements } from './exports.repository.js';
+import { selectPaidDebits, selectPaidMonths } from './exports.repository.js';
 import { RENT_PROOF_MONTH_COUNTS } from './exports.schemas.js';
 
 const WORKER_URL = new URL('./rentProofPdf.worker.js', import.meta.url);
-
-function listLatestPaidPeriods(debits, monthCount) {
-  return takeRight(buildPeriods(debits).filter(isRentPaidInFull), monthCount).toReversed();
-}
 
 /** A co-tenant who joined later is not named on the months that others paid. */
 function listTenantNamesAt(time, { tenancies, tenantNames }) {
@@ -37,22 +33,17 @@ function buildMonthlyReceipt(period, { debits, context }) {
 }
 
 export async function listPaidMonths({ db }, tenant) {
-  const debits = await selectDebitSettlements(db, tenant);
-  const periods = listLatestPaidPeriods(debits, Math.max(...RENT_PROOF_MONTH_COUNTS));
-  const months = periods.map(({ month, lines }) => ({
-    month,
-    chargedCents: sumBy(lines, (line) => line.chargedCents),
-  }));
-  return { months };
+  const monthCount = Math.max(...RENT_PROOF_MONTH_COUNTS);
+  return { months: await selectPaidMonths(db, { tenant, monthCount }) };
 }
 
 export async function createRentProof(dependencies, { tenant, monthCount }) {
-  const debits = await selectDebitSettlements(dependencies.db, tenant);
-  const periods = listLatestPaidPeriods(debits, monthCount);
-  if (periods.length === 0) {
+  const debits = await selectPaidDebits(dependencies.db, { tenant, monthCount });
+  if (debits.length === 0) {
     throw new ConflictError('no_paid_month', 'lease has no month whose rent is paid in full');
   }
 
+  const periods = buildPeriods(debits).toReversed();
   const context = await loadExportContext(dependencies, tenant);
   const receipts = periods.map((period) => buildMonthlyReceipt(period, { debits, context }));
   const t = getTranslator(context.landlord.locale, 'exports');

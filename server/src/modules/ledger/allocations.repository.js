@@ -19,19 +19,21 @@ export function selectOpenCredits(db, { leaseId }) {
       FROM ledger_entries AS credit
       CROSS JOIN LATERAL (
         SELECT coalesce(sum(amount_cents), 0) AS allocated_cents FROM ledger_allocations
-        WHERE credit_entry_id = credit.id AND released_at IS NULL
+        WHERE lease_id = credit.lease_id AND credit_entry_id = credit.id AND released_at IS NULL
       ) AS allocation
       WHERE lease_id = ${leaseId} AND amount_cents < 0 AND allocated_cents < -amount_cents
       ORDER BY date, sequence_number`,
   );
 }
 
-export function insertAllocation(db, { debit, credit, amountCents, createdAt }) {
+export function insertAllocation(db, { leaseId, debit, credit, amountCents, createdAt }) {
   return executeStatement(
     db,
     sql`
-      INSERT INTO ledger_allocations (debit_entry_id, credit_entry_id, amount_cents, created_at)
-      VALUES (${debit.id}, ${credit.id}, ${amountCents}, ${createdAt})`,
+      INSERT INTO ledger_allocations (
+        lease_id, debit_entry_id, credit_entry_id, amount_cents, created_at
+      )
+      VALUES (${leaseId}, ${debit.id}, ${credit.id}, ${amountCents}, ${createdAt})`,
   );
 }
 
@@ -44,13 +46,14 @@ export async function findPaymentEntryId(db, { paymentId }) {
 }
 
 /** Returns the month, as YYYY-MM, of each debit that the credit had settled. */
-export function releaseAllocations(db, { creditEntryId, releasedAt }) {
+export function releaseAllocations(db, { leaseId, creditEntryId, releasedAt }) {
   return queryColumn(
     db,
     sql`
       UPDATE ledger_allocations SET released_at = ${releasedAt}
       FROM ledger_entries AS debit
-      WHERE credit_entry_id = ${creditEntryId} AND debit.id = debit_entry_id
+      WHERE ledger_allocations.lease_id = ${leaseId} AND credit_entry_id = ${creditEntryId}
+        AND debit.id = debit_entry_id
       RETURNING to_char(debit.date, 'YYYY-MM') AS month`,
   );
 }
@@ -68,7 +71,7 @@ export function selectPaymentPeriodDebits(db, { leaseId, paymentId }) {
         SELECT debit_entry_id, ledger_allocations.amount_cents, credit.kind, credit.payment_id
         FROM ledger_allocations
         JOIN ledger_entries AS credit ON credit.id = credit_entry_id
-        WHERE released_at IS NULL
+        WHERE ledger_allocations.lease_id = ${leaseId} AND released_at IS NULL
       ),
       paid_months AS (
         SELECT to_char(date, 'YYYY-MM') AS month FROM allocations

@@ -18,7 +18,7 @@ async function allocateOpenCredits(transaction, { leaseId, createdAt }) {
     const [credit] = credits;
     const [debit] = debits;
     const amountCents = Math.min(credit.remainingCents, debit.remainingCents);
-    await insertAllocation(transaction, { debit, credit, amountCents, createdAt });
+    await insertAllocation(transaction, { leaseId, debit, credit, amountCents, createdAt });
     usedCredits.push(credit);
 
     credit.remainingCents -= amountCents;
@@ -41,9 +41,10 @@ export async function postLedgerEntry(transaction, fields) {
  * settled. The caller must hold the lease's lock.
  */
 export async function postReversalEntry(transaction, fields) {
-  const { paymentId, amountCents, createdAt } = fields;
+  const { leaseId, paymentId, amountCents, createdAt } = fields;
   const creditEntryId = await findPaymentEntryId(transaction, { paymentId });
   const reopenedMonths = await releaseAllocations(transaction, {
+    leaseId,
     creditEntryId,
     releasedAt: createdAt,
   });
@@ -51,7 +52,7 @@ export async function postReversalEntry(transaction, fields) {
   // The payment settles its own reversal, so the original charges are what is owed again.
   const debit = await insertLedgerEntry(transaction, { ...fields, kind: 'adjustment' });
   const credit = { id: creditEntryId };
-  await insertAllocation(transaction, { debit, credit, amountCents, createdAt });
+  await insertAllocation(transaction, { leaseId, debit, credit, amountCents, createdAt });
 
   const usedCredits = await allocateOpenCredits(transaction, fields);
   return { reopenedMonths, reallocatedPaymentIds: usedCredits.map((entry) => entry.paymentId) };

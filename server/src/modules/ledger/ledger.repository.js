@@ -59,12 +59,14 @@ export function selectLedger(db, { leaseId, userId, entryId, year, ...page }) {
           amount_cents AS "amountCents", payment_id AS "paymentId",
           (SELECT balance_cents FROM opening)
             + sum(amount_cents) OVER (ORDER BY date, sequence_number) AS "runningBalanceCents",
-          (SELECT method FROM payments WHERE payments.id = page.payment_id) AS "paymentMethod",
-          kind = 'payment' AND EXISTS (
-            SELECT FROM entries WHERE payment_id = page.payment_id AND kind = 'adjustment'
-          ) AS "isReversed",
+          payment.method AS "paymentMethod",
+          kind = 'payment' AND payment.is_reversed AS "isReversed",
           ${buildTimeCursor(sql`date`)} AS cursor
         FROM page
+        LEFT JOIN LATERAL (
+          SELECT method, reversed_at < (SELECT visible_until FROM reader) IS TRUE AS is_reversed
+          FROM payments WHERE lease_id = page.lease_id AND id = page.payment_id
+        ) AS payment ON true
         ORDER BY date DESC, sequence_number DESC
       )
       SELECT ${buildJsonArray(sql`SELECT * FROM page_rows`)} AS rows, ${LEDGER_YEARS} AS years`,
@@ -83,6 +85,7 @@ export function findEntryLease(db, { landlordId, entryId }) {
 
 export function selectBalance(db, { leaseId, userId }) {
   // Unpaid debits sum to a positive balance, so a settled ledger needs no read of its allocations.
+  // Without OFFSET 0, the subquery becomes an argument, and the planner cannot inline the functions.
   return queryRow(
     db,
     sql`
@@ -96,7 +99,7 @@ export function selectBalance(db, { leaseId, userId }) {
           WHERE balance_cents > 0 AND remaining_cents > 0
           ORDER BY date, sequence_number
         ) AS open_items
-      FROM (SELECT ${buildVisibleUntil({ leaseId, userId })} AS visible_until) AS reader
+      FROM (SELECT ${buildVisibleUntil({ leaseId, userId })} AS visible_until OFFSET 0) AS reader
       CROSS JOIN LATERAL get_balance(${leaseId}, visible_until)`,
   );
 }

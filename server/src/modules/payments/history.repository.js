@@ -1,11 +1,13 @@
-import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
+import { filterBy, queryJsonRows, queryRow, sql } from '../../db/queries.js';
 import { buildTimeCursor, paginateByTime } from '../../http/timePagination.js';
 import { buildVisibleUntil } from '../ledger/ledger.repository.js';
 import { RECEIPT_JSON } from '../receipts/receipts.repository.js';
-import { buildInProgressCondition, PAYMENT_COLUMNS } from './payments.repository.js';
+import { buildInProgressCondition } from './payments.repository.js';
 
 const API_COLUMNS = sql`
-  ${PAYMENT_COLUMNS},
+  id, lease_id AS "leaseId", user_id AS "userId", amount_cents AS "amountCents", date, method,
+  source, status, is_submitted AS "isSubmitted", failure_reason AS "failureReason",
+  provider_ref AS "providerRef", format_iso_time(created_at) AS "createdAt",
   CASE WHEN reversed_at < reader.visible_until
     THEN json_build_object('reason', reversal_reason, 'reversedAt', reversed_at)
   END AS reversal,
@@ -23,7 +25,7 @@ function buildVisiblePaymentsSource({ landlordId, userId, leaseId = sql`payments
 }
 
 function selectPaymentsWhere(db, { landlordId, userId, leaseId, cursor, limit }, condition) {
-  return queryRows(
+  return queryJsonRows(
     db,
     sql`
       SELECT ${API_COLUMNS}, ${buildTimeCursor(sql`date`)} AS cursor

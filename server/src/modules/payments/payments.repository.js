@@ -1,12 +1,9 @@
 import { executeStatement, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
 
-/** The columns that the API's Payment exposes. */
-export const PAYMENT_COLUMNS = sql`
-  id, lease_id, user_id, amount_cents, date, method, source, status, is_submitted, failure_reason,
-  provider_ref, created_at`;
-
 const STORED_COLUMNS = sql`
-  ${PAYMENT_COLUMNS}, landlord_id, checkout_url, checkout_expires_at, reversal_reason, reversed_at`;
+  id, landlord_id, lease_id, user_id, amount_cents, date, method, source, status, is_submitted,
+  failure_reason, provider_ref, checkout_url, checkout_expires_at, reversal_reason, reversed_at,
+  created_at`;
 
 /** Matches a pending `payments` row, unless it is a checkout that expired unsubmitted. */
 export function buildInProgressCondition(currentTime) {

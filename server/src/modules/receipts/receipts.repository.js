@@ -1,17 +1,20 @@
 import { executeStatement, queryColumn, queryRow, sql } from '../../db/queries.js';
 
-/** The API's Receipt for the query's `payments` row. */
-export const RECEIPT_JSON = sql`(
+const PAYMENT_RECEIPT_QUERY = sql`
   SELECT json_build_object(
     'fileKey', file_key, 'number', number, 'periodLabel', period_label,
-    'id', receipts.id, 'paymentId', payment_id, 'issuedAt', issued_at,
-    'periods', ARRAY(
-      SELECT to_json(period) FROM jsonb_to_recordset(content -> 'periods')
-        AS period (month text, "isPaidInFull" boolean, "remainingCents" bigint)
-    )
+    'id', receipts.id, 'paymentId', payment_id, 'issuedAt', issued_at, 'periods', periods
   )
   FROM receipts
-  WHERE payment_id = payments.id
+  WHERE receipts.lease_id = payments.lease_id AND payment_id = payments.id`;
+
+/**
+ * The API's Receipt for the query's `payments` row. The first subquery has the condition of the
+ * index short_receipts_by_lease, and the second one reads a longer receipt from the table.
+ */
+export const RECEIPT_JSON = sql`coalesce(
+  (${PAYMENT_RECEIPT_QUERY} AND json_array_length(periods) <= 12),
+  (${PAYMENT_RECEIPT_QUERY})
 )`;
 
 function findReceiptWhere(db, condition) {
@@ -38,11 +41,10 @@ export function selectOutdatedReceiptPaymentIds(
     sql`
       SELECT payment_id FROM receipts
       JOIN payments ON payments.id = payment_id
-      WHERE lease_id = ${leaseId} AND (
+      WHERE payments.lease_id = ${leaseId} AND (
         payment_id = ANY(${reallocatedPaymentIds})
         OR EXISTS (
-          SELECT FROM jsonb_to_recordset(content -> 'periods')
-            AS period (month text, "isPaidInFull" boolean)
+          SELECT FROM json_to_recordset(periods) AS period (month text, "isPaidInFull" boolean)
           WHERE "isPaidInFull" AND month = ANY(${reopenedMonths})
         )
       )
@@ -66,11 +68,12 @@ export function insertReceipt(db, receipt) {
     db,
     sql`
       INSERT INTO receipts (
-        landlord_id, payment_id, file_key, number, period_label, content, issued_at
+        landlord_id, lease_id, payment_id, file_key, number, period_label, periods, content, issued_at
       )
       VALUES (
-        ${receipt.landlordId}, ${receipt.paymentId}, ${receipt.fileKey}, ${receipt.number},
-        ${receipt.periodLabel}, ${receipt.content}, ${receipt.issuedAt}
+        ${receipt.landlordId}, ${receipt.leaseId}, ${receipt.paymentId}, ${receipt.fileKey},
+        ${receipt.number}, ${receipt.periodLabel}, ${JSON.stringify(receipt.periods)},
+        ${receipt.content}, ${receipt.issuedAt}
       )`,
   );
 }

@@ -15,6 +15,7 @@ import {
 
 const NUMBER_DIGIT_COUNT = 4;
 const LANDLORD_FIELDS = ['name', 'address', 'logoFileKey', 'primaryColor', 'locale'];
+const API_PERIOD_FIELDS = ['month', 'isPaidInFull', 'remainingCents'];
 
 async function allocateReceiptNumber(transaction, { landlord, today }) {
   const [year] = today.split('-');
@@ -42,10 +43,12 @@ async function storeReceipt(transaction, { leaseId, paymentId, content, context 
   });
   await insertReceipt(transaction, {
     landlordId: context.landlord.id,
+    leaseId,
     paymentId,
     fileKey,
     number,
     periodLabel: periods.length > 0 ? upperFirst(formatPeriods(periods, locale)) : t('advance'),
+    periods: periods.map((period) => pick(period, API_PERIOD_FIELDS)),
     content: { ...content, periods, issueDate: context.today },
     issuedAt: context.currentTime,
   });
