@@ -13,10 +13,12 @@ import { getSeededUser, test } from './fixtures';
 
 test('signing', async ({ app, page, captureScreen, captureQueryStates }) => {
   const { t } = app;
-  await app.signIn(LOGINS.camille.email);
   await captureQueryStates('documents', {
     path: '/documents',
-    openScreen: () => app.pressTab(t('common.tabs.Documents')),
+    async openScreen() {
+      await app.signIn(LOGINS.camille.email);
+      await app.pressTab(t('common.tabs.Documents'));
+    },
   });
   await captureScreen('documents', app.getText('Energy certificate'));
 
@@ -138,15 +140,16 @@ test('sending a requested document', async ({ app, page, captureScreen }) => {
 
 test('an inspection', async ({ app, page, captureScreen, captureQueryStates }) => {
   const { t } = app;
-  await app.signIn(LOGINS.lukasz.email);
-  await app.pressTab(t('common.tabs.Documents'));
   await captureQueryStates('inspection', {
-    path: '/inspections/.+',
-    openScreen: () =>
-      page
+    path: '/inspections.*',
+    async openScreen() {
+      await app.signIn(LOGINS.lukasz.email);
+      await app.pressTab(t('common.tabs.Documents'));
+      await page
         .getByRole('button')
         .filter({ has: page.getByText(t('inspections.kind.move_in')) })
-        .click(),
+        .click();
+    },
   });
   await captureScreen('inspection', app.getText('Living room'));
 

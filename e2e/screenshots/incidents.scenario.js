@@ -18,10 +18,12 @@ async function downloadSeededPhotos(admin) {
 
 test('the incident list', async ({ app, page, captureScreen, captureQueryStates }) => {
   const { t } = app;
-  await app.signIn(LOGINS.camille.email);
   await captureQueryStates('incidents', {
     path: '/incidents',
-    openScreen: () => app.pressTab(t('common.tabs.Incidents')),
+    async openScreen() {
+      await app.signIn(LOGINS.camille.email);
+      await app.pressTab(t('common.tabs.Incidents'));
+    },
   });
   await captureScreen('incidents', app.getText(t('incidents.groups.open')));
 
