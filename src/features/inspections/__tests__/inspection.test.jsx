@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   openDocumentRow,
   openSignForm,
@@ -88,4 +88,28 @@ it("shows a co-tenant's remarks apart from the user's own", async () => {
 
   expect(await screen.findByText('“One hob ring is slow.”')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your remarks')).toHaveDisplayValue('');
+});
+
+describe('remarks edited after a signature whose response was lost', () => {
+  async function signWithDraft(draftRemarks) {
+    const { tenant, inspection } = await openInspection();
+    await fillField('Your remarks', draftRemarks);
+    await signRecord(tenant, `/inspections/${inspection.id}`, { remarks: 'The door rubs.' });
+    await screen.findByText(/^Signed on/);
+  }
+
+  it('stay on screen until they are discarded', async () => {
+    await signWithDraft('The door rubs and squeaks.');
+    expect(screen.getByText('The door rubs and squeaks.')).toBeOnTheScreen();
+
+    await pressButton('Discard these remarks');
+
+    await waitFor(() => expect(screen.queryByText(/squeaks/)).not.toBeOnTheScreen());
+  });
+
+  it('are not called unsent when the signature carries them', async () => {
+    await signWithDraft('The door rubs. ');
+
+    expect(screen.queryByText(/^These remarks weren’t sent/)).not.toBeOnTheScreen();
+  });
 });

@@ -7,6 +7,7 @@ import { ComparedFindings } from './comparison/ComparedFindings';
 import { InspectionFindings } from './InspectionFindings';
 import { InspectionSummary } from './InspectionSummary';
 import { SignerRow } from './SignerRow';
+import { UnsentRemarks } from './UnsentRemarks';
 
 export function InspectionReport({ inspectionQuery }) {
   const { t } = useTranslation('inspections');
@@ -17,6 +18,7 @@ export function InspectionReport({ inspectionQuery }) {
     <>
       <AsOfTag query={inspectionQuery} />
       <InspectionSummary inspection={inspection} />
+      <UnsentRemarks inspection={inspection} />
       {inspection.canAddAddendum && <AddendumPrompt inspection={inspection} />}
       {inspection.comparison ? (
         <ComparedFindings comparison={inspection.comparison} />
