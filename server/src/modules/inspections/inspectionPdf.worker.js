@@ -11,6 +11,7 @@ import {
   reserveHeight,
   setTextStyle,
 } from '../../pdf/pdfDocument.js';
+import { buildReportTables } from './reportTables.js';
 
 const GAP_POINTS = 8;
 const PHOTO_COLUMN_COUNT = 3;
@@ -92,17 +93,11 @@ function drawTable(pdf, { heading, rows }) {
   for (const { label, value } of rows) {
     reserveHeight(pdf, setTextStyle(pdf, 'body').heightOfString(label, labelOptions));
     const rowY = pdf.y;
-    setTextStyle(pdf, 'strong').text(value, MARGIN_POINTS, rowY, valueOptions);
     setTextStyle(pdf, 'body').text(label, MARGIN_POINTS, rowY, labelOptions).moveDown(0.4);
+    const nextRowY = pdf.y;
+    setTextStyle(pdf, 'strong').text(value, MARGIN_POINTS, rowY, valueOptions);
+    pdf.y = nextRowY;
   }
-}
-
-function formatMeterReading({ type, serialNumber, value, unit }, t) {
-  const meterName = t(`meterTypes.${type}`);
-  return {
-    label: serialNumber ? `${meterName} · ${t('serialNumberPrefix')} ${serialNumber}` : meterName,
-    value: t(`meterValues.${unit}`, { value }),
-  };
 }
 
 function drawSummary(pdf, { t, date, dwelling, tenantNames }) {
@@ -131,8 +126,7 @@ export default async function renderInspectionReport({
   const t = getTranslator(locale, 'inspections');
   const title = t(`titles.${inspection.kind}`);
   const date = formatDate(inspection.date, locale);
-  const meterRows = inspection.meterReadings.map((reading) => formatMeterReading(reading, t));
-  const keyRows = inspection.keys.map(({ label, count }) => ({ label, value: String(count) }));
+  const tables = buildReportTables(inspection, { t, locale });
 
   let pageCount;
   const content = await renderPdf({ title, author, locale, createdAt }, (pdf) => {
@@ -140,8 +134,7 @@ export default async function renderInspectionReport({
     setTextStyle(pdf, 'title').text(title).moveDown(0.4);
     drawSummary(pdf, { t, date, dwelling, tenantNames });
     inspection.rooms.forEach((room) => drawRoom(pdf, { t, room, photosByKey }));
-    drawTable(pdf, { heading: t('meterReadings'), rows: meterRows });
-    drawTable(pdf, { heading: t(`keys.${inspection.kind}`), rows: keyRows });
+    tables.forEach((table) => drawTable(pdf, table));
     drawPageFooters(pdf, `${title} · ${date} · ${dwelling.unitLabel}`);
     pageCount = pdf.bufferedPageRange().count;
   });

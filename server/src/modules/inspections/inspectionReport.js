@@ -10,6 +10,7 @@ import { loadLetterhead } from '../landlords/landlordPdf.js';
 import { findLeaseParties } from '../leases/leases.repository.js';
 import { readPrintablePhotos } from './inspectionPhotos.js';
 import { saveInspection } from './inspections.repository.js';
+import { getInspection } from './inspections.service.js';
 
 const REPORT_WORKER_URL = new URL('./inspectionPdf.worker.js', import.meta.url);
 
@@ -19,8 +20,12 @@ async function storeReport(dependencies, inspection) {
   // Publication checks this too, but only after the costly rendering.
   assertHasSigners({ leaseId, signerCount: tenantNames.length });
 
+  const { comparison } = await getInspection(dependencies, {
+    landlordId,
+    inspectionId: inspection.id,
+  });
   const report = await runFileTask(REPORT_WORKER_URL, {
-    inspection,
+    inspection: { ...inspection, comparison },
     dwelling,
     tenantNames,
     letterhead: await loadLetterhead(dependencies, { landlordId }),
