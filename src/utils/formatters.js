@@ -15,6 +15,12 @@ const DATE_CONVENTIONS = {
   fr: { locale: fr, dayToken: 'do' },
 };
 
+// Creating a NumberFormat costs more than using it, and a statement row formats two amounts.
+const AMOUNT_FORMATS = {
+  en: new Intl.NumberFormat('en', { minimumFractionDigits: 2 }),
+  fr: new Intl.NumberFormat('fr', { minimumFractionDigits: 2 }),
+};
+
 /**
  * Date arguments are ISO 8601 strings. A calendar date ("2027-01-01") is parsed as local midnight,
  * so it never shifts with the phone's time zone. A timestamp is shown in the phone's time zone.
@@ -31,7 +37,7 @@ export function createFormatters({ language, t }) {
   }
 
   function formatMoney(cents) {
-    const amount = (Math.abs(cents) / 100).toLocaleString(language, { minimumFractionDigits: 2 });
+    const amount = AMOUNT_FORMATS[language].format(Math.abs(cents) / 100);
     const sign = cents < 0 ? MINUS_SIGN : '';
     return `${sign}${amount} €`.replace(/\s/g, NO_BREAK_SPACE);
   }
