@@ -12,7 +12,11 @@ const VARIANTS = {
   text: { text: 'brandText' },
   danger: { fill: 'alert', text: 'white' },
 };
-const DISABLED_VARIANT = { fill: 'neutralFill', text: 'tertiaryText' };
+
+function getColorNames({ variant, disabled }) {
+  if (!disabled) return VARIANTS[variant];
+  return { fill: VARIANTS[variant].fill && 'neutralFill', text: 'tertiaryText' };
+}
 
 /** While `isBusy`, it shows progress and ignores presses. Large text takes the icon's width. */
 export function Button({
@@ -27,7 +31,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
-  const { fill, border, text } = disabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const { fill, border, text } = getColorNames({ variant, disabled });
   const colorStyle = {
     backgroundColor: colors[fill],
     borderColor: colors[border] ?? 'transparent',

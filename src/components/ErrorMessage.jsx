@@ -3,7 +3,8 @@ import { isNotAvailableError, isOfflineError } from '../services/apiError';
 import { Button } from './Button';
 import { StateMessage } from './StateMessage';
 
-function describeError(error) {
+/** Returns the `states` key, the icon and the tone of a failed read. */
+export function describeError(error) {
   if (isOfflineError(error)) return { key: 'offline', icon: 'cloud-off-outline', tone: 'neutral' };
   if (isNotAvailableError(error)) {
     return { key: 'notAvailable', icon: 'eye-off-outline', tone: 'neutral' };

@@ -9,9 +9,10 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { UploadOverlay } from './UploadOverlay';
 
-function AttachmentPreview({ attachment: { uri, name, contentType } }) {
+function AttachmentPreview({ attachment: { uri, name, contentType, progress, errorCode } }) {
   const styles = useStyles(createStyles);
   const [failedUri, setFailedUri] = useState(null);
+  const hasOverlay = progress !== null || Boolean(errorCode);
 
   if (contentType.startsWith('image/') && failedUri !== uri) {
     return (
@@ -28,7 +29,7 @@ function AttachmentPreview({ attachment: { uri, name, contentType } }) {
   }
   return (
     <View accessible role="img" aria-label={name} style={styles.file}>
-      <Icon name="file-document-outline" size={26} color="brandText" />
+      {!hasOverlay && <Icon name="file-document-outline" size={26} color="brandText" />}
       <AppText
         variant="chip"
         color="brandText"

@@ -12,8 +12,8 @@ export function FullScreenPhoto({ file, label, isCurrent }) {
   const size = fitContainer(file.width / file.height, useWindowDimensions());
   const unavailableMessage = (
     <View style={styles.message}>
-      <Icon name="image-off-outline" size={38} />
-      <AppText color="secondaryText" align="center">
+      <Icon name="image-off-outline" size={38} color="white" />
+      <AppText color="white" align="center">
         {t('photoUnavailable')}
       </AppText>
     </View>
@@ -21,7 +21,7 @@ export function FullScreenPhoto({ file, label, isCurrent }) {
 
   return (
     <View aria-hidden={!isCurrent} style={size}>
-      <StoredImage file={file} fallback={unavailableMessage} style={StyleSheet.absoluteFill} />
+      <StoredImage file={file} fallback={unavailableMessage} style={styles.thumbnail} />
       <StoredImage
         file={file}
         variant="original"
@@ -35,5 +35,6 @@ export function FullScreenPhoto({ file, label, isCurrent }) {
 
 const styles = StyleSheet.create({
   message: { alignItems: 'center', gap: 8, padding: SCREEN_PADDING },
+  thumbnail: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
   original: { flex: 1, backgroundColor: 'transparent' },
 });

@@ -35,7 +35,7 @@ export function PreferenceRow({ name, options }) {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="section">
           {title}
         </AppText>
         <AppText color="secondaryText">{t('description')}</AppText>
