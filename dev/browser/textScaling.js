@@ -1,6 +1,6 @@
 // react-native-web reports a fontScale of 1, and ignores allowFontScaling, maxFontSizeMultiplier
 // and adjustsFontSizeToFit. This module can go once it implements them.
-import { useLayoutEffect, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
 
 const DEFAULT_BROWSER_FONT_SIZE = 16;
@@ -12,7 +12,7 @@ const fontScale = getFontSize(document.documentElement) / DEFAULT_BROWSER_FONT_S
 /** As on Android, `maxFontSizeMultiplier` limits fontSize but not lineHeight. iOS limits both. */
 function scaleTextProps(props) {
   const { style, allowFontScaling = true, maxFontSizeMultiplier = Infinity } = props;
-  if (!allowFontScaling || fontScale === 1) return props;
+  if (!allowFontScaling) return props;
 
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
   const scaledStyle = {
@@ -36,6 +36,9 @@ function shrinkToFit(element) {
 
 /** Makes the browser's font size setting act as the phone's text size setting: 32 px is 200%. */
 export function enableTextScaling() {
+  // Fitting text forces a layout, which would distort the benchmark at the default size.
+  if (fontScale === 1) return;
+
   Dimensions.get('window').fontScale = fontScale;
   Dimensions.addEventListener('change', (dimensions) => {
     dimensions.window.fontScale = fontScale;
