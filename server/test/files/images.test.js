@@ -1,28 +1,28 @@
-import { readFile } from 'node:fs/promises';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createTenant } from '../support/accounts.js';
-import { buildImage, requestUrl, sendUpload, uploadUserFile } from '../support/files.js';
+import { buildImage, sendUpload } from '../support/files.js';
+import { matchColor, readPixel, uploadAndDownload } from '../support/images.js';
 
-/**
- * sharp cannot encode HEVC, so this fixture is a file, written with pillow-heif. It has 128×64
- * pixels of sRGB (220, 40, 40) expressed in Display P3, and a rotation of 90°.
- */
-function readHeicFixture() {
-  return readFile(new URL('./rotated-display-p3.heic', import.meta.url));
+async function buildProgressiveJpeg(size) {
+  return sharp(await buildImage(size))
+    .jpeg({ progressive: true })
+    .toBuffer();
 }
 
-/** Overwrites the size in the `ispe` box, whose type is followed by flags, width and height. */
-function setHeicSize(content, { width, height }) {
-  const typeOffset = content.indexOf('ispe');
-  content.writeUInt32BE(width, typeOffset + 8);
-  content.writeUInt32BE(height, typeOffset + 12);
+/** The SOF2 marker is followed by a length, a precision, the height and the width. */
+function setProgressiveJpegSize(content, { width, height }) {
+  const markerOffset = content.indexOf('ffc2', 'hex');
+  content.writeUInt16BE(height, markerOffset + 5);
+  content.writeUInt16BE(width, markerOffset + 7);
 }
 
-async function uploadAndDownload(content, urlField = 'url') {
-  const file = await uploadUserFile(await createTenant(), { content });
-  const response = await requestUrl(file[urlField]).expect(200);
-  return sharp(response.body);
+/** The IHDR chunk spans bytes 12 to 28, and its checksum follows. */
+function setPngSize(content, { width, height }) {
+  content.writeUInt32BE(width, 16);
+  content.writeUInt32BE(height, 20);
+  content.writeUInt32BE(crc32(content.subarray(12, 29)), 29);
 }
 
 describe('image uploads', () => {
@@ -76,45 +76,49 @@ describe('image uploads', () => {
 
     expect(response.status).toBe(expectedStatus);
   });
+
+  it.each([
+    ['a progressive JPEG', (image) => image.jpeg({ progressive: true })],
+    ['an interlaced PNG', (image) => image.png({ progressive: true })],
+    ['a 16-bit PNG', (image) => image.toColourspace('rgb16').png()],
+  ])('keeps the color of %s', async (_, encodeImage) => {
+    const content = await encodeImage(sharp(await buildImage())).toBuffer();
+
+    const image = await uploadAndDownload(content);
+
+    expect(await readPixel(image, [0, 0])).toEqual(matchColor([59, 130, 246]));
+  });
 });
 
-describe('HEIC uploads', () => {
-  it('stores an upright JPEG', async () => {
-    const image = await uploadAndDownload(await readHeicFixture());
+describe('decoder memory limit', () => {
+  it('accepts a progressive JPEG of 50 megapixels', async () => {
+    const content = await buildProgressiveJpeg({ width: 8160, height: 6120 });
 
-    expect(await image.metadata()).toMatchObject({ format: 'jpeg', width: 64, height: 128 });
+    const response = await sendUpload(await createTenant(), content);
+
+    expect(response.status).toBe(201);
   });
 
-  it('replaces the extension', async () => {
-    const response = await sendUpload(await createTenant(), await readHeicFixture(), 'IMG_1.HEIC');
-
-    expect(response.body).toMatchObject({ name: 'IMG_1.jpg', contentType: 'image/jpeg' });
-  });
-
-  it('converts Display P3 to sRGB', async () => {
-    const image = await uploadAndDownload(await readHeicFixture());
-
-    const [red, green, blue] = await image.raw().toBuffer();
-
-    // A precision of -1 allows a difference under 5, for two lossy encodings.
-    expect([red, green, blue]).toEqual([220, 40, 40].map((value) => expect.closeTo(value, -1)));
-  });
-
-  it('refuses over 120 megapixels from the header alone', async () => {
-    const content = await readHeicFixture();
-    setHeicSize(content, { width: 16_320, height: 12_240 });
+  it('refuses a progressive JPEG of 108 megapixels from the header alone', async () => {
+    const content = await buildProgressiveJpeg();
+    setProgressiveJpegSize(content, { width: 12_000, height: 9000 });
 
     const response = await sendUpload(await createTenant(), content);
 
     expect(response.body).toMatchObject({ status: 413, code: 'image_too_large' });
   });
 
-  it('refuses corrupt pixel data', async () => {
-    const content = await readHeicFixture();
-    content.fill(0, content.indexOf('mdat') + 'mdat'.length);
+  it.each([
+    ['an interlaced PNG of 108 megapixels', true, { width: 12_000, height: 9000 }],
+    ['a PNG that is a million pixels wide', false, { width: 1_000_000, height: 120 }],
+  ])('refuses %s from the header alone', async (_, progressive, size) => {
+    const content = await sharp(await buildImage())
+      .png({ progressive })
+      .toBuffer();
+    setPngSize(content, size);
 
     const response = await sendUpload(await createTenant(), content);
 
-    expect(response.body).toMatchObject({ status: 415, code: 'file_unreadable' });
+    expect(response.body).toMatchObject({ status: 413, code: 'image_too_large' });
   });
 });

@@ -1,20 +1,21 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-// A decoded HEIC photo takes hundreds of megabytes, so only one is in memory at a time.
+// A parsed PDF can take hundreds of megabytes, so only one is in memory at a time.
 const THREAD_COUNT = 1;
 const TASK_TIMEOUT_MS = 30_000;
 const MEMORY_CHECK_INTERVAL_MS = 50;
 const MAX_THREAD_HEAP_MEGABYTES = 256;
-// WebAssembly memory never shrinks: only the thread's exit releases it.
-const THREAD_IDLE_TIMEOUT_MS = 60_000;
 
 const limitConcurrency = pLimit(THREAD_COUNT);
 
 const pool = new Piscina({
   minThreads: 0,
   maxThreads: THREAD_COUNT,
-  idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+  // Loading the libraries and fonts takes much longer than rendering a PDF.
+  idleTimeout: Infinity,
+  // A thread that blocks in Atomics.wait never collects the garbage of its last task.
+  atomics: 'disabled',
   resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MEGABYTES },
 });
 

@@ -1,20 +1,15 @@
 import sharp from 'sharp';
 import { ContentTooLargeError } from '../../errors.js';
 import { JPEG_CONTENT_TYPE, PNG_CONTENT_TYPE } from './contentTypes.js';
-import { runFileTask } from './fileWorker.js';
+import {
+  enforceDecoderLimit,
+  estimateJpegDecoderBytes,
+  estimatePngDecoderBytes,
+} from './decoderMemory.js';
+import { runDecoderProcess } from './decoderProcess.js';
+import { encodeVariants, MAX_IMAGE_EDGE_PIXELS } from './imageEncoding.js';
 
 const MAX_PIXEL_COUNT = 120_000_000;
-const MAX_IMAGE_EDGE_PIXELS = 2000;
-const THUMBNAIL_EDGE_PIXELS = 480;
-const HEIC_WORKER_URL = new URL('./heic.worker.js', import.meta.url);
-const FORMATS_BY_CONTENT_TYPE = { [JPEG_CONTENT_TYPE]: 'jpeg', [PNG_CONTENT_TYPE]: 'png' };
-
-// Each upload is decoded once, so libvips's cache would only retain memory and file descriptors.
-sharp.cache(false);
-
-function buildResizeOptions(edgePixels) {
-  return { width: edgePixels, height: edgePixels, fit: 'inside', withoutEnlargement: true };
-}
 
 /** Reads the header only, so an oversized image is refused before any pixel is decoded. */
 async function readValidHeader(path) {
@@ -28,43 +23,26 @@ async function readValidHeader(path) {
   return header;
 }
 
-/** sharp converts to sRGB and writes no metadata, which removes the location. */
-function encodeImage(input, { contentType, edgePixels }) {
-  // The default, "warning", refuses the slightly malformed JPEGs that some cameras write.
-  return sharp(input, { failOn: 'error' })
-    .autoOrient()
-    .resize(buildResizeOptions(edgePixels))
-    .toFormat(FORMATS_BY_CONTENT_TYPE[contentType])
-    .toBuffer({ resolveWithObject: true });
-}
-
-async function encodeVariants(input, contentType) {
-  const image = await encodeImage(input, { contentType, edgePixels: MAX_IMAGE_EDGE_PIXELS });
-  const thumbnail = await encodeImage(image.data, {
-    contentType,
-    edgePixels: THUMBNAIL_EDGE_PIXELS,
-  });
-  const { width, height } = image.info;
-  return { contentType, content: image.data, thumbnail: thumbnail.data, width, height };
+function prepareImage(path, { header, contentType }) {
+  // The app reduces its photos before it sends them, so most uploads start no process.
+  const isReduced = Math.max(header.width, header.height) <= MAX_IMAGE_EDGE_PIXELS;
+  return isReduced ? encodeVariants(path, contentType) : runDecoderProcess({ path, contentType });
 }
 
 export async function prepareJpeg(path) {
-  await readValidHeader(path);
-  return encodeVariants(path, JPEG_CONTENT_TYPE);
+  const header = await readValidHeader(path);
+  enforceDecoderLimit(estimateJpegDecoderBytes(header));
+  return prepareImage(path, { header, contentType: JPEG_CONTENT_TYPE });
 }
 
 export async function preparePng(path) {
-  await readValidHeader(path);
-  return encodeVariants(path, PNG_CONTENT_TYPE);
+  const header = await readValidHeader(path);
+  enforceDecoderLimit(estimatePngDecoderBytes(header));
+  return prepareImage(path, { header, contentType: PNG_CONTENT_TYPE });
 }
 
 /** Prebuilt sharp reads a HEIC header but has no HEVC decoder. */
 export async function prepareHeic(path) {
-  const header = await readValidHeader(path);
-  const png = await runFileTask(HEIC_WORKER_URL, {
-    path,
-    iccProfile: header.icc,
-    resizeOptions: buildResizeOptions(MAX_IMAGE_EDGE_PIXELS),
-  });
-  return encodeVariants(png, JPEG_CONTENT_TYPE);
+  const { icc: iccProfile } = await readValidHeader(path);
+  return runDecoderProcess({ path, isHeic: true, iccProfile, contentType: JPEG_CONTENT_TYPE });
 }
