@@ -1,18 +1,5 @@
-import { createRequire } from 'node:module';
 import { buffer as readStream } from 'node:stream/consumers';
-import { openSync as openFont } from 'fontkit';
-import { PDFDocument } from 'pdfkit';
-
-const { resolve: resolvePackageFile } = createRequire(import.meta.url);
-
-// The standard PDF fonts lack letters such as "Ł" and "ễ". Noto Sans has Latin, Greek and Cyrillic.
-// Parsing a font's tables costs more than drawing a page, so every document shares these two.
-const REGULAR_FONT = openFont(
-  resolvePackageFile('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-);
-const BOLD_FONT = openFont(
-  resolvePackageFile('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-);
+import { MultiscriptDocument } from './MultiscriptDocument.js';
 
 const A4_WIDTH_POINTS = 595.28;
 export const MARGIN_POINTS = 56;
@@ -26,19 +13,18 @@ export const PDF_COLORS = {
 };
 
 const TEXT_STYLES = {
-  title: { font: 'bold', size: 22, color: PDF_COLORS.text },
-  heading: { font: 'bold', size: 13, color: PDF_COLORS.text },
-  strong: { font: 'bold', size: 10, color: PDF_COLORS.text },
-  body: { font: 'regular', size: 10, color: PDF_COLORS.text },
-  cell: { font: 'regular', size: 9, color: PDF_COLORS.text },
-  label: { font: 'bold', size: 8, color: PDF_COLORS.secondaryText },
-  caption: { font: 'regular', size: 8.5, color: PDF_COLORS.secondaryText },
+  title: { weight: 'bold', size: 22, color: PDF_COLORS.text },
+  heading: { weight: 'bold', size: 13, color: PDF_COLORS.text },
+  strong: { weight: 'bold', size: 10, color: PDF_COLORS.text },
+  body: { weight: 'regular', size: 10, color: PDF_COLORS.text },
+  cell: { weight: 'regular', size: 9, color: PDF_COLORS.text },
+  label: { weight: 'bold', size: 8, color: PDF_COLORS.secondaryText },
+  caption: { weight: 'regular', size: 8.5, color: PDF_COLORS.secondaryText },
 };
 
 /** Returns `pdf`, so that a `text` call can follow. */
 export function setTextStyle(pdf, styleName) {
-  const { font, size, color } = TEXT_STYLES[styleName];
-  return pdf.font(font).fontSize(size).fillColor(color);
+  return pdf.applyStyle(TEXT_STYLES[styleName]);
 }
 
 /** Starts a new page when less than `heightPoints` remains on the current one. */
@@ -48,7 +34,7 @@ export function reserveHeight(pdf, heightPoints) {
 
 /** Calls `drawContent(pdf)` on an A4 pdfkit document and resolves to its bytes. */
 export function renderPdf({ title, author, locale, createdAt }, drawContent) {
-  const pdf = new PDFDocument({
+  const pdf = new MultiscriptDocument({
     size: 'A4',
     margin: MARGIN_POINTS,
     lang: locale,
@@ -56,7 +42,7 @@ export function renderPdf({ title, author, locale, createdAt }, drawContent) {
     bufferPages: true,
     info: { Title: title, Author: author, Creator: 'Palier', CreationDate: new Date(createdAt) },
   });
-  pdf.registerFont('regular', REGULAR_FONT).registerFont('bold', BOLD_FONT);
+  setTextStyle(pdf, 'body');
 
   drawContent(pdf);
   pdf.end();
