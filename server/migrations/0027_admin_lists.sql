@@ -21,7 +21,6 @@ BEGIN
 END;
 $$;
 
--- A trigger also covers the messages that the previous release stores during an upgrade.
 CREATE TRIGGER update_conversations AFTER INSERT ON messages
 REFERENCING NEW TABLE AS new_messages
 FOR EACH STATEMENT EXECUTE FUNCTION update_conversations();

@@ -2,7 +2,7 @@
 -- start with lease_id and include every column that a tenant's lists read, so a list takes a few
 -- adjacent index pages and no table page.
 
-DROP INDEX ledger_entries_lease_id_date_sequence_number_amount_cents_c_idx;
+-- The narrower index on the same key stays, because a balance reads half as many pages of it.
 CREATE INDEX ledger_entries_by_lease ON ledger_entries (lease_id, date, sequence_number)
 INCLUDE (amount_cents, created_at, id, payment_id, kind, category, label);
 

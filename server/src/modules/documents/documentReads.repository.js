@@ -1,4 +1,4 @@
-import { createBatchedQuery } from '../../db/batchedQuery.js';
+import { createBatchedQuery, createBatchedRowQuery } from '../../db/batchedQuery.js';
 import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
 import { PAGE_PARAMETER_TYPES, paginateNewestFirst } from '../../http/pagination.js';
 import { buildExpiryStatus } from './documentExpiry.js';
@@ -94,14 +94,12 @@ export function selectDocuments(
   );
 }
 
-export function findUserDocument(db, { userId, documentId, currentTime }) {
-  return queryRow(
-    db,
-    sql`
-      SELECT ${buildUserColumns(userId, currentTime)} FROM documents
-      WHERE id = ${documentId} AND ${buildIsReadableCondition(userId)}`,
-  );
-}
+export const findUserDocument = createBatchedRowQuery(
+  { userId: 'uuid', documentId: 'uuid', currentTime: 'timestamptz' },
+  ({ userId, documentId, currentTime }) => sql`
+    SELECT ${buildUserColumns(userId, currentTime)} FROM documents
+    WHERE id = ${documentId} AND ${buildIsReadableCondition(userId)}`,
+);
 
 export const selectUserDocuments = createBatchedQuery(
   { userId: 'uuid', leaseId: 'uuid', currentTime: 'timestamptz', ...PAGE_PARAMETER_TYPES },
