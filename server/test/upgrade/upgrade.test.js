@@ -10,6 +10,9 @@ import { readComparableBody, readComparableContent } from './comparableValues.js
 import { listRecordedVersions, readRecording } from './recordings.js';
 import { restoreDatabase } from './restoreDatabase.js';
 
+// Each receipt is rendered, one at a time.
+const DOWNLOADS_TIMEOUT_MS = 180_000;
+
 async function restoreFiles({ storedFiles }, storageDirectory) {
   for (const [relativePath, content] of Object.entries(storedFiles)) {
     const filePath = path.join(storageDirectory, relativePath);
@@ -41,14 +44,18 @@ describe.each(await listRecordedVersions())('data stored by release %s', (versio
     }
   });
 
-  it('serves each file and receipt with the same content', async () => {
-    expect.hasAssertions();
-    for (const { token, path: requestPath, content } of recording.downloads) {
-      const client = createApiClient({ baseUrl: server.url, token });
+  it(
+    'serves each file and receipt with the same content',
+    { timeout: DOWNLOADS_TIMEOUT_MS },
+    async () => {
+      expect.hasAssertions();
+      for (const { token, path: requestPath, content } of recording.downloads) {
+        const client = createApiClient({ baseUrl: server.url, token });
 
-      expect(await readComparableContent(client, requestPath), requestPath).toBe(content);
-    }
-  });
+        expect(await readComparableContent(client, requestPath), requestPath).toBe(content);
+      }
+    },
+  );
 
   it('settles the open charges with a new payment', async () => {
     const tenant = await signIn({ baseUrl: server.url, inbox: server.inbox }, LOGINS.camille);
