@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useStyles } from '../contexts/ThemeContext';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SCREEN_PADDING } from '../styles/metrics';
 import { SHADOWS } from '../styles/palette';
@@ -11,6 +12,7 @@ import { IconTile } from './IconTile';
 const TOP_MARGIN = 8;
 
 function ToastCard({ icon, tone, text1, isVisible }) {
+  const styles = useStyles(createStyles);
   const hasLargeText = useHasLargeText();
   if (!text1) return null;
 
@@ -38,10 +40,18 @@ export function ToastHost() {
   return <Toast config={TOAST_RENDERERS} topOffset={insets.top + TOP_MARGIN} swipeable={false} />;
 }
 
-const styles = StyleSheet.create({
-  // The toast covers the header, whose buttons must stay usable.
-  container: { width: '100%', paddingHorizontal: SCREEN_PADDING, pointerEvents: 'none' },
-  card: { gap: 6, padding: 10, boxShadow: SHADOWS.toast },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  message: { flexShrink: 1 },
-});
+const createStyles = ({ colors, isDark }) =>
+  StyleSheet.create({
+    // The toast covers the header, whose buttons must stay usable.
+    container: { width: '100%', paddingHorizontal: SCREEN_PADDING, pointerEvents: 'none' },
+    card: {
+      gap: 6,
+      padding: 10,
+      // A shadow does not separate the toast from dark cards.
+      borderColor: isDark ? colors.controlBorder : colors.border,
+      backgroundColor: isDark ? colors.neutralFill : colors.surface,
+      boxShadow: SHADOWS.toast,
+    },
+    sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    message: { flexShrink: 1 },
+  });
