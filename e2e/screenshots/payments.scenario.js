@@ -103,6 +103,17 @@ test('a payment that cannot start', async ({ app, page, captureScreen }) => {
   await captureScreen('home-credit', app.getText(t('payments.credit')));
 });
 
+test('a payment with an unknown outcome', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  await page.route('**/payments/*/cancellation', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(LOGINS.camille.email);
+  await app.pressButton(t('payments.pay.withAmount'));
+  await app.pressButton(t('payments.pay.confirm'));
+  await app.pressButton(t('payments.pay.closeSheet'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen('pay-outcome-unknown', app.getText(t('payments.pay.outcomeUnknown')));
+});
+
 test('a new lease', async ({ app, page, captureScreen }) => {
   const { t } = app;
   const { admin } = await getSeededUser('tilleul', 'camille');

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { PermissionSheet } from '../../../../components/attachments/PermissionSheet';
@@ -22,6 +22,11 @@ export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendu
   const [textOffset, setTextOffset] = useState(0);
   const textError = findAddendumTextError(text);
   const textErrorMessage = textError && t(`addendum.errors.${textError}`, ADDENDUM_LIMITS);
+
+  useEffect(() => {
+    // The notice lengthens the form, so the scroll waits for the next layout.
+    if (isFirstVersionStored) requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+  }, [isFirstVersionStored]);
 
   function handleSubmit() {
     setIsErrorShown(textError !== null);
