@@ -61,8 +61,11 @@ describe('an open account receives account.updated when another landlord', () =>
 
   it('completes a deletion', async () => {
     const otherAccount = await createTenant();
+    const firstConnection = await connectRealtime(otherAccount);
+    const tenant = await createTenant({ email: otherAccount.email });
+    await firstConnection.waitForFrame('account.updated');
     const request = await requestDeletion(otherAccount);
-    const connection = await connectRealtime(await createTenant({ email: otherAccount.email }));
+    const connection = await connectRealtime(tenant);
 
     await completeDeletion(otherAccount, request).expect(200);
 

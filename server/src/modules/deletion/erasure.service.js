@@ -3,7 +3,8 @@ import { deleteSignInCodeWithoutAccount } from '../auth/auth.repository.js';
 import { getNotificationTarget } from '../documents/documentEvents.js';
 import { stopAwaitingSigner } from '../documents/signatures.service.js';
 import { deleteUnreferencedFiles } from '../files/fileDeletion.js';
-import { lockLease, publishLeaseEvent } from '../leases/leases.service.js';
+import { selectTenantIds } from '../leases/leases.repository.js';
+import { lockLease } from '../leases/leases.service.js';
 import { withdrawNotifications } from '../notifications/notifications.service.js';
 import { findPendingPayment } from '../payments/payments.repository.js';
 import { endUserSessions } from '../sessions/sessions.service.js';
@@ -76,6 +77,7 @@ export async function eraseAccount(dependencies, { landlordId, userId }) {
   await eraseUser(transaction, { landlordId, userId });
   for (const leaseId of leaseIds) {
     await eraseUnreadableLeaseRecords(transaction, { leaseId });
-    await publishLeaseEvent(transaction, { leaseId, type: 'account.updated' });
+    const userIds = await selectTenantIds(transaction, { leaseId });
+    await publishAccountUpdate(transaction, { userIds, data: { leaseId } });
   }
 }

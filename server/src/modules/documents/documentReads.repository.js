@@ -2,7 +2,6 @@ import { createBatchedQuery, createBatchedRowQuery } from '../../db/batchedQuery
 import { filterBy, queryColumn, queryRow, queryRows, sql } from '../../db/queries.js';
 import { PAGE_PARAMETER_TYPES, paginateNewestFirst } from '../../http/pagination.js';
 import { buildExpiryStatus } from './documentExpiry.js';
-import { buildRemovalJson } from './signatures.repository.js';
 
 // Added to the sequence number of a pending document, so that one cursor sorts those first.
 const PENDING_CURSOR_OFFSET = 10 ** 14;
@@ -36,6 +35,20 @@ export function buildUserStatus(userId) {
       WHEN EXISTS (SELECT FROM signatures WHERE ${isUserRow}) THEN 'signed'
       ELSE 'available'
     END`;
+}
+
+/** For a shared `documents` row, the removal of `userId` from its lease. NULL for a current tenant. */
+export function buildRemovalJson(userId) {
+  return sql`(
+    SELECT json_build_object(
+      'userId', user_id, 'removedAt', visible_until,
+      'wasSigned', documents.signed_at < visible_until,
+      'dwelling', json_build_object('residenceName', residences.name, 'unitLabel', unit_label)
+    )
+    FROM lease_access JOIN residences ON residences.id = residence_id
+    WHERE user_id = ${userId} AND lease_id = documents.lease_id AND visible_until < 'infinity'
+      AND documents.personal_user_id IS NULL
+  )`;
 }
 
 export function buildIsReadableCondition(userId) {

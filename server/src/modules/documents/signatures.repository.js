@@ -1,19 +1,5 @@
 import { executeStatement, queryColumn, queryRows, sql } from '../../db/queries.js';
 
-/** For a shared `documents` row, the removal of `userId` from its lease. NULL for a current tenant. */
-export function buildRemovalJson(userId) {
-  return sql`(
-    SELECT json_build_object(
-      'userId', user_id, 'removedAt', visible_until,
-      'wasSigned', documents.signed_at < visible_until,
-      'dwelling', json_build_object('residenceName', residences.name, 'unitLabel', unit_label)
-    )
-    FROM lease_access JOIN residences ON residences.id = residence_id
-    WHERE user_id = ${userId} AND lease_id = documents.lease_id AND visible_until < 'infinity'
-      AND documents.personal_user_id IS NULL
-  )`;
-}
-
 export function selectSignatures(db, { documentId }) {
   return queryRows(
     db,

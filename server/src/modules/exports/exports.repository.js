@@ -27,7 +27,7 @@ const SETTLES_ENTRY = sql`
   allocation.lease_id = entries.lease_id AND debit_entry_id = entries.id
   AND released_at IS NULL AND allocation.created_at < visible_until`;
 
-/** The newest `monthCount` months that charge rent and are settled, newest first. */
+/** The newest `monthCount` months that pass `isRentPaidInFull`, stated in SQL, newest first. */
 function buildPaidMonthsQuery({ tenant, monthCount }) {
   return sql`
     SELECT to_char(date, 'YYYY-MM') AS month, sum(amount_cents) AS charged_cents

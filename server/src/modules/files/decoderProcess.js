@@ -1,13 +1,15 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import pLimit from 'p-limit';
-import { ContentTooLargeError } from '../../errors.js';
+import { ContentTooLargeError, ProblemError } from '../../errors.js';
 
 const WORKER_URL = new URL('./decoder.worker.js', import.meta.url);
 const TIMEOUT_MS = 60_000;
 const WASM_PAGES_PER_MEGABYTE = 16;
 // Stops a HEIC whose header understates the size of its tiles.
 const MAX_WASM_MEGABYTES = 320;
+// The kernel or a service manager sends these, so they are no evidence of a damaged image.
+const EXTERNAL_SIGNALS = ['SIGKILL', 'SIGINT', 'SIGTERM'];
 
 const limitConcurrency = pLimit(1);
 
@@ -27,8 +29,14 @@ async function runProcess(task) {
 
   // The exit releases the memory, so the next task waits for it.
   const [exitCode, signal] = await once(child, 'close');
-  if (!reply) throw new Error(`decoder process ended with ${signal ?? exitCode} and no reply`);
-  return reply;
+  if (reply) return reply;
+
+  const detail = `decoder process ended with ${signal ?? exitCode} and no reply`;
+  const hasTimedOut = child.killed;
+  if (EXTERNAL_SIGNALS.includes(signal) && !hasTimedOut) {
+    throw new ProblemError({ status: 500, code: 'internal_error', detail });
+  }
+  throw new Error(detail);
 }
 
 /**

@@ -3,10 +3,10 @@ import { filterBy, queryRow, queryRows, sql } from '../../db/queries.js';
 import { PAGE_PARAMETER_TYPES, paginateNewestFirst } from '../../http/pagination.js';
 import {
   buildIsReadableCondition,
+  buildRemovalJson,
   buildUserStatus,
   SIGNING_COLUMNS,
 } from '../documents/documentReads.repository.js';
-import { buildRemovalJson } from '../documents/signatures.repository.js';
 import { ADDENDUM_DEADLINE, buildAddenda, buildCanAddAddendum } from './addenda.repository.js';
 
 const INSPECTION_TABLES = sql`

@@ -84,12 +84,17 @@ export function saveReadTime(db, { userId, notificationId, targetId, readAt }) {
   );
 }
 
+/** A removed tenant's notification keeps its earlier details. */
 export function mergeTargetDetails(db, { targetId, details }) {
   return queryColumn(
     db,
     sql`
       UPDATE notifications SET details = details || ${details}
-      WHERE target_id = ${targetId} AND NOT details @> ${details}
+      WHERE target_id = ${targetId} AND NOT details @> ${details} AND NOT EXISTS (
+        SELECT FROM lease_access
+        WHERE user_id = notifications.user_id AND lease_id = notifications.lease_id
+          AND visible_until < 'infinity'
+      )
       RETURNING user_id`,
   );
 }

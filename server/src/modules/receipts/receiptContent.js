@@ -29,7 +29,10 @@ export function buildPeriods(debits) {
   return Object.keys(debitsByMonth).map((month) => buildPeriod(month, debitsByMonth[month]));
 }
 
-/** A month with no rent in it, such as a deposit alone, gives no discharge for rent. */
+/**
+ * A month with no rent in it, such as a deposit alone, gives no discharge for rent.
+ * `buildPaidMonthsQuery` applies the same rule to the ledger.
+ */
 export function isRentPaidInFull(period) {
   return period.isPaidInFull && period.lines.some((line) => line.category === 'rent');
 }

@@ -3,7 +3,7 @@ import { getTranslator } from '../../locales/index.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { PDF_CONTENT_TYPE } from '../files/contentTypes.js';
 import { deleteFileRows, insertFile } from '../files/files.repository.js';
-import { findLeaseParties } from '../leases/leases.repository.js';
+import { findLeaseParties, findVisibleDwelling } from '../leases/leases.repository.js';
 import { selectPaymentPeriodDebits } from '../ledger/allocations.repository.js';
 import { buildPeriods, formatPeriods, getReceiptKind } from './receiptContent.js';
 import {
@@ -54,13 +54,20 @@ async function storeReceipt(transaction, { leaseId, paymentId, content, context 
   });
 }
 
+/** A payer can be removed while their payment is pending. The receipt then has their last terms. */
+async function findReceiptParties(db, { leaseId, userId, source, createdAt }) {
+  if (source !== 'online') return findLeaseParties(db, { leaseId });
+  return {
+    ...(await findLeaseParties(db, { leaseId, tenantsAt: createdAt })),
+    ...(await findVisibleDwelling(db, { userId, leaseId })),
+  };
+}
+
 /** Call it under the lease's lock, after the ledger entry. `context` is the landlord context. */
 export async function issueReceipt(transaction, { payment, context }) {
   const { id: paymentId, leaseId } = payment;
-  // The tenants can change while an online payment is pending, and its payer must be named.
-  const tenantsAt = payment.source === 'online' ? payment.createdAt : undefined;
   const content = {
-    ...(await findLeaseParties(transaction, { leaseId, tenantsAt })),
+    ...(await findReceiptParties(transaction, payment)),
     landlord: pick(context.landlord, LANDLORD_FIELDS),
     payment: pick(payment, ['amountCents', 'date', 'method', 'source']),
   };
