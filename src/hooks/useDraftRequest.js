@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq, without } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
 import { useDraft } from './useDraft';
 
@@ -12,7 +12,12 @@ const NO_REQUEST = { bodyJson: null, key: null };
  * @property {string} key The Idempotency-Key of every body, so the server stores one of them.
  * @property {string[]} [earlierBodyJsons] The bodies before the latest edit, oldest first.
  * @property {string} [editKey] An Idempotency-Key of the latest edit alone.
+ * @property {string[]} [editBodyJsons] The bodies that were sent as edits, and may have arrived.
  */
+
+export function listEarlierEdits({ bodyJson, editBodyJsons = [] }) {
+  return without(editBodyJsons, bodyJson).map((editBodyJson) => JSON.parse(editBodyJson));
+}
 
 /** Stores a draft's DraftRequest, across a restart too. Call `clearRequest` after a success. */
 export function useDraftRequest(draftName) {
@@ -23,7 +28,7 @@ export function useDraftRequest(draftName) {
     const bodyJson = JSON.stringify(body);
     if (bodyJson === request.bodyJson) return request;
     if (!hasRequest || !isEdit(body, JSON.parse(request.bodyJson))) {
-      return { bodyJson, key: randomUUID(), earlierBodyJsons: [] };
+      return { bodyJson, key: randomUUID(), earlierBodyJsons: [], editBodyJsons: [] };
     }
 
     const earlierBodyJsons = uniq([...(request.earlierBodyJsons ?? []), request.bodyJson]);
@@ -37,5 +42,11 @@ export function useDraftRequest(draftName) {
     return newRequest;
   }
 
-  return { hasRequest, saveRequest, clearRequest: deleteDraft };
+  function markEditAttempted() {
+    updateDraft(({ bodyJson, editBodyJsons = [] }) => ({
+      editBodyJsons: uniq([...editBodyJsons, bodyJson]),
+    }));
+  }
+
+  return { hasRequest, saveRequest, markEditAttempted, clearRequest: deleteDraft };
 }

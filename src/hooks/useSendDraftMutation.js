@@ -1,15 +1,13 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { ApiError } from '../services/apiError';
-import { useDraftRequest } from './useDraftRequest';
-
-const KEY_REUSED_CODE = 'idempotency_key_reused';
+import { ApiError, isKeyReusedError, KEY_REUSED_CODE } from '../services/apiError';
+import { listEarlierEdits, useDraftRequest } from './useDraftRequest';
 
 /** Resolves to the record, or to null when the server has stored another body under the key. */
 async function sendUnlessKeyIsUsed(sendRequest, request) {
   try {
     return await sendRequest(request);
   } catch (error) {
-    if (error.code === KEY_REUSED_CODE) return null;
+    if (isKeyReusedError(error)) return null;
     throw error;
   }
 }
@@ -28,8 +26,8 @@ async function findStoredRequest(sendRequest, { key, earlierBodyJsons = [] }) {
  * Uploads a draft's files, sends the draft, and deletes the files from the phone after a success.
  *
  * A failed request may have been stored, so an edit is sent under the same Idempotency-Key. When
- * the server does hold an earlier body, `sendEdit(request, { body, record })` delivers what differs
- * from it. Without `sendEdit`, the send fails with "idempotency_key_reused".
+ * the server does hold an earlier body, `sendEdit(request, { body, record, earlierEdits })` delivers
+ * what differs from it. Without `sendEdit`, the send fails with "idempotency_key_reused".
  *
  * @param {object} options
  * @param {object} options.files The result of `useAttachments`.
@@ -49,19 +47,24 @@ export function useSendDraftMutation({
   onSuccess,
   onError,
 }) {
-  const { hasRequest, saveRequest, clearRequest } = useDraftRequest(draftName);
+  const { hasRequest, saveRequest, markEditAttempted, clearRequest } = useDraftRequest(draftName);
   const mutationKey = [draftName];
 
   async function sendBody(body) {
     const request = saveRequest(body, isEdit);
-    try {
-      await sendRequest({ body, idempotencyKey: request.key });
+    const creation = { body, idempotencyKey: request.key };
+    if (!sendEdit) {
+      await sendRequest(creation);
       return 'sent';
-    } catch (error) {
-      if (error.code !== KEY_REUSED_CODE || !sendEdit) throw error;
-      const storedRequest = await findStoredRequest(sendRequest, request);
-      return sendEdit({ body, idempotencyKey: request.editKey }, storedRequest);
     }
+
+    const record = await sendUnlessKeyIsUsed(sendRequest, creation);
+    const earlierEdits = listEarlierEdits(request);
+    if (record && earlierEdits.length === 0) return 'sent';
+
+    const storedRequest = record ? { body, record } : await findStoredRequest(sendRequest, request);
+    markEditAttempted();
+    return sendEdit({ body, idempotencyKey: request.editKey }, { ...storedRequest, earlierEdits });
   }
 
   const { mutate } = useMutation({
@@ -74,7 +77,7 @@ export function useSendDraftMutation({
     },
     async onError(error) {
       if (error.code === 'file_not_found') files.resetUploads();
-      if (error.code === KEY_REUSED_CODE) clearRequest();
+      if (isKeyReusedError(error)) clearRequest();
       await onError(error);
     },
   });
@@ -84,6 +87,7 @@ export function useSendDraftMutation({
   return {
     isSending,
     hasUnconfirmedRequest: hasRequest,
+    clearRequest,
     sendDraft: (callbacks) => mutate(undefined, callbacks),
   };
 }

@@ -1,3 +1,5 @@
+export const KEY_REUSED_CODE = 'idempotency_key_reused';
+
 /** A failed request. `code` is the server's problem code, or "offline" when nothing answered. */
 export class ApiError extends Error {
   constructor({ code, status = null, invalidFields = [], retryAfterSeconds = null }) {
@@ -31,4 +33,9 @@ export function isNotAvailableError(error) {
 
 export function isConflictError(error) {
   return error?.status === 409;
+}
+
+/** The server holds another body under the request's Idempotency-Key. */
+export function isKeyReusedError(error) {
+  return error?.code === KEY_REUSED_CODE;
 }

@@ -19,9 +19,15 @@ function describeFields({ text, category, room, isUrgent, isEntryAllowed, availa
   ];
 }
 
-/** Returns the reply that tells what `report` changes in `storedReport`, or null for no change. */
-export function buildEditReply({ report, storedReport }, t) {
-  const lines = difference(describeFields(report, t), describeFields(storedReport, t));
+/**
+ * Returns the reply that tells what `report` changes in `storedReport`, or null for no change.
+ * It also corrects each of `earlierEdits`, whose reply the landlord may have received.
+ */
+export function buildEditReply({ report, storedReport, earlierEdits }, t) {
+  const earlierVersions = [storedReport, ...earlierEdits].map((body) => describeFields(body, t));
+  const lines = describeFields(report, t).filter((line) =>
+    earlierVersions.some((earlierLines) => !earlierLines.includes(line)),
+  );
   const attachmentKeys = difference(report.photoKeys, storedReport.photoKeys);
   if (lines.length === 0 && attachmentKeys.length === 0) return null;
   return { text: [t('edit.heading'), ...lines].join('\n'), attachmentKeys };

@@ -100,6 +100,23 @@ describe('after a lost response', () => {
     expect(report.replies).toHaveLength(1);
   });
 
+  it('corrects a reply that arrived when its edit is then undone', async () => {
+    const { tenant, phone } = await openFormAfterLostResponse();
+    const [incident] = await listIncidents(tenant);
+    await fillField(TEXT_LABEL, 'The floor is wet too');
+    await sendAndLoseResponse(`POST /incidents/${incident.id}/messages`);
+    await restartOnForm(phone);
+    await fillField(TEXT_LABEL, 'The tap leaks');
+
+    await sendEditedReport();
+
+    const [report] = await listReportsWithReplies(tenant);
+    expect(report.replies.map((reply) => reply.text)).toEqual([
+      'Update to my report:\nThe tap leaks',
+      'Update to my report:\nThe floor is wet too',
+    ]);
+  });
+
   it('creates another report once the text and every photo are replaced', async () => {
     const { tenant, phone } = await openFormAfterLostResponse();
     await pressButton('Remove tap.jpg');

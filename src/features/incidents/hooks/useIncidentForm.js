@@ -41,11 +41,11 @@ export function useIncidentForm() {
       await refetchAfterEvent(queryClient, 'incident.updated');
       return incident;
     },
-    async sendEdit({ body, idempotencyKey }, storedRequest) {
-      const reply = buildEditReply({ report: body, storedReport: storedRequest.body }, t);
+    async sendEdit({ body, idempotencyKey }, { body: storedReport, record, earlierEdits }) {
+      const reply = buildEditReply({ report: body, storedReport, earlierEdits }, t);
       if (!reply) return 'alreadySent';
 
-      const thread = { type: 'incident', id: storedRequest.record.id };
+      const thread = { type: 'incident', id: record.id };
       await messagesApi.sendMessage({ ...reply, thread, clientId: idempotencyKey });
       refetchAfterEvent(queryClient, 'message.created');
       return 'editSent';

@@ -5,7 +5,7 @@ import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
-import { isConflictError } from '../../../services/apiError';
+import { isConflictError, isKeyReusedError } from '../../../services/apiError';
 import { refetchAfterEvent } from '../../../services/queryCache';
 import { confirmSuccess } from '../../../utils/feedback';
 import { ADDENDUM_LIMITS } from '../addendumRules';
@@ -37,7 +37,7 @@ export function useAddendumForm(inspectionId) {
     async onError(error) {
       if (isConflictError(error)) await refetchAfterEvent(queryClient, 'document.updated');
       // An addendum cannot be edited or withdrawn, so the user decides whether to add another.
-      if (error.code === 'idempotency_key_reused') updateDraft({ isFirstVersionStored: true });
+      if (isKeyReusedError(error)) updateDraft({ isFirstVersionStored: true });
       else if (!isFileRefused(error.code)) showErrorToast(error);
     },
   });

@@ -4,6 +4,7 @@ import {
   openEmptyConversation,
   restartOnMessages,
   sendMessage,
+  typeMessage,
 } from '../../../../test/app/messages';
 import { network } from '../../../../test/app/network';
 import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
@@ -94,6 +95,18 @@ describe('an attachment', () => {
 
     await screen.findByText('This message had already been sent.');
     expect(await listStoredTexts(tenant)).toEqual(['Here it is']);
+  });
+
+  it('lets its text be sent again once the composer has been emptied', async () => {
+    const { tenant, phone } = await openWithAttachment();
+    await sendAndLoseResponse(phone, 'Thanks');
+    await pressButton(/^Remove /);
+    await typeMessage('');
+
+    await sendMessage('Thanks');
+
+    await waitFor(() => expect(notificationAsync).toHaveBeenCalled());
+    expect(await listStoredTexts(tenant)).toEqual(['Thanks', 'Thanks']);
   });
 
   it('is uploaded again when the server has deleted the first upload', async () => {

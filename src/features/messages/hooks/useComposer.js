@@ -1,11 +1,12 @@
 import { difference } from 'es-toolkit/array';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
-import { showToast } from '../../../utils/feedback';
+import { playSuccessHaptic, showToast } from '../../../utils/feedback';
 import { countCharacters } from '../../../utils/text';
 import { useMessageSender } from './useMessageSender';
 
@@ -35,7 +36,7 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
     return 'editSent';
   }
 
-  const { isSending, hasUnconfirmedRequest, sendDraft } = useSendDraftMutation({
+  const { isSending, hasUnconfirmedRequest, clearRequest, sendDraft } = useSendDraftMutation({
     draftName,
     files,
     buildBody: (attachmentKeys) => ({ text: draft.text.trim(), attachmentKeys }),
@@ -43,6 +44,7 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
     sendEdit,
     onSuccess(outcome) {
       if (outcome === 'alreadySent') showToast('info', t('composer.alreadySent'));
+      else playSuccessHaptic();
       deleteDraft();
       onSent();
     },
@@ -51,7 +53,13 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
 
   const hasAttachments = files.attachments.length > 0;
   const characterCount = countCharacters(draft.text);
-  const isValid = (characterCount > 0 || hasAttachments) && characterCount <= MAX_CHARACTER_COUNT;
+  const isEmpty = characterCount === 0 && !hasAttachments;
+  const isValid = !isEmpty && characterCount <= MAX_CHARACTER_COUNT;
+
+  // What follows an emptied composer is a new message, even with the same text.
+  useEffect(() => {
+    if (isEmpty && hasUnconfirmedRequest) clearRequest();
+  }, [isEmpty, hasUnconfirmedRequest, clearRequest]);
 
   function submitDraft() {
     if (isOffline) {

@@ -1,7 +1,6 @@
 import { queryKeys } from '../../../config/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
 import { refetchAfterEvent } from '../../../services/queryCache';
-import { playSuccessHaptic } from '../../../utils/feedback';
 
 function prependMessage(page, message) {
   if (!page || page.items.some(({ id }) => id === message.id)) return page;
@@ -14,7 +13,6 @@ export function useMessageSender(thread) {
 
   return async function sendMessage(fields) {
     const message = await messagesApi.sendMessage({ thread, ...fields });
-    playSuccessHaptic();
     // The refetch can fail, and a sent message must not depend on it to appear.
     queryClient.setQueryData(queryKeys.messages(thread.id), (page) =>
       prependMessage(page, message),

@@ -4,6 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import { playSuccessHaptic } from '../../../utils/feedback';
 import { useMessageSender } from './useMessageSender';
 
 const EMPTY_OUTBOX = { entries: [] };
@@ -31,6 +32,7 @@ export function useOutbox(thread, newestPage) {
     // Mutations of one scope run in turn, which keeps the messages in order.
     scope: { id: thread.id },
     mutationFn: ({ clientId, text }) => sendMessage({ clientId, text }),
+    onSuccess: () => playSuccessHaptic(),
     onError: showErrorToast,
   });
   const sendingClientIds = useMutationState({
