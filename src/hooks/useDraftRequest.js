@@ -32,7 +32,7 @@ export function useDraftRequest(draftName) {
     }
 
     const earlierBodyJsons = uniq([...(request.earlierBodyJsons ?? []), request.bodyJson]);
-    return { bodyJson, key: request.key, earlierBodyJsons, editKey: randomUUID() };
+    return { ...request, bodyJson, earlierBodyJsons, editKey: randomUUID() };
   }
 
   /** A changed `body` gets a new key unless `isEdit(body, previousBody)` is true. */
