@@ -54,13 +54,14 @@ export function insertFile(db, file) {
   );
 }
 
+/** Leaves out receipts, the only files without `sha256`, because a reversal deletes their rows. */
 export function markFilesAttached(db, { uploader, fileKeys }) {
   return queryRows(
     db,
     sql`
       UPDATE files SET is_attached = true
       WHERE key = ANY(${fileKeys}) AND landlord_id = ${uploader.landlordId}
-        AND uploader_user_id IS NOT DISTINCT FROM ${uploader.userId}
+        AND uploader_user_id IS NOT DISTINCT FROM ${uploader.userId} AND sha256 IS NOT NULL
       RETURNING ${SUMMARY_COLUMNS}`,
   );
 }
