@@ -1,4 +1,12 @@
+import { pick } from 'es-toolkit';
 import { executeStatement, queryColumn, queryRow, sql } from '../../db/queries.js';
+
+const STORED_ROOM_FIELDS = ['room', 'condition', 'notes', 'photoKeys'];
+
+/** A room from `getInspection` also has `photos`, whose signed URLs must not be stored. */
+function serializeRooms(rooms) {
+  return JSON.stringify(rooms.map((room) => pick(room, STORED_ROOM_FIELDS)));
+}
 
 export function insertInspection(db, inspection) {
   return queryRow(
@@ -9,7 +17,7 @@ export function insertInspection(db, inspection) {
       )
       VALUES (
         ${inspection.landlordId}, ${inspection.leaseId}, ${inspection.kind}, ${inspection.date},
-        ${JSON.stringify(inspection.rooms)}, ${JSON.stringify(inspection.meterReadings)},
+        ${serializeRooms(inspection.rooms)}, ${JSON.stringify(inspection.meterReadings)},
         ${JSON.stringify(inspection.keys)}, ${inspection.createdAt}
       )
       RETURNING id`,
@@ -22,7 +30,7 @@ export function saveInspection(db, inspection) {
     sql`
       UPDATE inspections
       SET kind = ${inspection.kind}, date = ${inspection.date},
-        rooms = ${JSON.stringify(inspection.rooms)},
+        rooms = ${serializeRooms(inspection.rooms)},
         meter_readings = ${JSON.stringify(inspection.meterReadings)},
         keys = ${JSON.stringify(inspection.keys)}, document_id = ${inspection.documentId}
       WHERE id = ${inspection.id}`,
