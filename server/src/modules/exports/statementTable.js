@@ -1,13 +1,13 @@
 import { mapValues } from 'es-toolkit';
 import { formatMoney, formatShortDate } from '../../locales/format.js';
 import { getTranslator } from '../../locales/index.js';
+import { endTableRow } from '../../pdf/blocks.js';
 import {
   CONTENT_WIDTH_POINTS,
   MARGIN_POINTS,
   PDF_COLORS,
   setTextStyle,
 } from '../../pdf/pdfDocument.js';
-import { endTableRow } from '../receipts/periodTable.js';
 
 const CELL_PADDING_POINTS = 5;
 const DATE_WIDTH_POINTS = 70;

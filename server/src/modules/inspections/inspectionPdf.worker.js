@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { formatDate } from '../../locales/format.js';
 import { getTranslator } from '../../locales/index.js';
-import { compactWhitespace, drawField, startSection } from '../../pdf/blocks.js';
+import { compactWhitespace, drawField, listAddressLines, startSection } from '../../pdf/blocks.js';
 import { drawLetterhead, drawPageFooters } from '../../pdf/letterhead.js';
 import {
   CONTENT_WIDTH_POINTS,
@@ -101,12 +101,10 @@ function drawTable(pdf, { heading, rows }) {
 }
 
 function drawSummary(pdf, { t, date, dwelling, tenantNames }) {
-  const { residenceName, unitLabel, address, city } = dwelling;
+  const { residenceName, unitLabel } = dwelling;
+  const dwellingLines = [`${residenceName} · ${unitLabel}`, ...listAddressLines(dwelling)];
   drawField(pdf, { label: t('date'), value: date });
-  drawField(pdf, {
-    label: t('dwelling'),
-    value: `${residenceName} · ${unitLabel}\n${address ?? city}`,
-  });
+  drawField(pdf, { label: t('dwelling'), value: dwellingLines.join('\n') });
   drawField(pdf, {
     label: t('tenants', { count: tenantNames.length }),
     value: tenantNames.join(', '),

@@ -1,6 +1,7 @@
 import { sumBy, upperFirst } from 'es-toolkit';
 import { formatMoney, formatMonth } from '../../locales/format.js';
 import { getTranslator } from '../../locales/index.js';
+import { endTableRow } from '../../pdf/blocks.js';
 import {
   CONTENT_WIDTH_POINTS,
   MARGIN_POINTS,
@@ -14,14 +15,6 @@ const CELL_PADDING_POINTS = 12;
 const AMOUNT_WIDTH_POINTS = 105;
 const TABLE_GAP_POINTS = 16;
 const RIGHT_EDGE_POINTS = MARGIN_POINTS + CONTENT_WIDTH_POINTS;
-
-/** Draws the line under a row, and moves to the start of the next one. */
-export function endTableRow(pdf, bottom) {
-  pdf.moveTo(MARGIN_POINTS, bottom).lineTo(RIGHT_EDGE_POINTS, bottom);
-  pdf.lineWidth(0.5).stroke(PDF_COLORS.border);
-  pdf.x = MARGIN_POINTS;
-  pdf.y = bottom;
-}
 
 function drawRow(pdf, { label, values, style = 'body', valueStyle = style }) {
   const top = pdf.y;

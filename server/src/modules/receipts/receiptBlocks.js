@@ -1,6 +1,7 @@
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { formatDate, formatMoney } from '../../locales/format.js';
 import { getTranslator } from '../../locales/index.js';
+import { listAddressLines } from '../../pdf/blocks.js';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import {
   CONTENT_WIDTH_POINTS,
@@ -35,13 +36,8 @@ function drawFields(pdf, { fields, style, insetPoints = 0 }) {
 }
 
 function drawParties(pdf, { tenantNames, dwelling }, t) {
-  const { residenceName, unitLabel, address, city } = dwelling;
-  const isCityInAddress = address?.toLowerCase().endsWith(city.toLowerCase());
-  const dwellingLines = compact([
-    `${residenceName}, ${unitLabel}`,
-    address,
-    !isCityInAddress && city,
-  ]);
+  const { residenceName, unitLabel } = dwelling;
+  const dwellingLines = [`${residenceName}, ${unitLabel}`, ...listAddressLines(dwelling)];
   const fields = [
     { label: t('tenants', { count: tenantNames.length }), text: tenantNames.join('\n') || '—' },
     { label: t('dwelling'), text: dwellingLines.join('\n') },

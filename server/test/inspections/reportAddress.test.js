@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+import { createLandlord, createLease, createResidence, createTenant } from '../support/accounts.js';
+import { downloadFile, readPdfPages } from '../support/files.js';
+import { createInspection } from '../support/inspections.js';
+
+it.each([
+  ['12 rue des Acacias', 'Apt 3B 12 rue des Acacias Lyon TENANT'],
+  ['12 rue des Acacias, 69003 Lyon', 'Apt 3B 12 rue des Acacias, 69003 Lyon TENANT'],
+  [null, 'Apt 3B Lyon TENANT'],
+])('prints the city once in the report of address %j', async (address, expectedText) => {
+  const landlord = await createLandlord();
+  const residence = await createResidence(landlord, { address });
+  const lease = await createLease(landlord, { residenceId: residence.id });
+  const tenant = await createTenant({ landlord, lease });
+
+  const { fileKey } = await createInspection(tenant);
+
+  const [page] = await readPdfPages(await downloadFile(tenant, fileKey));
+  expect(page.replace(/\s+/g, ' ')).toContain(expectedText);
+});
