@@ -6,10 +6,12 @@ import { parseISO } from 'date-fns/parseISO';
 
 const DATE_LOCALES = { en: enGB, fr };
 const NO_BREAK_SPACE = '\u00a0';
+// The default signDisplay prints a negated zero as "-0.00".
+const AMOUNT_OPTIONS = { minimumFractionDigits: 2, signDisplay: 'negative' };
 
 /** Formats 125000 as "1,250.00 €" in English and "1 250,00 €" in French. */
 export function formatMoney(cents, locale) {
-  const amount = (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
+  const amount = (cents / 100).toLocaleString(locale, AMOUNT_OPTIONS);
   return `${amount} €`.replace(/\s/g, NO_BREAK_SPACE);
 }
 
