@@ -7,8 +7,8 @@ import { renderLandlordPdf } from '../landlords/landlordPdf.js';
 import { buildPeriods } from '../receipts/receiptContent.js';
 import { loadExportContext } from './exportContext.js';
 import { storeExport } from './exportFiles.js';
-import { selectPaidDebits, selectPaidMonths } from './exports.repository.js';
 import { RENT_PROOF_MONTH_COUNTS } from './exports.schemas.js';
+import { selectPaidDebits, selectPaidMonths } from './paidMonths.repository.js';
 
 const WORKER_URL = new URL('./rentProofPdf.worker.js', import.meta.url);
 
