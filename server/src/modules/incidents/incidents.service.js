@@ -59,7 +59,6 @@ export async function getIncidentThread({ db }, { caller, incidentId }) {
     type: 'incident',
     id: incidentId,
     leaseId,
-    userIds: await selectTenantIds(db, { leaseId }),
     visibleUntil,
     canReply,
     notification: { targetType: 'incident', details: { category, room } },

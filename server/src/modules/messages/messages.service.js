@@ -13,7 +13,7 @@ import {
   selectLastDirectMessages,
   selectMessages,
 } from './messages.repository.js';
-import { publishThreadEvent } from './threads.js';
+import { listRecipientIds, publishThreadEvent } from './threads.js';
 
 function presentMessage(dependencies, message) {
   return {
@@ -48,8 +48,8 @@ export async function listConversations(dependencies, parameters) {
   return buildPage(conversations, parameters);
 }
 
-async function publishNewMessage(transaction, { thread, sender, messageId, createdAt }) {
-  await recordActivity(transaction, {
+function recordMessageActivity(transaction, { thread, sender, messageId, createdAt }) {
+  return recordActivity(transaction, {
     landlordId: sender.landlordId,
     type: 'message.created',
     subjectId: messageId,
@@ -62,13 +62,12 @@ async function publishNewMessage(transaction, { thread, sender, messageId, creat
     },
     createdAt,
   });
-  await publishThreadEvent(transaction, { thread, type: 'message.created' });
 }
 
-function notifyOfReply(transaction, { thread, createdAt }) {
+function notifyOfReply(transaction, { thread, userIds, createdAt }) {
   return notifyUsers(transaction, {
     ...thread.notification,
-    userIds: thread.userIds,
+    userIds,
     leaseId: thread.leaseId,
     kind: 'reply',
     targetId: thread.id,
@@ -100,8 +99,11 @@ export function sendMessage(dependencies, { thread, sender, text, attachmentKeys
     });
     await insertMessageAttachments(transaction, { messageId, fileKeys: attachmentKeys });
 
-    await publishNewMessage(transaction, { thread, sender, messageId, createdAt });
-    if (!sender.userId) await notifyOfReply(transaction, { thread, createdAt });
+    await recordMessageActivity(transaction, { thread, sender, messageId, createdAt });
+
+    const userIds = await listRecipientIds(transaction, thread);
+    await publishThreadEvent(transaction, { thread, userIds, type: 'message.created' });
+    if (!sender.userId) await notifyOfReply(transaction, { thread, userIds, createdAt });
     return presentMessage(dependencies, await findMessage(transaction, { messageId }));
   });
 }

@@ -7,7 +7,7 @@ import {
   findMessagePosition,
   markMessagesRead,
 } from './readReceipts.repository.js';
-import { publishThreadEvent } from './threads.js';
+import { listRecipientIds, publishThreadEvent } from './threads.js';
 
 async function recordReadReceipt(transaction, { thread, userId, lastMessageId, readAt }) {
   await lockThread(transaction, { threadId: thread.id });
@@ -25,7 +25,8 @@ async function recordReadReceipt(transaction, { thread, userId, lastMessageId, r
 
   // A client refetches on this event and marks what it sees, so a repeat must publish nothing.
   if (hasCursorMoved || hasReadAtChanged) {
-    await publishThreadEvent(transaction, { thread, type: 'message.read' });
+    const userIds = await listRecipientIds(transaction, thread);
+    await publishThreadEvent(transaction, { thread, userIds, type: 'message.read' });
   }
 }
 
