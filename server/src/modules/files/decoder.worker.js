@@ -10,12 +10,17 @@ async function decodeImage({ path, isHeic, iccProfile, contentType }) {
   return encodeVariants(png, contentType);
 }
 
+async function buildReply(task) {
+  try {
+    return { file: await decodeImage(task) };
+  } catch (error) {
+    // An Error would lose its `code` on the way to the parent process.
+    return { error: { code: error.code, message: error.message } };
+  }
+}
+
 // A service manager signals the whole process group, and the server then finishes its uploads.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 
 const [task] = await once(process, 'message');
-const reply = await decodeImage(task).then(
-  (file) => ({ file }),
-  ({ code, message }) => ({ error: { code, message } }),
-);
-process.send(reply, () => process.exit());
+process.send(await buildReply(task), () => process.exit());

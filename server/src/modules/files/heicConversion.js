@@ -1,14 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { enforceDecoderLimit, estimateHeicDecoderBytes } from './decoderMemory.js';
-import {
-  decodeTile,
-  openHeicImage,
-  readBytesPerPixel,
-  readTiling,
-  readTransforms,
-} from './heicDecoder.js';
+import { decodeTile, openHeicImage } from './heicDecoder.js';
 import { combineTransforms, computeTileSpans } from './heicGeometry.js';
+import { readBytesPerPixel, readTiling, readTransforms } from './heicHeader.js';
 import { assignPngProfile } from './pngProfile.js';
 
 const RGB_CHANNEL_COUNT = 3;
