@@ -46,9 +46,13 @@ export const labelSchema = createTextSchema({ maxLength: MAX_LABEL_LENGTH }).ove
 export const addressSchema = createTextSchema({ maxLength: MAX_ADDRESS_LENGTH });
 
 /** Text that may be left empty, which is stored as null. */
-export const optionalNoteSchema = createTextSchema({ minLength: 0, maxLength: MAX_NOTE_LENGTH })
-  .transform((text) => text || null)
-  .nullish();
+export function createOptionalTextSchema({ maxLength }) {
+  return createTextSchema({ minLength: 0, maxLength })
+    .transform((text) => text || null)
+    .nullish();
+}
+
+export const optionalNoteSchema = createOptionalTextSchema({ maxLength: MAX_NOTE_LENGTH });
 
 export const emailSchema = z
   .string()

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createOptionalTextSchema,
   createTextSchema,
   idSchema,
   labelSchema,
@@ -67,9 +68,7 @@ export const newIncidentSchema = z.strictObject({
   photoKeys: uniqueFileKeysSchema.min(MIN_PHOTO_COUNT).max(MAX_PHOTO_COUNT),
   isUrgent: z.boolean().default(false),
   isEntryAllowed: entryPermissionSchema.optional(),
-  availability: createTextSchema({ minLength: 0, maxLength: MAX_AVAILABILITY_LENGTH })
-    .transform((text) => text || null)
-    .nullish(),
+  availability: createOptionalTextSchema({ maxLength: MAX_AVAILABILITY_LENGTH }),
 });
 
 export const newRatingSchema = z.strictObject({ score: scoreSchema, comment: optionalNoteSchema });
