@@ -22,11 +22,11 @@ export class MultiscriptDocument extends PDFDocument {
 
   /** Takes `(text, options)` or `(text, x, y, options)`. */
   text(text, ...parameters) {
-    if (this.#isDefaultFontEnough(text)) return super.text(text, ...parameters);
+    if (this.#hasDefaultFontGlyphs(text)) return super.text(text, ...parameters);
 
     const hasPosition = typeof parameters[0] === 'number';
     if (hasPosition) [this.x, this.y] = parameters;
-    const options = this.#completeOptions(parameters[hasPosition ? 2 : 0]);
+    const options = this.#completeOptions(hasPosition ? parameters[2] : parameters[0]);
     const left = this.x;
     const lineHeight = this.currentLineHeight(true);
 
@@ -48,7 +48,7 @@ export class MultiscriptDocument extends PDFDocument {
   }
 
   heightOfString(text, partialOptions) {
-    if (this.#isDefaultFontEnough(text)) return super.heightOfString(text, partialOptions);
+    if (this.#hasDefaultFontGlyphs(text)) return super.heightOfString(text, partialOptions);
 
     const options = this.#completeOptions(partialOptions);
     const lineCount = this.#layOutLines(text, options).length;
@@ -59,7 +59,7 @@ export class MultiscriptDocument extends PDFDocument {
     return this.font(getFont(family, this.#style.weight));
   }
 
-  #isDefaultFontEnough(text) {
+  #hasDefaultFontGlyphs(text) {
     return hasGlyphs(
       getFont(DEFAULT_FAMILY, this.#style.weight),
       String(text).replaceAll('\n', ''),

@@ -29,7 +29,8 @@ function isRightToLeft(level) {
 
 function getDisplayedText(grapheme, level) {
   if (INVISIBLE_PATTERN.test(grapheme)) return '';
-  return (isRightToLeft(level) && bidi.getMirroredCharacter(grapheme)) || grapheme;
+  if (!isRightToLeft(level)) return grapheme;
+  return bidi.getMirroredCharacter(grapheme) ?? grapheme;
 }
 
 /** A grapheme that no font has is replaced by its plain form, such as "A" for "𝓐", if it has one. */
@@ -59,8 +60,8 @@ function hasScriptDirection({ text, level }) {
 }
 
 function canExtendRun(run, grapheme) {
-  const isAlike = run.family === grapheme.family && run.level === grapheme.level;
-  return isAlike && hasScriptDirection(run) && hasScriptDirection(grapheme);
+  const hasSameFontAndLevel = run.family === grapheme.family && run.level === grapheme.level;
+  return hasSameFontAndLevel && hasScriptDirection(run) && hasScriptDirection(grapheme);
 }
 
 /** Joins `graphemes` into runs of one font and one direction, which fontkit can shape. */
