@@ -35,7 +35,7 @@ describe('GET /admin/activity', () => {
       landlordId: landlord.id,
       type: 'landlord.updated',
       subjectId: landlord.id,
-      createdAt: new Date(),
+      createdAt: server.clock.getCurrentTime(),
     };
 
     const { nextCursor } = await runInTransaction(server.dependencies.db, async (transaction) => {

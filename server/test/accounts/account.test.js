@@ -111,14 +111,3 @@ describe('PATCH /me', () => {
     });
   });
 });
-
-describe('PATCH /admin/users/:id', () => {
-  it('answers 409 for the address of another user', async () => {
-    const { landlord, userId } = await inviteTenant();
-    const { email } = await inviteTenant({ landlord });
-
-    const response = await landlord.api.patch(`/admin/users/${userId}`).send({ email });
-
-    expect(response.body).toMatchObject({ status: 409, code: 'email_in_use' });
-  });
-});

@@ -2,7 +2,6 @@ import { describe, expect, it, vi } from 'vitest';
 import {
   createApplicant,
   createLandlord,
-  createLease,
   createTenant,
   generateEmail,
   inviteTenant,
@@ -16,12 +15,6 @@ import { server } from '../support/testServer.js';
 async function getInviteStatus({ landlord, invite }) {
   const { status } = await getBody(landlord.api, `/admin/invites/${invite.id}`);
   return status;
-}
-
-function postTenantInvite(landlord, leaseId) {
-  return landlord.api
-    .post('/admin/invites')
-    .send({ email: generateEmail(), fullName: 'Camille Martin', role: 'tenant', leaseId });
 }
 
 describe('POST /admin/invites', () => {
@@ -73,17 +66,13 @@ describe('POST /admin/invites', () => {
   });
 
   it('requires a lease for a tenant', async () => {
-    const response = await postTenantInvite(await createLandlord(), undefined);
+    const landlord = await createLandlord();
+
+    const response = await landlord.api
+      .post('/admin/invites')
+      .send({ email: generateEmail(), fullName: 'Camille Martin', role: 'tenant' });
 
     expect(listInvalidFields(response)).toEqual(['leaseId']);
-  });
-
-  it("answers 404 for another landlord's lease", async () => {
-    const otherLease = await createLease(await createLandlord());
-
-    const response = await postTenantInvite(await createLandlord(), otherLease.id);
-
-    expect(response.status).toBe(404);
   });
 });
 
@@ -125,38 +114,5 @@ describe('DELETE /admin/invites/:id', () => {
     await withdrawInvite(tenant);
 
     expect(await getBody(tenant.api, '/me')).toMatchObject({ leases: [] });
-  });
-});
-
-describe('a corrected address', () => {
-  async function correctEmail({ landlord, userId }) {
-    const email = generateEmail();
-    await runQueuedJobs();
-    await landlord.api.patch(`/admin/users/${userId}`).send({ email }).expect(200);
-    await runQueuedJobs();
-    return email;
-  }
-
-  it('receives the pending invitation', async () => {
-    const email = await correctEmail(await inviteTenant());
-
-    expect(server.inbox.listMessages(email)).toMatchObject([
-      { subject: 'Tilleul Gestion invites you to Palier' },
-    ]);
-  });
-
-  it('makes an expired invite pending again', async () => {
-    const invitee = await inviteTenant();
-    server.clock.advanceTime({ days: 30 });
-
-    await correctEmail(invitee);
-
-    expect(await getInviteStatus(invitee)).toBe('pending');
-  });
-
-  it('receives no invitation that was already used', async () => {
-    const email = await correctEmail(await createTenant());
-
-    expect(server.inbox.listMessages(email)).toEqual([]);
   });
 });

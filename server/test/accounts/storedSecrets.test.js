@@ -1,7 +1,12 @@
-import { hash } from 'node:crypto';
+import { createHmac, hash } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { queryColumn, sql } from '../../src/db/queries.js';
-import { createLandlord, createTenant } from '../support/accounts.js';
+import {
+  createLandlord,
+  createTenant,
+  inviteTenant,
+  requestSignInCode,
+} from '../support/accounts.js';
 import { server } from '../support/testServer.js';
 
 it('stores the SHA-256 of a session token', async () => {
@@ -24,4 +29,19 @@ it('stores the SHA-256 of an API key', async () => {
   );
 
   expect(storedValues).toEqual([hash('sha256', apiKey)]);
+});
+
+it("stores the HMAC of a sign-in code under the server's secret key", async () => {
+  const { email } = await inviteTenant();
+  const code = await requestSignInCode(email);
+
+  const storedValues = await queryColumn(
+    server.dependencies.db,
+    sql`SELECT code_hash FROM sign_in_codes WHERE email = ${email}`,
+  );
+
+  const expectedHmac = createHmac('sha256', server.settings.HMAC_SECRET_KEY)
+    .update(`["sign-in-code","${email}","${code}"]`)
+    .digest('hex');
+  expect(storedValues).toEqual([expectedHmac]);
 });

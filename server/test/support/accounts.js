@@ -13,9 +13,13 @@ export async function createLandlord(changes) {
     name: 'Tilleul Gestion',
     paymentProfileId: 'pro_test',
   });
-  const api = createClient(apiKey);
-  if (changes) await api.patch('/admin/landlord').send(changes).expect(200);
-  return { id: landlordId, apiKey, api };
+  const landlord = { id: landlordId, apiKey, api: createClient(apiKey) };
+  if (changes) await updateLandlord({ landlord }, changes);
+  return landlord;
+}
+
+export async function updateLandlord({ landlord }, changes) {
+  await landlord.api.patch('/admin/landlord').send(changes).expect(200);
 }
 
 export function createResidence(landlord, fields) {
@@ -70,6 +74,10 @@ export async function signIn(email) {
   return { token: response.body.token, api: createClient(response.body.token) };
 }
 
+export async function signOut({ api }) {
+  await api.delete('/auth/session').expect(204);
+}
+
 /** Returns a signed-in tenant: `{ api, token, userId, email, landlord, lease, invite }`. */
 export async function createTenant(options) {
   const invitee = await inviteTenant(options);
@@ -97,11 +105,23 @@ export async function createApplicant({ landlord, ...fields } = {}) {
   return { ...invitee, ...(await signIn(invitee.email)) };
 }
 
+export async function updateAccount({ api }, changes) {
+  await api.patch('/me').send(changes).expect(200);
+}
+
+/** Changes the user's address as their landlord, and returns the new one. */
+export async function correctEmail({ landlord, userId }, email = generateEmail()) {
+  await landlord.api.patch(`/admin/users/${userId}`).send({ email }).expect(200);
+  return email;
+}
+
 export async function updateLease({ landlord, lease }, changes) {
   await landlord.api.patch(`/admin/leases/${lease.id}`).send(changes).expect(200);
 }
 
 export async function removeTenant({ landlord, lease, userId }) {
+  // Access ends at the removal's timestamp, so no earlier record may share it.
+  server.clock.advanceTime({ minutes: 1 });
   await landlord.api.delete(`/admin/leases/${lease.id}/tenants/${userId}`).expect(204);
 }
 
