@@ -12,7 +12,7 @@ describe('GET /home', () => {
     for (const text of ['First', 'Second', 'Third', 'Fourth']) {
       await createIncident(tenant, { text });
     }
-    await setIncidentStatus(tenant.landlord, await createIncident(tenant), 'resolved');
+    await setIncidentStatus(tenant.landlord, await createIncident(tenant), 'resolved').expect(200);
 
     const { openIncidents } = await getBody(tenant.api, '/home');
 

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { createTenant } from './support/accounts.js';
 import { listItems } from './support/client.js';
+import { listNotifications } from './support/notifications.js';
 import { getPayment, postCharge, recordPayment } from './support/payments.js';
 import { createAnnouncement } from './support/residence.js';
 
@@ -39,7 +40,7 @@ describe.each([
 
     await createAnnouncement(tenant, { title: text });
 
-    const [{ details }] = await listItems(tenant.api, '/notifications');
+    const [{ details }] = await listNotifications(tenant);
     expect(details).toEqual({ title: text.normalize(), residenceName: text.normalize() });
   });
 });

@@ -73,7 +73,7 @@ describe('a complete application', () => {
     });
     await submitDocument(applicant, pieces[0]);
 
-    await rejectDocument(applicant, pieces[0], { note: 'November is unreadable' });
+    await rejectDocument(applicant, pieces[0], { note: 'November is unreadable' }).expect(200);
 
     expect(await getApplication(applicant)).toMatchObject({
       status: 'incomplete',

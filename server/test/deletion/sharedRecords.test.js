@@ -3,7 +3,6 @@ import { createCoTenant, createNeighbor, createTenant, removeTenant } from '../s
 import { getBody, listItems } from '../support/client.js';
 import { deleteAccount } from '../support/deletion.js';
 import {
-  downloadPdfPages,
   getDocument,
   requestDocument,
   sendDocument,
@@ -11,9 +10,9 @@ import {
   signDocument,
   submitDocument,
 } from '../support/documents.js';
-import { isFileStored, uploadLandlordFile } from '../support/files.js';
+import { downloadPdfPages, isFileStored, uploadLandlordFile } from '../support/files.js';
 import { createIncident } from '../support/incidents.js';
-import { openDirectThread } from '../support/messages.js';
+import { openDirectThread, openIncidentThread } from '../support/messages.js';
 import { postCharge, recordPayment, reversePayment } from '../support/payments.js';
 import { server } from '../support/testServer.js';
 
@@ -88,7 +87,9 @@ describe('the co-tenant of a deleted user', () => {
 
     await deleteAccount(tenant);
 
-    expect(await readCertificate(coTenant, document)).toContain('Camille Martin');
+    const certificate = await readCertificate(coTenant, document);
+    expect(certificate).toContain('Camille Martin');
+    expect(certificate).toContain('Łukasz Nguyễn');
   });
 
   it('can finish signing a document that the deleted user had signed', async () => {
@@ -137,7 +138,19 @@ describe('the co-tenant of a deleted user', () => {
     await deleteAccount(tenant);
 
     expect(await listItems(coTenant.api, '/incidents')).toMatchObject([
-      { text: 'Leak under the sink', reporterName: null, photos: [] },
+      { text: 'Leak under the sink', userId: null, reporterName: null, photos: [] },
+    ]);
+  });
+
+  it("keeps an incident's messages without their sender", async () => {
+    const { tenant, coTenant } = await createCoTenants();
+    const incident = await createIncident(tenant);
+    await openIncidentThread(tenant, incident).user.sendMessage({ text: 'Still dripping' });
+
+    await deleteAccount(tenant);
+
+    expect(await openIncidentThread(coTenant, incident).user.listMessages()).toMatchObject([
+      { text: 'Still dripping', senderRole: 'tenant', senderId: null, senderName: null },
     ]);
   });
 });

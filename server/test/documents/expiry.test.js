@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createLandlord, createTenant, removeTenant, updateLease } from '../support/accounts.js';
+import {
+  createLandlord,
+  createTenant,
+  removeTenant,
+  updateAccount,
+  updateLease,
+} from '../support/accounts.js';
 import { listInvalidFields, listItems } from '../support/client.js';
 import {
   acceptDocument,
@@ -114,7 +120,7 @@ describe('renewal', () => {
     ['fr', 'Home insurance, à renouveler car sa validité prend fin le 7 février 2027'],
   ])('gives the reason in the notification of a user with locale %s', async (locale, title) => {
     const { tenant } = await createInsuredTenant();
-    await tenant.api.patch('/me').send({ locale }).expect(200);
+    await updateAccount(tenant, { locale });
 
     const [renewal] = await runRenewalJob(tenant);
 

@@ -3,7 +3,7 @@ import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { expect, it } from 'vitest';
 import { createLandlord, createTenant } from '../support/accounts.js';
 import { buildFormPdf, readFormCity, sendDocument, signDocument } from '../support/documents.js';
-import { buildPdf, downloadFile, readPdfPages } from '../support/files.js';
+import { buildPdf, countPdfImages, downloadFile, readPdfPages } from '../support/files.js';
 
 async function createSignedCopy(tenant, content) {
   const { signedFileKey } = await signDocument(tenant, await sendDocument(tenant, { content }));
@@ -34,6 +34,12 @@ it("states the signer's name, e-mail and time, and the hash of the original", as
       hash('sha256', original),
     ]),
   );
+});
+
+it('shows the drawn signature on the certificate', async () => {
+  const signedCopy = await createSignedCopy(await createTenant());
+
+  expect(await countPdfImages(signedCopy, { pageNumber: 2 })).toBe(1);
 });
 
 it("writes the certificate in the landlord's locale", async () => {

@@ -1,10 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createTenant, updateLease } from '../support/accounts.js';
-import { listItems } from '../support/client.js';
+import { listActivitiesOfType } from '../support/activity.js';
 import {
   buildSignatureBody,
   buildSignatureImage,
-  downloadPdfPages,
   getAdminDocument,
   getDocument,
   postSignature,
@@ -13,6 +12,7 @@ import {
   sendDocumentToCoTenants,
   signDocument,
 } from '../support/documents.js';
+import { downloadPdfPages } from '../support/files.js';
 import { listNotifications } from '../support/notifications.js';
 import { connectRealtime } from '../support/realtime.js';
 import { server } from '../support/testServer.js';
@@ -145,10 +145,9 @@ describe('co-tenants', () => {
 
     const { signedFileKey } = await getDocument(tenant, document);
     const [, certificate] = await downloadPdfPages(coTenant, signedFileKey);
-    const activities = await listItems(tenant.landlord.api, '/admin/activity');
     expect(certificate).toContain('Camille Martin');
     expect(certificate).toContain('Łukasz Nguyễn');
-    expect(activities.filter(({ type }) => type === 'document.signed')).toHaveLength(1);
+    expect(await listActivitiesOfType(tenant, 'document.signed')).toHaveLength(1);
   });
 
   it("cannot sign with each other's image", async () => {

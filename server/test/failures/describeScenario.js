@@ -2,8 +2,8 @@ import { readdir } from 'node:fs/promises';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { queryColumn, sql } from '../../src/db/queries.js';
 import { listItems } from '../support/client.js';
-import { downloadPdfPages, getDocument } from '../support/documents.js';
-import { downloadFile } from '../support/files.js';
+import { getDocument } from '../support/documents.js';
+import { downloadFile, downloadPdfPages } from '../support/files.js';
 import { countQueuedJobs, runScheduledJob } from '../support/jobs.js';
 import { listLedgerAmounts, recordPayment } from '../support/payments.js';
 import { reconnectRealtime } from '../support/realtime.js';
@@ -121,10 +121,8 @@ export function describeScenario(title, scenario) {
 
     it('has sent each invitation e-mail', () => {
       for (const { tenant } of Object.values(results).flat()) {
-        const invitations = server.inbox
-          .listMessages(tenant.email)
-          .filter((message) => !message.signInCode);
-        expect(invitations).not.toEqual([]);
+        const subjects = server.inbox.listMessages(tenant.email).map((message) => message.subject);
+        expect(subjects).toContain('Tilleul Gestion invites you to Palier');
       }
     });
 

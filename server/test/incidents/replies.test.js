@@ -3,6 +3,7 @@ import { createCoTenant, createTenant, updateLease } from '../support/accounts.j
 import { listItems } from '../support/client.js';
 import { createIncident } from '../support/incidents.js';
 import { openIncidentThread } from '../support/messages.js';
+import { listNotifications } from '../support/notifications.js';
 import { connectRealtime } from '../support/realtime.js';
 
 describe('incident replies', () => {
@@ -52,7 +53,7 @@ describe('incident replies', () => {
   it('from the landlord notify the co-tenant too', async () => {
     await thread.landlord.sendMessage();
 
-    expect(await listItems(coTenant.api, '/notifications')).toMatchObject([
+    expect(await listNotifications(coTenant)).toMatchObject([
       {
         kind: 'reply',
         targetType: 'incident',

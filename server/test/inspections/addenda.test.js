@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import {
   createCoTenant,
@@ -65,7 +66,6 @@ describe('readers', () => {
   it('hides a later addendum and its photo from a removed tenant', async () => {
     const { tenant, inspection } = await createMoveIn();
     const coTenant = await createCoTenant(tenant);
-    server.clock.advanceTime({ minutes: 1 });
     await removeTenant(coTenant);
 
     const fileKey = await addPhotoAddendum(tenant, inspection);
@@ -144,11 +144,7 @@ describe('input', () => {
   it.each([
     ['blank text', 'text', { text: '  ' }],
     ['1001 characters', 'text', { text: 'a'.repeat(1001) }],
-    [
-      '11 photos',
-      'photoKeys',
-      { photoKeys: Array.from({ length: 11 }, () => crypto.randomUUID()) },
-    ],
+    ['11 photos', 'photoKeys', { photoKeys: range(11).map(() => crypto.randomUUID()) }],
   ])('refuses %s', async (_title, field, fields) => {
     const { tenant, inspection } = await createMoveIn();
 
@@ -176,7 +172,7 @@ describe('input', () => {
 
   it("refuses a tenant's 21st addendum", async () => {
     const { tenant, inspection } = await createMoveIn();
-    for (let count = 0; count < 20; count += 1) await postAddendum(tenant, inspection).expect(201);
+    for (const _addendum of range(20)) await postAddendum(tenant, inspection).expect(201);
 
     const response = await postAddendum(tenant, inspection);
 
@@ -197,8 +193,10 @@ describe('input', () => {
 describe('report', () => {
   it('leaves the signed report, its hash and its signatures unchanged', async () => {
     const { tenant, inspection } = await createMoveIn();
-    const { body } = await signInspection(tenant, inspection);
-    const { fileKey, fileHash, signedFileKey, signatures } = body;
+    const { fileKey, fileHash, signedFileKey, signatures } = await signInspection(
+      tenant,
+      inspection,
+    );
     const signedCopy = await downloadFile(tenant, signedFileKey);
 
     await addPhotoAddendum(tenant, inspection);

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createCoTenant, createTenant } from '../support/accounts.js';
 import { listItems } from '../support/client.js';
 import { getDirectUnreadCount, openDirectThread } from '../support/messages.js';
-import { disableKind } from '../support/notifications.js';
+import { disableKind, listNotifications } from '../support/notifications.js';
 import { connectRealtime } from '../support/realtime.js';
 import { server } from '../support/testServer.js';
 
@@ -71,9 +71,7 @@ describe('marking a thread as read', () => {
   it("acknowledges the thread's notifications", async () => {
     await thread.user.markRead(await thread.landlord.sendMessage());
 
-    expect(await listItems(tenant.api, '/notifications')).toMatchObject([
-      { readAt: expect.any(String) },
-    ]);
+    expect(await listNotifications(tenant)).toMatchObject([{ readAt: expect.any(String) }]);
   });
 
   it('publishes message.read once when the request is repeated', async () => {

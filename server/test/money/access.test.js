@@ -71,7 +71,7 @@ describe('a removed tenant', () => {
 
   it('sees the open items as of the removal', async () => {
     const { tenant, earlierPayment } = await createRemovedTenant();
-    await reversePayment(tenant, earlierPayment);
+    await reversePayment(tenant, earlierPayment).expect(201);
 
     expect(await getBody(tenant.api, '/balance')).toMatchObject({
       balanceCents: 55000,
@@ -87,7 +87,7 @@ describe('a removed tenant', () => {
 
   it('sees no later payment or reversal in the history', async () => {
     const { tenant, earlierPayment } = await createRemovedTenant();
-    await reversePayment(tenant, earlierPayment);
+    await reversePayment(tenant, earlierPayment).expect(201);
 
     expect(await listItems(tenant.api, '/payments')).toMatchObject([
       { id: earlierPayment.id, reversal: null },

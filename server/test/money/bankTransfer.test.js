@@ -130,31 +130,33 @@ describe('transfer details', () => {
 });
 
 describe('the IBAN change notice', () => {
+  const CHANGE_TIME = expect.stringMatching(/^2027-01-08T/);
+
   it.each([
-    ['is absent for the first IBAN', [], false],
-    ['follows another IBAN', [OTHER_IBAN], true],
-    ['follows a removal and another IBAN', [null, OTHER_IBAN], true],
-    ['is absent after a removal and the same IBAN', [null, IBAN], false],
-  ])('%s', async (_title, ibans, isExpected) => {
+    ['is absent for the first IBAN', [], null],
+    ['follows another IBAN', [OTHER_IBAN], CHANGE_TIME],
+    ['follows a removal and another IBAN', [null, OTHER_IBAN], CHANGE_TIME],
+    ['is absent after a removal and the same IBAN', [null, IBAN], null],
+  ])('%s', async (_title, ibans, expectedTime) => {
     const tenant = await createTransferTenant();
 
     for (const iban of ibans) await setBankAccount(tenant, iban && { iban }).expect(200);
 
     const { recentIbanChangeAt } = await getDetails(tenant);
-    expect(recentIbanChangeAt !== null).toBe(isExpected);
+    expect(recentIbanChangeAt).toEqual(expectedTime);
   });
 
   it.each([
-    ['remains', 59, true],
-    ['ends', 60, false],
-  ])('%s after %i days', async (_title, days, isExpected) => {
+    ['remains', 59, CHANGE_TIME],
+    ['ends', 60, null],
+  ])('%s after %i days', async (_title, days, expectedTime) => {
     const tenant = await createTransferTenant();
     await setBankAccount(tenant, { iban: OTHER_IBAN });
 
     server.clock.advanceTime({ days });
 
     const { recentIbanChangeAt } = await getDetails(tenant);
-    expect(recentIbanChangeAt !== null).toBe(isExpected);
+    expect(recentIbanChangeAt).toEqual(expectedTime);
   });
 });
 

@@ -137,8 +137,9 @@ describe('a second request', () => {
     const { tenant, payment } = await createCheckout();
     server.clock.advanceTime({ minutes: 15 });
 
-    await startOnlinePayment(tenant);
+    const newPayment = await startOnlinePayment(tenant);
 
+    expect(newPayment.id).not.toBe(payment.id);
     expect(await getPayment(tenant, payment)).toMatchObject({ failureReason: 'expired' });
   });
 

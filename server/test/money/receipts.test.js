@@ -4,8 +4,9 @@ import {
   createLandlord,
   createNeighbor,
   createTenant,
+  updateLandlord,
 } from '../support/accounts.js';
-import { downloadFile, readPdfPages, setNewLogo } from '../support/files.js';
+import { countPdfImages, downloadFile, downloadPdfText, setNewLogo } from '../support/files.js';
 import { postAdjustment, postCharge, recordPayment, reversePayment } from '../support/payments.js';
 import { server } from '../support/testServer.js';
 
@@ -17,9 +18,8 @@ async function createChargedTenant(landlordChanges) {
   return tenant;
 }
 
-async function readReceiptText(tenant, payment) {
-  const pages = await readPdfPages(await downloadFile(tenant, payment.receipt.fileKey));
-  return pages.join(' ').replace(/\s+/g, ' ');
+function readReceiptText(tenant, payment) {
+  return downloadPdfText(tenant, payment.receipt.fileKey);
 }
 
 describe('receipt numbers', () => {
@@ -120,7 +120,7 @@ describe('receipt PDF', () => {
 
   it('omits a reversed payment and its adjustment from the month', async () => {
     const tenant = await createChargedTenant();
-    await reversePayment(tenant, await recordPayment(tenant));
+    await reversePayment(tenant, await recordPayment(tenant)).expect(201);
 
     const payment = await recordPayment(tenant, { amountCents: 125000 });
 
@@ -132,7 +132,7 @@ describe('receipt PDF', () => {
     const { receipt } = await recordPayment(tenant, { amountCents: 125000 });
     const originalContent = await downloadFile(tenant, receipt.fileKey);
 
-    await tenant.landlord.api.patch('/admin/landlord').send({ name: 'Renamed' }).expect(200);
+    await updateLandlord(tenant, { name: 'Renamed' });
     await postCharge(tenant, { date: '2027-01-02' });
 
     expect(await downloadFile(tenant, receipt.fileKey)).toEqual(originalContent);
@@ -145,7 +145,7 @@ describe('receipt PDF', () => {
 
     const content = await downloadFile(tenant, receipt.fileKey);
 
-    expect(content.includes('/Subtype /Image')).toBe(true);
+    expect(await countPdfImages(content, { pageNumber: 1 })).toBe(1);
   });
 
   it('is issued and opens during a file store outage', async () => {

@@ -20,7 +20,7 @@ describe('reversing a payment', () => {
   it('adds an adjustment and marks the payment line', async () => {
     const { tenant, payment } = await createPaidRent();
 
-    await reversePayment(tenant, payment);
+    await reversePayment(tenant, payment).expect(201);
 
     expect(await listItems(tenant.api, '/ledger')).toMatchObject([
       { kind: 'charge', runningBalanceCents: 75000 },
@@ -34,7 +34,7 @@ describe('reversing a payment', () => {
     await postCharge(tenant, { date: '2027-02-10' });
     await recordPayment(tenant);
 
-    await reversePayment(tenant, payment);
+    await reversePayment(tenant, payment).expect(201);
 
     const { openItems } = await getBody(tenant.api, '/balance');
     expect(openItems).toMatchObject([{ date: '2027-01-10', remainingCents: 75000 }]);
@@ -43,7 +43,7 @@ describe('reversing a payment', () => {
   it('shows the reason in the history, with no receipt', async () => {
     const { tenant, payment } = await createPaidRent();
 
-    await reversePayment(tenant, payment);
+    await reversePayment(tenant, payment).expect(201);
 
     expect(await listItems(tenant.api, '/payments')).toMatchObject([
       { reversal: { reason: 'Bounced' }, receipt: null },
@@ -54,7 +54,7 @@ describe('reversing a payment', () => {
     const { tenant, payment } = await createPaidRent();
     const { url } = await getBody(tenant.api, `/files/${payment.receipt.fileKey}/url`);
 
-    await reversePayment(tenant, payment);
+    await reversePayment(tenant, payment).expect(201);
 
     expect(await requestUrl(url)).toMatchObject({ status: 404 });
   });
@@ -63,7 +63,7 @@ describe('reversing a payment', () => {
     const { tenant, payment } = await createPaidRent({ amountCents: 30000 });
     const finalPayment = await recordPayment(tenant, { amountCents: 45000 });
 
-    await reversePayment(tenant, payment);
+    await reversePayment(tenant, payment).expect(201);
 
     expect(await getPayment(tenant, finalPayment)).toMatchObject({
       receipt: { number: '2027-0003', periods: [{ isPaidInFull: false, remainingCents: 30000 }] },
@@ -74,7 +74,7 @@ describe('reversing a payment', () => {
     const { tenant, payment } = await createPaidRent();
     const duplicatePayment = await recordPayment(tenant);
 
-    await reversePayment(tenant, payment);
+    await reversePayment(tenant, payment).expect(201);
 
     expect(await getPayment(tenant, duplicatePayment)).toMatchObject({
       receipt: { periods: [{ month: '2027-01', isPaidInFull: true }] },
@@ -86,7 +86,7 @@ describe('reversing a payment', () => {
     await postCharge(tenant, { date: '2027-02-10' });
     const februaryPayment = await recordPayment(tenant);
 
-    await reversePayment(tenant, payment);
+    await reversePayment(tenant, payment).expect(201);
 
     expect(await getPayment(tenant, februaryPayment)).toEqual(februaryPayment);
   });

@@ -11,6 +11,7 @@ import { getBody, listInvalidFields } from '../support/client.js';
 import {
   disableKind,
   listNotifications,
+  markAllNotificationsRead,
   notifyOfDocument,
   notifyUser,
 } from '../support/notifications.js';
@@ -130,7 +131,8 @@ describe('realtime events', () => {
 
     await notifyUser(tenant);
 
-    expect(await connection.waitForFrame('notification.created')).toMatchObject({ data: {} });
+    const frame = await connection.waitForFrame('notification.created');
+    expect(frame.data).toEqual({});
   });
 
   it('publishes notification.updated when a notification is read', async () => {
@@ -138,8 +140,9 @@ describe('realtime events', () => {
     await notifyUser(tenant);
     const connection = await connectRealtime(tenant);
 
-    await tenant.api.post('/notifications/read');
+    await markAllNotificationsRead(tenant);
 
-    expect(await connection.waitForFrame('notification.updated')).toMatchObject({ data: {} });
+    const frame = await connection.waitForFrame('notification.updated');
+    expect(frame.data).toEqual({});
   });
 });

@@ -1,10 +1,13 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
-import { createTenant, signIn } from '../support/accounts.js';
+import { createTenant, signIn, signOut, updateAccount } from '../support/accounts.js';
 import { listInvalidFields } from '../support/client.js';
 import { retryFailedJobs, runQueuedJobs } from '../support/jobs.js';
+import { openDirectThread } from '../support/messages.js';
 import {
   disableKind,
   listNotifications,
+  markAllNotificationsRead,
   notifyUser,
   registerDevice,
 } from '../support/notifications.js';
@@ -79,9 +82,19 @@ describe('push delivery', () => {
     });
   });
 
+  it("leaves a message's text out of the push", async () => {
+    const tenant = await createTenantWithDevice();
+    const connection = await connectRealtime(tenant);
+    await openDirectThread(tenant).landlord.sendMessage({ text: 'The door code is 48A26' });
+
+    await runQueuedJobs();
+
+    expect(JSON.stringify(await connection.waitForFrame('push'))).not.toContain('48A26');
+  });
+
   it("writes in the user's locale", async () => {
     const tenant = await createTenantWithDevice();
-    await tenant.api.patch('/me').send({ locale: 'fr' }).expect(200);
+    await updateAccount(tenant, { locale: 'fr' });
     const sendPush = vi.spyOn(server.dependencies.pushGateway, 'sendPush');
 
     await notifyUser(tenant);
@@ -109,9 +122,9 @@ describe('push delivery', () => {
   });
 
   it.each([
-    ['the user has signed out', (tenant) => tenant.api.delete('/auth/session')],
+    ['the user has signed out', signOut],
     ['the session has expired', () => server.clock.advanceTime({ days: 91 })],
-    ['the notification has been read', (tenant) => tenant.api.post('/notifications/read')],
+    ['the notification has been read', markAllNotificationsRead],
     ['the kind has been turned off', (tenant) => disableKind(tenant, 'reply')],
   ])('sends nothing once %s', async (_title, applyChange) => {
     const tenant = await createTenantWithDevice();
@@ -129,7 +142,7 @@ describe('a failing push gateway', () => {
     const sendPush = vi.spyOn(server.dependencies.pushGateway, 'sendPush');
     sendPush.mockRejectedValue(new Error('gateway unavailable'));
 
-    for (let runCount = 0; runCount < 8; runCount++) await retryFailedJobs();
+    for (const _run of range(8)) await retryFailedJobs();
 
     expect(sendPush).toHaveBeenCalledTimes(6);
   });

@@ -9,7 +9,7 @@ import { startJobWorker } from '../../src/jobs/worker.js';
 import { storeGeneratedPdf } from '../../src/modules/documents/documentFiles.js';
 import { createLandlord, inviteTenant } from '../support/accounts.js';
 import { buildPdf, isFileStored } from '../support/files.js';
-import { runQueuedJobs, runScheduledJob } from '../support/jobs.js';
+import { runFileCleanupAfter, runQueuedJobs, runScheduledJob } from '../support/jobs.js';
 import { startReplica, synchronizeClock } from '../support/serverProcess.js';
 import { lockTable } from '../support/tableLocks.js';
 import { server } from '../support/testServer.js';
@@ -102,10 +102,8 @@ describe('job recovery', () => {
 describe('file recovery', () => {
   it('deletes the content that a rolled back transaction stored', async () => {
     const fileKey = await storePdfAndRollBack();
-    server.clock.advanceTime({ hours: 25 });
 
-    await runScheduledJob('delete_unattached_files');
-    await runQueuedJobs();
+    await runFileCleanupAfter({ hours: 25 });
 
     expect(await isFileStored(fileKey)).toBe(false);
   });

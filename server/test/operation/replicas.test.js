@@ -1,5 +1,6 @@
+import { range } from 'es-toolkit';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { createTenant, inviteTenant, requestSignInCode } from '../support/accounts.js';
+import { createTenant, inviteTenant, requestSignInCode, signOut } from '../support/accounts.js';
 import { createClient, getBody } from '../support/client.js';
 import { buildPdf, downloadFile, uploadUserFile } from '../support/files.js';
 import { countQueuedJobs } from '../support/jobs.js';
@@ -31,14 +32,14 @@ describe('a second replica', () => {
     const replicaApi = createClient(tenant.token, replica.url);
     await getBody(replicaApi, '/home');
 
-    await tenant.api.delete('/auth/session');
+    await signOut(tenant);
 
     expect(await replicaApi.get('/home')).toMatchObject({ status: 401 });
   });
 
   it("counts the first one's requests against a rate limit", async () => {
     const { email } = await inviteTenant();
-    await Promise.all(Array.from({ length: 10 }, () => requestSignInCode(email)));
+    await Promise.all(range(10).map(() => requestSignInCode(email)));
 
     const response = await createClient(null, replica.url).post('/auth/code').send({ email });
 

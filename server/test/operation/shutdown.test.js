@@ -9,6 +9,7 @@ import { server } from '../support/testServer.js';
 async function startBlockedRequest(replica) {
   const { token } = await createTenant();
   const lock = await lockTable('payments');
+  // A forced exit rejects the request, which would otherwise be an unhandled rejection.
   const outcome = fetch(`${replica.url}/payments`, {
     headers: { Authorization: `Bearer ${token}` },
   }).catch((error) => error);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createCoTenant, removeTenant, updateLease } from '../support/accounts.js';
 import { getBody } from '../support/client.js';
-import { downloadPdfPages } from '../support/documents.js';
+import { downloadPdfText } from '../support/files.js';
 import {
   createCheckout,
   createPayingTenant,
@@ -12,19 +12,16 @@ import {
   sendPaymentWebhook,
 } from '../support/payments.js';
 import { connectRealtime } from '../support/realtime.js';
-import { server } from '../support/testServer.js';
 
 async function createRemovedPayer() {
   const checkout = await createCheckout({ providerStatus: 'processing' });
-  server.clock.advanceTime({ minutes: 1 });
   await removeTenant(checkout.tenant);
   return checkout;
 }
 
 async function readReceiptText(tenant, payment) {
   const { receipt } = await getPayment(tenant, payment);
-  const pages = await downloadPdfPages(tenant, receipt.fileKey);
-  return pages.join(' ');
+  return downloadPdfText(tenant, receipt.fileKey);
 }
 
 describe("a payment that succeeds after its payer's removal", () => {
@@ -89,10 +86,9 @@ it('opens the receipt of an earlier payment that is reissued after the removal',
   const tenant = await createPayingTenant();
   const bouncedPayment = await recordPayment(tenant, { amountCents: 20000 });
   const payment = await recordPayment(tenant, { amountCents: 55000 });
-  server.clock.advanceTime({ minutes: 1 });
   await removeTenant(tenant);
 
-  await reversePayment(tenant, bouncedPayment);
+  await reversePayment(tenant, bouncedPayment).expect(201);
 
   expect(await readReceiptText(tenant, payment)).toContain('2027-0003');
 });

@@ -3,14 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { createCoTenant, createTenant } from './accounts.js';
 import { createRecord, getBody } from './client.js';
-import {
-  buildImage,
-  buildPdf,
-  downloadFile,
-  readPdfPages,
-  uploadLandlordFile,
-  uploadUserFile,
-} from './files.js';
+import { buildImage, buildPdf, downloadFile, uploadLandlordFile, uploadUserFile } from './files.js';
 
 const SIGNATURE_STROKE =
   '<path d="M40 150 Q150 10 260 120 T560 80" fill="none" stroke="#111827" stroke-width="4"/>';
@@ -123,8 +116,4 @@ export function rejectDocument({ landlord }, document, fields) {
   return landlord.api
     .post(`/admin/documents/${document.id}/rejection`)
     .send({ note: 'The photo is blurred', ...fields });
-}
-
-export async function downloadPdfPages(user, fileKey) {
-  return readPdfPages(await downloadFile(user, fileKey));
 }

@@ -1,7 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
+import { updateLandlord } from './accounts.js';
 import { anonymousApi, getBody } from './client.js';
 import { server } from './testServer.js';
 
@@ -32,6 +34,12 @@ export function uploadUserFile(user, file) {
   return uploadTo('/files', user.api, file);
 }
 
+/** Returns the keys of `photoCount` new uploads. */
+export async function uploadPhotos(user, photoCount) {
+  const photos = await Promise.all(range(photoCount).map(() => uploadUserFile(user)));
+  return photos.map((photo) => photo.fileKey);
+}
+
 export function uploadLandlordFile(landlord, file) {
   return uploadTo('/admin/files', landlord.api, file);
 }
@@ -57,7 +65,26 @@ export async function readPdfPages(content) {
   return text;
 }
 
+export async function downloadPdfPages(user, fileKey) {
+  return readPdfPages(await downloadFile(user, fileKey));
+}
+
+/** Returns the text of all pages as one line. */
+export async function downloadPdfText(user, fileKey) {
+  const pages = await downloadPdfPages(user, fileKey);
+  return pages.join(' ').replace(/\s+/g, ' ');
+}
+
+/** `pageNumber` starts at 1. */
+export async function countPdfImages(content, { pageNumber }) {
+  const pdf = await PDFDocument.load(content);
+  const { XObject: images } = pdf.getPage(pageNumber - 1).node.normalizedEntries();
+  return images.keys().length;
+}
+
 export async function isFileStored(fileKey) {
+  // A missing key would match no object, and so pass for a deleted file.
+  if (!fileKey) throw new Error(`fileKey is ${fileKey}`);
   const objectPaths = await readdir(server.settings.STORAGE_DIRECTORY, { recursive: true });
   return objectPaths.some((objectPath) => objectPath.includes(fileKey));
 }
@@ -65,6 +92,6 @@ export async function isFileStored(fileKey) {
 /** Uploads an image, makes it the landlord's logo and returns the API's File. */
 export async function setNewLogo({ landlord }) {
   const logo = await uploadLandlordFile(landlord);
-  await landlord.api.patch('/admin/landlord').send({ logoFileKey: logo.fileKey }).expect(200);
+  await updateLandlord({ landlord }, { logoFileKey: logo.fileKey });
   return logo;
 }

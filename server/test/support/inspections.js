@@ -19,9 +19,16 @@ export async function createInspection({ landlord, lease }, fields) {
   });
 }
 
-export async function signInspection(tenant, inspection, remarks) {
+/** Returns the response, whatever its status. */
+export async function postInspectionSignature(tenant, inspection, remarks) {
   const body = await buildSignatureBody(tenant, inspection);
   return tenant.api.post(`/inspections/${inspection.id}/signatures`).send({ ...body, remarks });
+}
+
+export async function signInspection(tenant, inspection, remarks) {
+  const response = await postInspectionSignature(tenant, inspection, remarks);
+  if (response.status !== 201) throw new Error(`signature answered ${response.text}`);
+  return response.body;
 }
 
 export function getInspection(tenant, inspection) {

@@ -39,6 +39,18 @@ export function runScheduledJob(name) {
   return jobs.find((job) => job.name === name && job.schedule).run(server.dependencies);
 }
 
+/** Runs the cleanup of unattached files `hours` later, then the job that deletes their content. */
+export async function runFileCleanupAfter({ hours }) {
+  server.clock.advanceTime({ hours });
+  await runScheduledJob('delete_unattached_files');
+  await runQueuedJobs();
+}
+
+export function runPaymentExpiryAfter(duration) {
+  server.clock.advanceTime(duration);
+  return runScheduledJob('expire_pending_payments');
+}
+
 /** Counts the jobs that are waiting, running or failed, without the scheduled ones. */
 export async function countQueuedJobs() {
   const { rowCount } = await server.dependencies.db.query(

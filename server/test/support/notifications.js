@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { notifyUsers } from '../../src/modules/notifications/notifications.service.js';
+import { updateAccount } from './accounts.js';
 import { createRecord, listItems } from './client.js';
 import { server } from './testServer.js';
 
@@ -30,9 +31,12 @@ export async function listNotificationDetails(user) {
   return notifications.map((notification) => notification.details);
 }
 
+export async function markAllNotificationsRead(user) {
+  await user.api.post('/notifications/read').expect(200);
+}
+
 export async function disableKind(user, kind) {
-  const notificationPreferences = { [kind]: false };
-  await user.api.patch('/me').send({ notificationPreferences }).expect(200);
+  await updateAccount(user, { notificationPreferences: { [kind]: false } });
 }
 
 export function registerDevice(user, token = randomUUID()) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { runScheduledJob } from '../../support/jobs.js';
+import { runPaymentExpiryAfter } from '../../support/jobs.js';
 import {
   closeCheckout,
   postCharge,
@@ -126,8 +126,7 @@ async function bookEverySourceAtOnce(model, tenants, { indexes, amountCents, dat
 }
 
 async function advanceTime(_model, _tenants, { hours }) {
-  server.clock.advanceTime({ hours });
-  await runScheduledJob('expire_pending_payments');
+  await runPaymentExpiryAfter({ hours });
 }
 
 /** Returns an arbitrary of the command that calls `action(model, tenants, parameters)`. */
