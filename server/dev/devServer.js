@@ -8,7 +8,7 @@ import { seedDatabaseIfEmpty } from './seed/seedDatabase.js';
 import { startStandIns } from './standIns.js';
 
 /** Starts the production app and adapters against the stand-in services. */
-export async function startDevServer({ settings, logger, shouldSeed }) {
+export async function startDevServer({ settings, logger, shouldSeed, listener }) {
   const loopbackUrl = `http://127.0.0.1:${settings.PORT}`;
   const standIns = await startStandIns({ publicUrl: settings.PUBLIC_URL, loopbackUrl });
   const config = readConfig({ ...settings, ...standIns.settings });
@@ -18,7 +18,7 @@ export async function startDevServer({ settings, logger, shouldSeed }) {
 
   const devRouter = createDevRouter(standIns);
   const app = express().use(devRouter, createApp(dependencies));
-  const server = await startServer(dependencies, app);
+  const server = await startServer(dependencies, app, { listener });
 
   return {
     ...standIns,

@@ -1,5 +1,7 @@
 // Runs the dev server on a temporary database for the app's tests, until its parent disconnects.
+import { once } from 'node:events';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import express from 'express';
@@ -12,7 +14,7 @@ import { createLandlord } from '../src/modules/landlords/landlords.service.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevServer } from './devServer.js';
 
-const { port, previewDirectory, template, createsTemplate } = JSON.parse(process.argv[2]);
+const { previewDirectory, template, createsTemplate } = JSON.parse(process.argv[2]);
 
 function addTestRoutes({ devRouter, dependencies }) {
   devRouter.use(express.static(previewDirectory));
@@ -26,7 +28,12 @@ function addTestRoutes({ devRouter, dependencies }) {
 }
 
 await runCommand(async () => {
+  // PUBLIC_URL needs the port. It stays bound, or another socket could take it during the startup.
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address();
   const apiUrl = `http://127.0.0.1:${port}`;
+
   const databaseUrl = await createTemporaryDatabase({ templateUrl: template?.databaseUrl });
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'palier-test-'));
   if (template) await cp(template.storageDirectory, storageDirectory, { recursive: true });
@@ -39,6 +46,7 @@ await runCommand(async () => {
       PORT: port,
       STORAGE_DIRECTORY: storageDirectory,
     },
+    listener,
     shouldSeed: createsTemplate,
     logger: createLogger({ level: 'error' }),
   });

@@ -19,13 +19,16 @@ async function drainHttpServer(httpServer) {
   clearInterval(timer);
 }
 
-/** Serves `app`, the WebSocket endpoint and the job queue. `stop` lets work in progress finish. */
-export async function startServer(dependencies, app) {
+/**
+ * Serves `app`, the WebSocket endpoint and the job queue. `stop` lets work in progress finish.
+ * `listener` is a bound net.Server to take over, instead of the configured host and port.
+ */
+export async function startServer(dependencies, app, { listener } = {}) {
   const { host, port } = dependencies.config;
   const spoolCleanup = await startSpoolCleanup(dependencies);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const realtimeServer = await startRealtimeServer(dependencies, httpServer);
-  await once(httpServer.listen(port, host), 'listening');
+  await once(httpServer.listen(listener ?? { host, port }), 'listening');
   const jobWorker = startJobWorker(dependencies);
 
   return {

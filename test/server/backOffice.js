@@ -1,8 +1,9 @@
 // Creates test data through the admin API of the server at TEST_API_URL.
 import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { createApiClient } from '../../server/dev/apiClient';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function createClient(token) {
   return createApiClient({ baseUrl: process.env.TEST_API_URL, token });
@@ -10,9 +11,8 @@ export function createClient(token) {
 
 /** Returns the landlord's date, `dayOffset` days from today. */
 export function getLandlordDate(dayOffset = 0) {
-  return new Date(Date.now() + dayOffset * DAY_MS).toLocaleDateString('sv', {
-    timeZone: 'Europe/Paris',
-  });
+  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Paris' });
+  return formatISO(addDays(parseISO(today), dayOffset), { representation: 'date' });
 }
 
 export async function readSignInCode(email) {
