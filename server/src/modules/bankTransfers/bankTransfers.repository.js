@@ -1,6 +1,10 @@
 import { queryRow, sql } from '../../db/queries.js';
 import { buildInProgressCondition } from '../payments/payments.repository.js';
 
+/** The query must join `landlords` and `lease_access`. */
+export const ACCEPTS_BANK_TRANSFER = sql`
+  (landlords.bank_account IS NOT NULL AND lease_access.status = 'active')`;
+
 /** Returns null when the landlord has no bank account, or the lease has ended for `userId`. */
 export function findTransferState(db, { userId, leaseId, currentTime }) {
   // The user's own checkout moves no money until they submit it, whereas a co-tenant's can.
@@ -19,6 +23,6 @@ export function findTransferState(db, { userId, leaseId, currentTime }) {
       JOIN landlords ON landlords.id = leases.landlord_id
       CROSS JOIN LATERAL get_balance(leases.id)
       WHERE lease_access.user_id = ${userId} AND lease_access.lease_id = ${leaseId}
-        AND lease_access.status = 'active' AND bank_account IS NOT NULL`,
+        AND ${ACCEPTS_BANK_TRANSFER}`,
   );
 }

@@ -64,6 +64,9 @@ const COMMON_COLUMNS = sql`
   submitted_at, rejected_at, signed_at, updated_at, expiry_date, renewed_document_id,
   ${SIGNING_COLUMNS}, personal_user_id IS NOT NULL AS is_personal,
   coalesce(rejection_note, requested_note) AS requested_note,
+  application_id IS NOT NULL
+    AND (SELECT status = 'declined' FROM applications WHERE id = documents.application_id)
+    AS is_application_declined,
   (
     SELECT json_build_object(
       'id', id, 'kind', kind, 'date', date, 'roomCount', jsonb_array_length(rooms)

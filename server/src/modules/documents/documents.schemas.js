@@ -54,6 +54,9 @@ export const documentSchema = z
     ownerUserId: idSchema.nullable(),
     leaseId: idSchema.nullable(),
     applicationId: idSchema.nullable(),
+    isApplicationDeclined: z
+      .boolean()
+      .meta({ description: 'When true, the piece takes no submission.' }),
     type: documentTypeSchema,
     title: z.string(),
     status: documentStatusSchema.meta({

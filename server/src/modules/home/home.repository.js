@@ -1,6 +1,7 @@
 import { createBatchedRowQuery } from '../../db/batchedQuery.js';
 import { queryRow, sql } from '../../db/queries.js';
 import { LEASE_SUMMARY_JSON } from '../account/account.repository.js';
+import { ACCEPTS_BANK_TRANSFER } from '../bankTransfers/bankTransfers.repository.js';
 import { buildLandlordToday, LANDLORD_JSON } from '../landlords/landlords.repository.js';
 import { buildInProgressCondition } from '../payments/payments.repository.js';
 import {
@@ -43,6 +44,7 @@ export const findHome = createBatchedRowQuery(
       next_due.due_date AS next_due_date,
       next_due.amount_cents AS next_due_amount_cents,
       next_due.amount_cents IS NOT NULL AND NOT next_due.is_posted AS is_next_due_amount_estimated,
+      ${ACCEPTS_BANK_TRANSFER} AS accepts_bank_transfer,
       ${buildPendingPaymentJson(currentTime)} AS pending_payment,
       ${buildPendingDocuments({ userId, leaseId })} AS pending_documents,
       ${buildOpenIncidents({ leaseId })} AS open_incidents,

@@ -51,6 +51,7 @@ export const homeSchema = z
     nextDueDate: dateSchema.nullable(),
     nextDueAmountCents: z.int().nullable(),
     isNextDueAmountEstimated: z.boolean(),
+    acceptsBankTransfer: z.boolean().meta({ description: '`GET /bank-transfer` has details.' }),
     pendingPayment: z.union([pendingPaymentSchema, z.null()]),
     pendingDocuments: z
       .array(pendingDocumentSchema)
