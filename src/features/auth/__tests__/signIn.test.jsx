@@ -20,6 +20,14 @@ async function openCodeScreen() {
   return { phone, email, code, incorrectCode: code === '000000' ? '000001' : '000000' };
 }
 
+async function enterCodeAfterFiveFailures() {
+  const { email, code, incorrectCode } = await openCodeScreen();
+  await Promise.allSettled(
+    range(5).map(() => createClient().post('/auth/verify', { email, code: incorrectCode })),
+  );
+  await fillField('Six-digit code', code);
+}
+
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 describe('Sign in', () => {
@@ -60,10 +68,18 @@ describe('Sign in', () => {
 });
 
 describe('Code', () => {
-  it("opens Home in the landlord's color when a code with spaces is pasted", async () => {
+  it('accepts a pasted code with spaces', async () => {
     const { code } = await openCodeScreen();
 
     await fillField('Six-digit code', ` ${code.slice(0, 3)} ${code.slice(3)} `);
+
+    expect(await screen.findByText('Balance due')).toBeOnTheScreen();
+  });
+
+  it("opens Home in the landlord's color", async () => {
+    const { code } = await openCodeScreen();
+
+    await fillField('Six-digit code', code);
 
     expect(await screen.findByRole('button', { name: 'Pay 750.00 €' })).toHaveStyle({
       backgroundColor: '#0F6E56',
@@ -89,19 +105,21 @@ describe('Code', () => {
   });
 
   it('says how long to wait after five wrong tries', async () => {
-    const { email, code, incorrectCode } = await openCodeScreen();
-    await Promise.allSettled(
-      range(5).map(() => createClient().post('/auth/verify', { email, code: incorrectCode })),
-    );
-
-    await fillField('Six-digit code', code);
+    await enterCodeAfterFiveFailures();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Wait 15 min/);
   });
 
+  it('offers a new code only at the end of that wait', async () => {
+    await enterCodeAfterFiveFailures();
+
+    expect(await screen.findByText(/^Send a new code in 1[45]:\d\d$/)).toBeOnTheScreen();
+  });
+
   it('sends a new code on request after 45 seconds', async () => {
     await openCodeScreen();
-    await screen.findByText(/^Send a new code in 0:4[0-4]$/);
+    // The countdown reads its end time in an effect, which has run once the text changes.
+    await screen.findByText(/^Send a new code in (?!0:45)/);
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 45_000);
 
     await pressButton('Send a new code');

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 
-const RESEND_DELAY_SECONDS = 45;
 const TICK_INTERVAL_MS = 1000;
 
 function useCountdown(durationSeconds) {
@@ -21,17 +20,20 @@ function useCountdown(durationSeconds) {
   return remainingSeconds;
 }
 
-/** Counts down from its mount. Give it a new `key` to start again. */
-export function ResendButton({ isBusy, onPress }) {
+/** Counts `delaySeconds` down from its mount. Give it a new `key` to start again. */
+export function ResendButton({ delaySeconds, isBusy, onPress }) {
   const { t } = useTranslation('auth');
-  const remainingSeconds = useCountdown(RESEND_DELAY_SECONDS);
+  const remainingSeconds = useCountdown(delaySeconds);
 
   if (remainingSeconds === 0) {
     return <Button label={t('code.resend')} variant="text" isBusy={isBusy} onPress={onPress} />;
   }
+
+  const minutes = Math.floor(remainingSeconds / 60);
+  const seconds = String(remainingSeconds % 60).padStart(2, '0');
   return (
     <AppText variant="caption" color="tertiaryText" align="center">
-      {t('code.resendIn', { seconds: String(remainingSeconds).padStart(2, '0') })}
+      {t('code.resendIn', { minutes, seconds })}
     </AppText>
   );
 }

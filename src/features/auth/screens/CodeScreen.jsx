@@ -16,6 +16,7 @@ import { useRequestCodeMutation } from '../hooks/useRequestCodeMutation';
 
 // Keeps the error and the button above the keyboard.
 const KEYBOARD_CLEARANCE = 150;
+const RESEND_DELAY_SECONDS = 45;
 
 export function CodeScreen({ route }) {
   const { email } = route.params;
@@ -23,18 +24,23 @@ export function CodeScreen({ route }) {
   const { sessionManager } = useServices();
   const { getErrorMessage } = useErrorMessages();
   const [code, setCode] = useState('');
-  const [resendCount, setResendCount] = useState(0);
+  const [countdown, setCountdown] = useState({ id: 0, delaySeconds: RESEND_DELAY_SECONDS });
+
+  function restartCountdown(delaySeconds) {
+    setCountdown(({ id }) => ({ id: id + 1, delaySeconds }));
+  }
 
   const signInMutation = useMutation({
     mutationFn: (enteredCode) => sessionManager.signIn({ email, code: enteredCode }),
     onError(error) {
       if (error.invalidFields?.includes('code')) setCode('');
+      if (error.code === 'too_many_attempts') restartCountdown(error.retryAfterSeconds);
     },
   });
   const resendMutation = useRequestCodeMutation({
     onSuccess() {
       setCode('');
-      setResendCount(resendCount + 1);
+      restartCountdown(RESEND_DELAY_SECONDS);
       signInMutation.reset();
       showToast('success', t('code.resent'));
     },
@@ -76,7 +82,8 @@ export function CodeScreen({ route }) {
           onPress={() => signInMutation.mutate(code)}
         />
         <ResendButton
-          key={resendCount}
+          key={countdown.id}
+          delaySeconds={countdown.delaySeconds}
           isBusy={resendMutation.isPending}
           onPress={() => resendMutation.mutate(email)}
         />
