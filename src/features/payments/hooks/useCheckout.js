@@ -3,57 +3,65 @@ import { useState } from 'react';
 import { queryKeys } from '../../../config/queryKeys';
 import { useLease } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/ServicesContext';
-import { ApiError } from '../../../services/apiError';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { ApiError, isOfflineError } from '../../../services/apiError';
 import { refetchAfterEvent } from '../../../services/queryCache';
-import { usePaymentQuery } from './paymentQueries';
+import { useTrackedPayment } from './useTrackedPayment';
 
-/** Drives one online payment. The outcome always comes from the server, never from the sheet. */
-export function useCheckout() {
+/**
+ * Drives one online payment. The outcome always comes from the server, never from the sheet.
+ * @param {import('../../../services/apiTypes').PendingPayment | null} [pendingPayment]
+ */
+export function useCheckout(pendingPayment) {
   const { paymentsApi, queryClient } = useServices();
   const { id: leaseId } = useLease();
-  const [checkout, setCheckout] = useState(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { data: payment } = usePaymentQuery(checkout?.id ?? null);
+  const isOffline = useIsOffline();
+  const [openCheckout, setOpenCheckout] = useState(null);
+  const { payment, trackPayment, dismissPayment } = useTrackedPayment(pendingPayment);
 
   const startMutation = useMutation({
     async mutationFn(displayedCents) {
-      const startedCheckout = await paymentsApi.startCheckout(leaseId);
-      if (startedCheckout.checkoutUrl && startedCheckout.amountCents !== displayedCents) {
-        await paymentsApi.closeCheckout(startedCheckout.id);
+      const checkout = await paymentsApi.startCheckout(leaseId);
+      if (checkout.checkoutUrl && checkout.amountCents !== displayedCents) {
+        await paymentsApi.closeCheckout(checkout.id);
         throw new ApiError({ code: 'amount_changed' });
       }
-      return startedCheckout;
+      return checkout;
     },
-    onSuccess(startedCheckout) {
-      setCheckout(startedCheckout);
-      if (startedCheckout.checkoutUrl) setIsSheetOpen(true);
+    onSuccess(checkout) {
+      trackPayment(checkout.id);
+      if (checkout.checkoutUrl) setOpenCheckout(checkout);
       else refetchAfterEvent(queryClient, 'payment.updated');
     },
     onError: () => refetchAfterEvent(queryClient, 'payment.updated'),
   });
 
-  const closeMutation = useMutation({
-    mutationFn: () => paymentsApi.closeCheckout(checkout.id),
-    onSuccess(closedPayment) {
-      queryClient.setQueryData(queryKeys.payment(closedPayment.id), closedPayment);
+  // The server reads the provider's status, and cancels only a checkout that was never submitted.
+  const reconcileMutation = useMutation({
+    mutationFn: (paymentId) => paymentsApi.closeCheckout(paymentId),
+    onSuccess(reconciledPayment) {
+      queryClient.setQueryData(queryKeys.payment(reconciledPayment.id), reconciledPayment);
       return refetchAfterEvent(queryClient, 'payment.updated');
     },
   });
 
+  const isBackOnline = isOfflineError(startMutation.error) && !isOffline;
+
   return {
     payment,
-    openCheckout: isSheetOpen ? checkout : null,
-    startError: startMutation.error,
-    isOutcomeUnknown: closeMutation.isError,
-    isBusy: startMutation.isPending || closeMutation.isPending,
+    dismissPayment,
+    openCheckout,
+    startError: isBackOnline ? null : startMutation.error,
+    isOutcomeUnknown: reconcileMutation.isError,
+    isBusy: startMutation.isPending || reconcileMutation.isPending,
+    reconcilePayment: reconcileMutation.mutate,
     startCheckout(displayedCents, callbacks) {
-      closeMutation.reset();
+      reconcileMutation.reset();
       startMutation.mutate(displayedCents, callbacks);
     },
     closeSheet() {
-      setIsSheetOpen(false);
-      closeMutation.mutate();
+      setOpenCheckout(null);
+      reconcileMutation.mutate(openCheckout.id);
     },
-    dismissPayment: () => setCheckout(null),
   };
 }

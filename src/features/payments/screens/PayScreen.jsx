@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
-import { useServices } from '../../../contexts/ServicesContext';
 import { useHomeQuery } from '../../../hooks/useHomeQuery';
-import { refetchAfterEvent } from '../../../services/queryCache';
 import { confirmSuccess } from '../../../utils/feedback';
 import { CheckoutSheet } from '../components/CheckoutSheet';
 import { PayFooter } from '../components/PayFooter';
@@ -49,13 +47,11 @@ function PayContent({ home, checkout }) {
 
 export function PayScreen({ navigation }) {
   const { t } = useTranslation('payments');
-  const { queryClient } = useServices();
   const homeQuery = useHomeQuery();
-  const checkout = useCheckout();
+  const checkout = useCheckout(homeQuery.data?.pendingPayment);
   const hasSucceeded = checkout.payment?.status === 'succeeded';
 
   const handleSuccess = useEffectEvent(() => {
-    refetchAfterEvent(queryClient, 'payment.recorded');
     confirmSuccess(t('pay.succeeded'));
     navigation.popTo('Tabs', { screen: 'Home' });
   });
