@@ -22,6 +22,11 @@ const createPayment = (tenant) => recordPayment(tenant, { amountCents: 20000 });
 const createAnnouncement = (tenant) => postAnnouncement(tenant, { title: 'Water cut' });
 const createMessage = (tenant) => sendLandlordMessage(tenant, 'The plumber comes at nine');
 
+async function reportIncidentWithReply(tenant) {
+  const { id } = await reportIncident(tenant);
+  await tenant.api.post(`/incidents/${id}/messages`, { text: 'It still drips' });
+}
+
 async function publishSignedInspection(tenant) {
   const { id } = await publishInspection(tenant);
   await signRecord(tenant, `/inspections/${id}`);
@@ -61,11 +66,11 @@ const READ_SCREENS = [
   },
   {
     name: 'Incident thread',
-    createRecord: reportIncident,
+    createRecord: reportIncidentWithReply,
     tabs: ['Incidents'],
     button: /Leak under the sink/,
     queryKey: ['messages'],
-    expectedText: 'Leak under the sink',
+    expectedText: 'It still drips',
   },
   {
     name: 'Documents',
@@ -150,7 +155,7 @@ const UNOPENED_DETAIL_SCREENS = [
     createRecord: reportIncident,
     button: /Leak under the sink/,
     cachedText: '"canReply"',
-    expectedText: 'In progress',
+    expectedText: 'Plumbing · Kitchen',
   },
   {
     name: 'a payment of the statement',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { getVisibleData } from '../services/queryCache';
 import { StatusChip } from './StatusChip';
 
 /** Dates the cached data of `query` when it cannot be refreshed, and renders `fallback` otherwise. */
@@ -10,7 +11,7 @@ export function AsOfTag({ query, fallback = null, style }) {
   const { t } = useTranslation();
   const { formatShortDate, formatTime } = useFormatters();
   const isOffline = useIsOffline();
-  const isOutdated = query.data !== undefined && (isOffline || query.isError);
+  const isOutdated = getVisibleData(query) !== undefined && (isOffline || query.isError);
   if (!isOutdated) return fallback;
 
   const updatedAt = new Date(query.dataUpdatedAt).toISOString();

@@ -1,5 +1,6 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { orderBy } from 'es-toolkit/array';
+import { getVisibleData } from './queryCache';
 
 /** Raise it when a cached response changes shape. Phones then drop their cache and refetch. */
 const CACHE_VERSION = '1';
@@ -50,7 +51,7 @@ export function serializeCache(persistedClient) {
 }
 
 function shouldPersistQuery(query) {
-  return query.state.data !== undefined && query.queryKey[0] !== 'files';
+  return getVisibleData(query.state) !== undefined && query.queryKey[0] !== 'files';
 }
 
 export function createPersistOptions(storage) {

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { RESOURCES_BY_EVENT } from '../config/queryKeys';
 import { isNotAvailableError } from './apiError';
 
@@ -8,8 +8,20 @@ const MAX_RETRY_COUNT = 1;
 // A mutation's variables can hold a sign-in code or a signature.
 const MUTATION_RETENTION_MS = 500;
 
+/** Copies a fetched list's items over their cached details, so that both agree offline. */
+function updateCachedDetails(queryClient, { queryKey: [resource, kind], state }) {
+  if (kind !== 'list') return;
+  for (const item of state.data.pages.flatMap((page) => page.items)) {
+    // An updater that returns undefined creates no query.
+    queryClient.setQueryData([resource, 'detail', item.id], (detail) => detail && item);
+  }
+}
+
 export function createQueryClient() {
-  return new QueryClient({
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onSuccess: (_data, query) => updateCachedDetails(queryClient, query),
+    }),
     defaultOptions: {
       // "always" fails a request offline instead of pausing it, so that nothing is sent later.
       mutations: { networkMode: 'always', gcTime: MUTATION_RETENTION_MS },
@@ -22,6 +34,7 @@ export function createQueryClient() {
       },
     },
   });
+  return queryClient;
 }
 
 /** A concurrent event replaces the fetches in flight, so this also waits for their replacements. */

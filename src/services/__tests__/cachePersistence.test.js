@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { serializeCache } from '../cachePersistence';
+import { createPersistOptions, serializeCache } from '../cachePersistence';
 
 function buildQuery(resource, state) {
   return { queryKey: [resource], state: { status: 'success', dataUpdatedAt: 0, ...state } };
@@ -41,4 +41,11 @@ it('keeps the data and its time after a failed refetch', () => {
     status: 'success',
     error: null,
   });
+});
+
+it.each([403, 404])('leaves out a record whose refetch answered %i', (status) => {
+  const { shouldDehydrateQuery } = createPersistOptions(null).dehydrateOptions;
+  const query = buildQuery('documents', { data: 'cached', status: 'error', error: { status } });
+
+  expect(shouldDehydrateQuery(query)).toBe(false);
 });

@@ -56,3 +56,30 @@ describe('refetchAfterEvent', () => {
     expect(await result).toBe('outdated');
   });
 });
+
+describe('a fetched list', () => {
+  function fetchList(queryClient) {
+    return queryClient.fetchInfiniteQuery({
+      queryKey: queryKeys.incidents('lease-1'),
+      queryFn: () => ({ items: [{ id: 'incident-1', status: 'resolved' }] }),
+      initialPageParam: null,
+    });
+  }
+
+  it('updates the cached detail of an item', async () => {
+    const queryClient = createQueryClient();
+    queryClient.setQueryData(QUERY_KEY, { id: 'incident-1', status: 'received' });
+
+    await fetchList(queryClient);
+
+    expect(queryClient.getQueryData(QUERY_KEY).status).toBe('resolved');
+  });
+
+  it('caches no detail of an item that was never opened', async () => {
+    const queryClient = createQueryClient();
+
+    await fetchList(queryClient);
+
+    expect(queryClient.getQueryState(QUERY_KEY)).toBeUndefined();
+  });
+});
