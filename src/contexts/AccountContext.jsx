@@ -32,7 +32,11 @@ export function AccountProvider({ children }) {
   useLayoutEffect(() => {
     if (!account) return;
     brandingStore.setState({ branding: pick(account.landlord, ['primaryColor', 'accentColor']) });
-    if (listAccountChoices(account).length === 1) sessionStore.setState({ isChoicePending: false });
+    if (listAccountChoices(account).length > 1) return;
+
+    // The only lease stays open when a second one is added, unless it has ended.
+    const activeLease = account.leases.find((lease) => lease.status === 'active');
+    sessionStore.setState({ isChoicePending: false, leaseId: activeLease?.id ?? null });
   }, [account, brandingStore, sessionStore]);
 
   const value = useMemo(
