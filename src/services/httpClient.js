@@ -7,7 +7,8 @@ const WRITE_TIMEOUT_MS = 30_000;
 /**
  * Returns an axios instance whose calls resolve to the response body and reject with an ApiError.
  * The `token` request option replaces the session's token for one call, and `idempotencyKey`
- * sets the Idempotency-Key header.
+ * sets the Idempotency-Key header. With `endsSession`, a call succeeds even when another one's 401
+ * has signed the user out first.
  */
 export function createHttpClient({ apiUrl, sessionStore, connectivityStore, onUnauthorized }) {
   function prepareRequest(config) {
@@ -26,9 +27,10 @@ export function createHttpClient({ apiUrl, sessionStore, connectivityStore, onUn
   function acceptResponse(response) {
     connectivityStore.setState({ isOffline: false });
     // A late response must neither fill the next account's cache nor sign that account out.
-    if (response.config.sessionToken !== sessionStore.getState().token) {
-      throw new ApiError({ code: 'session_changed' });
-    }
+    const { sessionToken, endsSession } = response.config;
+    const { token } = sessionStore.getState();
+    const isExpectedSession = token === sessionToken || (endsSession && token === null);
+    if (!isExpectedSession) throw new ApiError({ code: 'session_changed' });
     return response.data;
   }
 

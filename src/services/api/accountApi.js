@@ -15,6 +15,6 @@ export function createAccountApi(httpClient) {
     createDataExport: () => httpClient.post('/data-exports'),
 
     /** @returns {Promise<DeletionRequest>} */
-    requestDeletion: () => httpClient.post('/deletion-requests'),
+    requestDeletion: () => httpClient.post('/deletion-requests', undefined, { endsSession: true }),
   };
 }
