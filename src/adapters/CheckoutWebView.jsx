@@ -23,6 +23,8 @@ function openBankApp(url) {
 
 /** Hosts the provider's checkout and the bank's 3-D Secure pages until they reach `returnUrl`. */
 export function CheckoutWebView({ url, returnUrl, onLoad, onReturn, onError }) {
+  const webViewRef = useRef(null);
+  const bankAppUrlRef = useRef(null);
   const hasReturnedRef = useRef(false);
 
   // Android loads a refused URL when the refusal takes over 250 ms, so both handlers can see it.
@@ -39,6 +41,7 @@ export function CheckoutWebView({ url, returnUrl, onLoad, onReturn, onError }) {
     }
     if (WEB_URL_PATTERN.test(request.url)) return true;
 
+    bankAppUrlRef.current = request.url;
     openBankApp(request.url);
     return false;
   }
@@ -49,13 +52,24 @@ export function CheckoutWebView({ url, returnUrl, onLoad, onReturn, onError }) {
     else onLoad();
   }
 
+  // When Android loads the bank app's URL despite the refusal, its error page hides the bank's.
+  function handleError(event) {
+    if (event.nativeEvent.url === bankAppUrlRef.current) {
+      event.preventDefault();
+      webViewRef.current.goBack();
+    } else {
+      onError();
+    }
+  }
+
   return (
     <WebView
+      ref={webViewRef}
       source={{ uri: url }}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={shouldStartLoad}
       onLoad={handleLoad}
-      onError={onError}
+      onError={handleError}
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
       // Android would load a new window into a WebView that is never displayed.

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
+import { getContentType } from './getContentType';
 import { saveFile } from './saveFile';
 
 // Expo's modules write working copies here, which remain if the app is killed during their work.
@@ -41,7 +42,7 @@ async function downloadFile({ fileKey, url, name, isKeptOffline }) {
   // Android leaves a partial file after a failure, so only a complete one is moved to "kept".
   const temporaryDirectory = getCacheDirectory('temporary', randomUUID());
   temporaryDirectory.create({ intermediates: true });
-  const file = new File(temporaryDirectory, name.replace(/[^\p{L}\p{N} ._-]/gu, '_'));
+  const file = new File(temporaryDirectory, name.replace(/[^\p{L}\p{N} ._()-]/gu, '_'));
   await File.downloadFileAsync(url, file);
 
   if (isKeptOffline) {
@@ -93,7 +94,7 @@ export const fileTransfer = {
   hasFile: async (uri) => new File(uri).exists,
   readBase64: (uri) => new File(uri).base64(),
   readBytes: (uri) => new File(uri).bytes(),
-  shareFile: (uri) => shareAsync(uri, { mimeType: new File(uri).type }),
+  shareFile: (uri) => shareAsync(uri, { mimeType: getContentType(new File(uri)) }),
   deleteFile: async (uri) => deleteIfPresent(new File(uri)),
   deleteTemporaryFiles: async () => deleteIfPresent(getCacheDirectory('temporary')),
 };

@@ -1,11 +1,18 @@
 import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { getContentType } from './getContentType';
 
 // The codes of Android and iOS.
 const CANCELLATION_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+// From Android 11, the picker refuses the Download directory and the root of the storage.
+const INITIAL_DIRECTORY_URI = Platform.select({
+  android: 'content://com.android.externalstorage.documents/document/primary%3ADocuments',
+});
+
 async function pickDirectory() {
   try {
-    return await Directory.pickDirectoryAsync();
+    return await Directory.pickDirectoryAsync(INITIAL_DIRECTORY_URI);
   } catch (error) {
     if (CANCELLATION_CODES.includes(error.code)) return null;
     throw error;
@@ -31,6 +38,6 @@ export async function saveFile(uri) {
 
   const file = new File(uri);
   const content = await file.bytes();
-  directory.createFile(findUnusedName(directory, file), file.type).write(content);
+  directory.createFile(findUnusedName(directory, file), getContentType(file)).write(content);
   return true;
 }

@@ -1,10 +1,12 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 /** A Pressable with the button role and pressed feedback. */
-export function Touchable({ style, ...props }) {
+export function Touchable({ style, disabled, ...props }) {
   return (
     <Pressable
       role="button"
+      // Android leaves a view disabled when this goes from true to undefined.
+      disabled={Boolean(disabled)}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -41,6 +42,7 @@ export function AppShell() {
   return (
     <>
       <StatusBar style={theme.colors.onHeader === theme.colors.white ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       {/* Cached data could crash the same screen again, so recovery refetches it. */}
       <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => queryClient.clear()}>
         <AccountProvider>

@@ -12,14 +12,14 @@ export class ApiError extends Error {
   }
 }
 
-/** @param {{ status: number, headers: object, data?: import('./apiTypes').Problem }} response */
+/** @param {import('axios').AxiosResponse<import('./apiTypes').Problem>} response */
 export function convertErrorResponse({ status, headers, data }) {
   return new ApiError({
     status,
     // A proxy's error page has no problem code.
     code: data?.code ?? 'unknown',
     invalidFields: data?.errors?.map((error) => error.field),
-    retryAfterSeconds: Number(headers['retry-after']) || null,
+    retryAfterSeconds: Number(headers.get('Retry-After')) || null,
   });
 }
 

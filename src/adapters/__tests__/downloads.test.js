@@ -101,6 +101,16 @@ describe('saveFile', () => {
     expect(await new File(directory, 'receipt (2).pdf').text()).toBe('%PDF');
   });
 
+  it('saves a PDF as a PDF when the system finds no type for its name', async () => {
+    const createFile = jest.spyOn(mockPickedDirectory('leases'), 'createFile');
+    const uri = await downloadReceipt({ name: 'Bail (signé).pdf' });
+    jest.spyOn(File.prototype, 'type', 'get').mockReturnValue(null);
+
+    await fileTransfer.saveFile(uri);
+
+    expect(createFile).toHaveBeenCalledWith('Bail (signé).pdf', 'application/pdf');
+  });
+
   it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
     'resolves to false on %s',
     async (code) => {

@@ -6,23 +6,27 @@ import { CheckoutWebView } from '../CheckoutWebView';
 import { PdfWebView } from '../PdfWebView';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+const mockGoBack = jest.fn();
 jest.mock('react-native-webview', () => {
+  const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
-  return { WebView: (props) => <View testID="web-view" {...props} /> };
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ goBack: mockGoBack }));
+    return <View testID="web-view" {...props} />;
+  }
+  return { WebView };
 });
 
 describe('CheckoutWebView', () => {
   const RETURN_URL = 'https://api.palier.example/payments/return';
 
   function renderCheckout() {
-    const onReturn = jest.fn();
-    render(
-      <CheckoutWebView url="https://pay.example/1" returnUrl={RETURN_URL} onReturn={onReturn} />,
-    );
+    const handlers = { onReturn: jest.fn(), onError: jest.fn() };
+    render(<CheckoutWebView url="https://pay.example/1" returnUrl={RETURN_URL} {...handlers} />);
     const webView = screen.getByTestId('web-view');
     return {
       webView,
-      onReturn,
+      ...handlers,
       shouldLoad: (url) => webView.props.onShouldStartLoadWithRequest({ url }),
     };
   }
@@ -41,6 +45,25 @@ describe('CheckoutWebView', () => {
     renderCheckout().shouldLoad('intent://approve?id=1#Intent;package=com.bank;scheme=mybank;end');
 
     expect(openURL).toHaveBeenCalledWith('mybank://approve?id=1');
+  });
+
+  it("returns to the bank's page when its app's URL loads anyway", () => {
+    const { webView, shouldLoad, onError } = renderCheckout();
+    const url = 'mybank://approve';
+    shouldLoad(url);
+
+    fireEvent(webView, 'error', { nativeEvent: { url }, preventDefault: jest.fn() });
+
+    expect(mockGoBack).toHaveBeenCalledTimes(1);
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  it('reports a page that fails to load', () => {
+    const { webView, onError } = renderCheckout();
+
+    fireEvent(webView, 'error', { nativeEvent: { url: 'https://pay.example/1' } });
+
+    expect(onError).toHaveBeenCalledTimes(1);
   });
 
   it('reports a return once when the refused URL loads anyway', () => {

@@ -58,6 +58,16 @@ it("converts a proxy's HTML error page to an ApiError", async () => {
   });
 });
 
+it('reads Retry-After in the letter case that iOS reports', async () => {
+  const { uploader, fileTransfer } = await createSignedInServices();
+  const response = { status: 429, headers: { 'Retry-After': '7200' }, body: '{}' };
+  jest.spyOn(fileTransfer, 'uploadFile').mockResolvedValue(response);
+
+  await expect(uploader.uploadBase64(createUpload())).rejects.toMatchObject({
+    retryAfterSeconds: 7200,
+  });
+});
+
 it('deletes the temporary file after a failed upload', async () => {
   const { uploader, fileTransfer } = await createSignedInServices();
   network.setConnected(false);
