@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../contexts/ThemeContext';
@@ -7,13 +8,14 @@ import { Icon } from './Icon';
 
 /**
  * The image of an API File, cached by its key. `style` sizes it. Without `label` it is
- * decorative. `fallback` shows when it cannot load.
+ * decorative. `fallback` shows when it cannot load, which `onFailureChange(hasFailed)` reports.
  */
 export function StoredImage({
   file,
   variant = 'thumbnail',
   label,
   fallback,
+  onFailureChange,
   style,
   ...imageProps
 }) {
@@ -21,6 +23,11 @@ export function StoredImage({
   const styles = useStyles(createStyles);
   const { url, hasFailed, reportFailure } = useImageUrl(file, variant);
   const cacheKey = `${file.fileKey}-${variant}`;
+
+  const handleFailureChange = useEffectEvent((isFailed) => {
+    onFailureChange?.(isFailed);
+  });
+  useEffect(() => handleFailureChange(hasFailed), [hasFailed]);
   const defaultFallback = (
     <View accessible role="img" aria-label={t('photoUnavailable')} aria-hidden={!label}>
       <Icon name="image-off-outline" color="tertiaryText" />

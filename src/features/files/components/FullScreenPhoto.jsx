@@ -7,7 +7,7 @@ import { StoredImage } from '../../../components/StoredImage';
 import { SCREEN_PADDING } from '../../../styles/metrics';
 
 /** The cached thumbnail lies under the original, so that a photo opens at once, offline too. */
-export function FullScreenPhoto({ file, label, isCurrent }) {
+export function FullScreenPhoto({ file, label, isCurrent, onFailureChange }) {
   const { t } = useTranslation('files');
   const size = fitContainer(file.width / file.height, useWindowDimensions());
   const unavailableMessage = (
@@ -27,6 +27,7 @@ export function FullScreenPhoto({ file, label, isCurrent }) {
         variant="original"
         label={label}
         fallback={false}
+        onFailureChange={onFailureChange}
         style={styles.original}
       />
     </View>

@@ -17,15 +17,29 @@ export function PhotoViewerScreen({ navigation, route }) {
   const { t } = useTranslation('files');
   const galleryRef = useRef(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [failuresByIndex, setFailuresByIndex] = useState({});
+  const [retryCount, setRetryCount] = useState(0);
 
   function showPhoto(index) {
     galleryRef.current.setIndex(index);
     setCurrentIndex(index);
   }
 
+  function setFailure(index, hasFailed) {
+    setFailuresByIndex((failures) => ({ ...failures, [index]: hasFailed }));
+  }
+
   function renderPhoto(file, index) {
     const label = t('photoPosition', { photoNumber: index + 1, photoCount: files.length });
-    return <FullScreenPhoto file={file} label={label} isCurrent={index === currentIndex} />;
+    return (
+      <FullScreenPhoto
+        key={retryCount}
+        file={file}
+        label={label}
+        isCurrent={index === currentIndex}
+        onFailureChange={(hasFailed) => setFailure(index, hasFailed)}
+      />
+    );
   }
 
   return (
@@ -51,7 +65,9 @@ export function PhotoViewerScreen({ navigation, route }) {
       <PhotoControls
         index={currentIndex}
         photoCount={files.length}
+        canRetry={failuresByIndex[currentIndex]}
         onIndexChange={showPhoto}
+        onRetry={() => setRetryCount(retryCount + 1)}
         onClose={() => navigation.goBack()}
       />
     </View>
