@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { identity } from 'es-toolkit/function';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContentPadding } from '../hooks/useContentPadding';
+import { useContentStyle } from '../hooks/useContentStyle';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { getVisibleData } from '../services/queryCache';
 import { CARD_GAP, SCREEN_PADDING } from '../styles/metrics';
@@ -54,7 +54,7 @@ export function GroupedList({
   emptyState,
   refreshControl,
 }) {
-  const padding = useContentPadding();
+  const contentStyle = useContentStyle();
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const items = sortItems(getVisibleData(query)?.items ?? []);
@@ -96,7 +96,7 @@ export function GroupedList({
       refreshControl={refreshControl}
       // By default, a row added at the top would stay hidden above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={padding}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -1,14 +1,14 @@
 import { ScrollView } from 'react-native';
-import { useContentPadding } from '../hooks/useContentPadding';
+import { useContentStyle } from '../hooks/useContentStyle';
 import { CARD_GAP } from '../styles/metrics';
 
 /** A screen's scrolling column of cards. */
 export function ScrollContent({ contentContainerStyle, ...props }) {
-  const padding = useContentPadding();
+  const contentStyle = useContentStyle();
   return (
     <ScrollView
       tabIndex={0}
-      contentContainerStyle={[padding, { gap: CARD_GAP }, contentContainerStyle]}
+      contentContainerStyle={[contentStyle, { gap: CARD_GAP }, contentContainerStyle]}
       {...props}
     />
   );

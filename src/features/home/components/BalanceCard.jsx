@@ -6,6 +6,7 @@ import { AsOfTag } from '../../../components/AsOfTag';
 import { Card } from '../../../components/Card';
 import { InlineIcon } from '../../../components/InlineIcon';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { BankTransferButton } from '../../payments/components/BankTransferButton';
 import { PayButton } from '../../payments/components/PayButton';
 import { BalanceStatusChip } from './BalanceStatusChip';
 
@@ -43,6 +44,7 @@ export function BalanceCard({ homeQuery }) {
         </AppText>
       </View>
       <PayButton home={home} showsAmount style={styles.button} />
+      <BankTransferButton home={home} style={styles.button} />
     </Card>
   );
 }

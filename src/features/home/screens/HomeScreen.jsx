@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { BrandBackdrop } from '../../../components/BrandBackdrop';
 import { BrandScreen } from '../../../components/BrandScreen';
+import { BrandScrollContent } from '../../../components/BrandScrollContent';
 import { QueryContent } from '../../../components/QueryContent';
-import { ScrollContent } from '../../../components/ScrollContent';
 import { useAccountQuery, useLease } from '../../../contexts/AccountContext';
 import { useHomeQuery } from '../../../hooks/useHomeQuery';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -35,13 +35,13 @@ export function HomeScreen({ navigation }) {
     <BrandScreen subtitle={formatLeaseName(lease)} actions={actions}>
       <QueryContent query={homeQuery} skeleton={<HomeSkeleton />}>
         {(home) => (
-          <ScrollContent refreshControl={refreshControl}>
+          <BrandScrollContent refreshControl={refreshControl}>
             <BrandBackdrop />
             <BalanceCard homeQuery={homeQuery} />
             <TodoSection home={home} />
             <IncidentsSection home={home} />
             <BuildingSection home={home} />
-          </ScrollContent>
+          </BrandScrollContent>
         )}
       </QueryContent>
     </BrandScreen>

@@ -31,7 +31,23 @@ async function openTransfer(tenant) {
   return phone;
 }
 
-it('shows the IBAN in groups of four with online payment off', async () => {
+it('opens from Home when online payment is off', async () => {
+  await openApp(await createTransferTenant({ onlinePaymentEnabled: false }));
+
+  await pressButton('Bank transfer details');
+
+  expect(await screen.findByText('ACACIAS-3B')).toBeOnTheScreen();
+});
+
+it('leaves Home to the Pay button when online payment is on', async () => {
+  await openApp(await createTransferTenant({ onlinePaymentEnabled: true }));
+
+  await screen.findByRole('button', { name: 'Pay 1,250.50 €' });
+
+  expect(screen.queryByText('Bank transfer details')).not.toBeOnTheScreen();
+});
+
+it('shows the IBAN in groups of four', async () => {
   await openTransfer(await createTransferTenant());
 
   expect(await screen.findByText('FR76 3000 6000 0112 3456 7890 189')).toBeOnTheScreen();
