@@ -7,7 +7,10 @@ import { ScreenFooter } from './ScreenFooter';
 // Leaves room under the caret for the field's error.
 const CARET_CLEARANCE = 48;
 
-/** Scrolling fields with `footer` below them. The keyboard covers neither the caret nor `footer`. */
+/**
+ * Scrolling fields with `footer` below them. The keyboard covers neither the caret nor `footer`.
+ * A closing keyboard restores the offset, so scroll once `KeyboardController.dismiss()` resolves.
+ */
 export function FormLayout({ footer, children, ...scrollViewProps }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);

@@ -39,7 +39,7 @@ export const RESOURCES_BY_EVENT = {
     'messages',
     'notifications',
   ],
-  'application.updated': ['application'],
+  'application.updated': ['home', 'documents', 'application'],
   'document.updated': ['home', 'documents', 'inspections', 'application'],
   'incident.updated': ['home', 'incidents'],
   'ledger.updated': ['home', 'ledger', 'payments'],

@@ -49,7 +49,6 @@ export function useAttachmentPicker({ draftName, maxCount, remainingCount, accep
       await runPicker(source, replaceId);
     } catch (error) {
       showErrorToast(error);
-      return false;
     } finally {
       openPicker.deleteDraft();
       setIsPicking(false);

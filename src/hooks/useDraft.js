@@ -1,8 +1,13 @@
 import { omit } from 'es-toolkit/object';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
+
+function useDraftKeyPrefix() {
+  return `${useAccount().id}:`;
+}
 
 /**
  * Form state that survives a restart and is cleared at sign-out. `emptyDraft` must be a constant.
@@ -10,7 +15,7 @@ import { useServices } from '../contexts/ServicesContext';
  */
 export function useDraft(draftName, emptyDraft) {
   const { draftStore, sessionStore } = useServices();
-  const draftKey = `${useAccount().id}:${draftName}`;
+  const draftKey = useDraftKeyPrefix() + draftName;
   const draft = useStore(draftStore, (drafts) => drafts[draftKey] ?? emptyDraft);
 
   const updateDraft = useCallback(
@@ -30,4 +35,13 @@ export function useDraft(draftName, emptyDraft) {
   }, [draftStore, draftKey]);
 
   return { draft, updateDraft, deleteDraft };
+}
+
+/** The names of the account's stored drafts. */
+export function useDraftNames() {
+  const keyPrefix = useDraftKeyPrefix();
+  const draftKeys = useStore(useServices().draftStore, useShallow(Object.keys));
+  return draftKeys
+    .filter((draftKey) => draftKey.startsWith(keyPrefix))
+    .map((draftKey) => draftKey.slice(keyPrefix.length));
 }

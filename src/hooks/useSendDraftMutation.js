@@ -1,25 +1,26 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
 import { ApiError, isKeyReusedError, KEY_REUSED_CODE } from '../services/apiError';
 import { listEarlierEdits, useDraftRequest } from './useDraftRequest';
 
-/** Resolves to the record, or to null when the server has stored another body under the key. */
-async function sendUnlessKeyIsUsed(sendRequest, request) {
-  try {
-    return await sendRequest(request);
-  } catch (error) {
-    if (isKeyReusedError(error)) return null;
-    throw error;
-  }
+function throwKeyReusedError() {
+  throw new ApiError({ code: KEY_REUSED_CODE, status: 409 });
 }
 
-/** Under a used key, a request creates nothing, and only the stored body returns its record. */
-async function findStoredRequest(sendRequest, { key, earlierBodyJsons = [] }) {
-  for (const bodyJson of earlierBodyJsons) {
-    const body = JSON.parse(bodyJson);
-    const record = await sendUnlessKeyIsUsed(sendRequest, { body, idempotencyKey: key });
-    if (record) return { body, record };
+/**
+ * Creates the record from the latest body, or finds the earlier body that created it. Under a used
+ * key a request creates nothing, and only the stored body returns the record.
+ */
+async function createOrFindRecord(sendRequest, { key, bodyJson, earlierBodyJsons }) {
+  for (const candidateJson of [bodyJson, ...earlierBodyJsons]) {
+    const body = JSON.parse(candidateJson);
+    try {
+      return { body, record: await sendRequest({ body, idempotencyKey: key }) };
+    } catch (error) {
+      if (!isKeyReusedError(error)) throw error;
+    }
   }
-  throw new ApiError({ code: KEY_REUSED_CODE, status: 409 });
+  throwKeyReusedError();
 }
 
 /**
@@ -43,7 +44,7 @@ export function useSendDraftMutation({
   buildBody,
   isEdit = () => true,
   sendRequest,
-  sendEdit,
+  sendEdit = throwKeyReusedError,
   onSuccess,
   onError,
 }) {
@@ -52,17 +53,10 @@ export function useSendDraftMutation({
 
   async function sendBody(body) {
     const request = saveRequest(body, isEdit);
-    const creation = { body, idempotencyKey: request.key };
-    if (!sendEdit) {
-      await sendRequest(creation);
-      return 'sent';
-    }
-
-    const record = await sendUnlessKeyIsUsed(sendRequest, creation);
+    const storedRequest = await createOrFindRecord(sendRequest, request);
     const earlierEdits = listEarlierEdits(request);
-    if (record && earlierEdits.length === 0) return 'sent';
+    if (isEqual(storedRequest.body, body) && earlierEdits.length === 0) return 'sent';
 
-    const storedRequest = record ? { body, record } : await findStoredRequest(sendRequest, request);
     markEditAttempted();
     return sendEdit({ body, idempotencyKey: request.editKey }, { ...storedRequest, earlierEdits });
   }

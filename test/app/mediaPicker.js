@@ -17,16 +17,19 @@ export function createMemoryMediaPicker(storedFiles) {
 
   const takeQueuedFiles = async () => queuedFiles.splice(0).map(storeFile);
   const takePhoto = jest.fn(takeQueuedFiles);
+  const pickFiles = jest.fn(takeQueuedFiles);
 
   return {
     requestCameraAccess: async () => isCameraAllowed,
     takePhoto,
     pickPhotos: jest.fn(takeQueuedFiles),
-    pickFiles: jest.fn(takeQueuedFiles),
+    pickFiles,
     recoverPhotos: async () => interruptedFiles.splice(0).map(storeFile),
 
     /** The next picker, of any source, returns `files`. */
     queueFiles: (...files) => queuedFiles.push(...files),
+    /** The next file picker never returns, as while large photos are being resized. */
+    holdFilePicker: () => pickFiles.mockReturnValueOnce(new Promise(() => {})),
     denyCamera() {
       isCameraAllowed = false;
     },

@@ -29,16 +29,20 @@ function AttachmentPreview({ attachment: { uri, name, contentType, progress, err
   }
   return (
     <View accessible role="img" aria-label={name} style={styles.file}>
-      {!hasOverlay && <Icon name="file-document-outline" size={26} color="brandText" />}
-      <AppText
-        variant="chip"
-        color="brandText"
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={styles.name}
-      >
-        {name}
-      </AppText>
+      {!hasOverlay && (
+        <>
+          <Icon name="file-document-outline" size={26} color="brandText" />
+          <AppText
+            variant="chip"
+            color="brandText"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+        </>
+      )}
     </View>
   );
 }

@@ -1,6 +1,5 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../utils/feedback';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { StateMessage } from '../StateMessage';
@@ -10,13 +9,10 @@ import { useSourceChoice } from './useSourceChoice';
 /** Explains a denied camera. Takes the `permissionSheetProps` of `useAttachments`. */
 export function PermissionSheet({ isVisible, onClose, acceptsPdf, onPick }) {
   const { t } = useTranslation('uploads');
+  const openSystemSettings = useOpenSystemSettings();
   const { chooseSource, handleDismiss } = useSourceChoice({ onClose, onPick });
   const title = t('cameraDenied.title');
   const sources = acceptsPdf ? ['files', 'gallery'] : ['gallery'];
-
-  function handleOpenSettings() {
-    openSettings().then(onClose, () => showToast('error', t('cameraDenied.settingsFailed')));
-  }
 
   return (
     <BottomSheet label={title} isVisible={isVisible} onClose={onClose} onDismiss={handleDismiss}>
@@ -35,9 +31,9 @@ export function PermissionSheet({ isVisible, onClose, acceptsPdf, onPick }) {
           />
         ))}
         <Button
-          label={t('cameraDenied.openSettings')}
+          label={t('common:openSettings')}
           variant="text"
-          onPress={handleOpenSettings}
+          onPress={() => openSystemSettings().then(onClose)}
         />
       </StateMessage>
     </BottomSheet>

@@ -34,3 +34,9 @@ export function getStatusWithExpiry(document) {
   const isSettled = document.status === 'available' || Boolean(document.signedAt);
   return isSettled && document.expiryStatus ? document.expiryStatus : getDisplayStatus(document);
 }
+
+/** A submission can be replaced until the landlord decides on it, or declines its application. */
+export function canSubmitDocument({ status, needsAction, isApplicationDeclined }) {
+  if (status === 'requested') return needsAction;
+  return status === 'submitted' && !isApplicationDeclined;
+}

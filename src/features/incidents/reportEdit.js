@@ -1,4 +1,4 @@
-import { difference, intersection } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array';
 import { ENTRY_OPTIONS } from './incidentOptions';
 
 /** A report that shares neither its text nor a photo with the previous one is another fault. */
@@ -23,12 +23,11 @@ function describeFields({ text, category, room, isUrgent, isEntryAllowed, availa
  * Returns the reply that tells what `report` changes in `storedReport`, or null for no change.
  * It also corrects each of `earlierEdits`, whose reply the landlord may have received.
  */
-export function buildEditReply({ report, storedReport, earlierEdits }, t) {
+export function buildEditReply({ report, storedReport, earlierEdits, attachmentKeys }, t) {
   const earlierVersions = [storedReport, ...earlierEdits].map((body) => describeFields(body, t));
   const lines = describeFields(report, t).filter((line) =>
     earlierVersions.some((earlierLines) => !earlierLines.includes(line)),
   );
-  const attachmentKeys = difference(report.photoKeys, storedReport.photoKeys);
   if (lines.length === 0 && attachmentKeys.length === 0) return null;
   return { text: [t('edit.heading'), ...lines].join('\n'), attachmentKeys };
 }

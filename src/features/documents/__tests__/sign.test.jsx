@@ -10,7 +10,7 @@ import {
 } from '../../../../test/app/documents';
 import { network } from '../../../../test/app/network';
 import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
-import { fillField, openApp, pressButton } from '../../../../test/app/renderApp';
+import { fillField, openApp, pressButton, waitForOpenSocket } from '../../../../test/app/renderApp';
 import { createTenant } from '../../../../test/server/backOffice';
 import { replaceDocumentFile, sendDocument, signRecord } from '../../../../test/server/documents';
 
@@ -127,11 +127,27 @@ it('signs a fresh download after the server refused the hash', async () => {
 it('keeps the form after an attempt offline', async () => {
   await startSigning();
   network.setConnected(false);
-
   await submitSignForm();
-
   await screen.findByText('You’re offline');
-  expect(screen.getByRole('checkbox')).toBeChecked();
+  network.setConnected(true);
+  await waitForOpenSocket();
+
+  await pressButton('Sign document');
+
+  expect(await screen.findByText('Document signed')).toBeOnTheScreen();
+});
+
+it('closes the form under a screen that was opened during the send', async () => {
+  const { document } = await startSigning();
+  const releaseRequests = network.delayRequests(`POST /documents/${document.id}/signatures`);
+  await submitSignForm();
+  await pressButton(/^Parking amendment/);
+  releaseRequests();
+  await screen.findByText('Document signed');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/The certificate is at the end\.$/)).toBeOnTheScreen();
 });
 
 it('closes the form when the user signs on another phone', async () => {

@@ -60,6 +60,32 @@ it('sends photographed pages as one document', async () => {
   });
 });
 
+it('cannot be sent while more pages are being picked', async () => {
+  const { phone } = await openRequest();
+  await pickFiles(phone, createPhotoFile());
+  phone.mediaPicker.holdFilePicker();
+
+  await pressButton('Choose a file');
+
+  expect(screen.getByRole('button', { name: 'Send to landlord' })).toBeDisabled();
+});
+
+it('submits the same file again after a lost response and a rejection', async () => {
+  const { tenant, document, phone } = await openRequest();
+  const requestLine = `POST /documents/${document.id}/submission`;
+  await pickFiles(phone, await createPdfFile('insurance.pdf'));
+  network.loseResponse(requestLine);
+  await pressButton('Send to landlord');
+  await screen.findByText('You’re offline');
+  network.restore(requestLine);
+  await tenant.admin.post(`/admin/documents/${document.id}/rejection`, { note: 'Blurred' });
+  await screen.findByText(/Blurred/);
+
+  await sendPages();
+
+  expect(await tenant.api.get(`/documents/${document.id}`)).toMatchObject({ status: 'submitted' });
+});
+
 it('moves a page up', async () => {
   const { phone } = await openRequest();
   await pickFiles(phone, await createPdfFile('back.pdf'), await createPdfFile('front.pdf'));
@@ -133,7 +159,7 @@ it('gives the reason beside a file that the server refuses', async () => {
   await pressButton('Send to landlord');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    'Page 2: Only JPEG, PNG, HEIC and PDF files can be sent.',
+    'Page 2: This isn’t a valid JPEG, PNG, HEIC or PDF file.',
   );
 });
 

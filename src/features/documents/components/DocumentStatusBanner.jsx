@@ -14,6 +14,9 @@ function describeStatus(document, { t, formatLongDate }) {
     const names = document.awaitedSigners.map((signer) => signer.fullName).join(', ');
     return t('banner.awaitingSigners', { names });
   }
+  if (document.isApplicationDeclined && ['requested', 'submitted'].includes(document.status)) {
+    return t('viewer.noLongerRequested');
+  }
   return t(`banner.${status}`, {
     date: formatLongDate(document.signedAt ?? document.submittedAt ?? document.publishedAt),
     expiryDate: document.expiryDate && formatLongDate(document.expiryDate),

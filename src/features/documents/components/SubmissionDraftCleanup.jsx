@@ -1,18 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
+import { canSubmitDocument } from '../documentStatus';
 import { useDocumentQuery } from '../hooks/documentQueries';
-import { useCanSubmit } from '../hooks/useCanSubmit';
 import { useDraftDocumentIds, useSubmissionDraft } from '../hooks/useSubmissionDraft';
-
-const UNLOADED_DOCUMENT = { applicationId: null };
 
 function RequestObserver({ documentId }) {
   const documentQuery = useDocumentQuery(documentId);
-  const canSubmit = useCanSubmit(documentQuery.data ?? UNLOADED_DOCUMENT);
   const submissionDraft = useSubmissionDraft(documentId);
   const deleteDraft = useEffectEvent(submissionDraft.deleteDraft);
 
   // A cached status can be outdated, and deleted pages cannot be restored.
-  const isDecided = documentQuery.isSuccess && documentQuery.isFetchedAfterMount && !canSubmit;
+  const isCurrent = documentQuery.isSuccess && documentQuery.isFetchedAfterMount;
+  const isDecided = isCurrent && !canSubmitDocument(documentQuery.data);
   const isClosed = isDecided || documentQuery.error?.code === 'not_found';
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { FormLayout } from '../../../components/FormLayout';
 import { ResultState } from '../../../components/ResultState';
-import { useCanSubmit } from '../hooks/useCanSubmit';
+import { canSubmitDocument } from '../documentStatus';
 import { useSubmissionForm } from '../hooks/useSubmissionForm';
 import { PageList } from './PageList';
 import { PageSources } from './PageSources';
@@ -13,8 +13,7 @@ import { RequestSummary } from './RequestSummary';
 
 export function SubmissionForm({ document }) {
   const { t } = useTranslation('documents');
-  const canSubmit = useCanSubmit(document);
-  const { pages, isSending, sendPages } = useSubmissionForm(document.id);
+  const { pages, isSending, sendPages } = useSubmissionForm(document);
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
   const isEmpty = pages.attachments.length === 0;
 
@@ -23,7 +22,7 @@ export function SubmissionForm({ document }) {
     if (!isEmpty) sendPages();
   }
 
-  if (!canSubmit) {
+  if (!canSubmitDocument(document)) {
     return (
       <ResultState
         icon="file-check-outline"
@@ -40,6 +39,7 @@ export function SubmissionForm({ document }) {
         label={t('submit.send')}
         icon="send-outline"
         isBusy={isSending}
+        disabled={pages.isPicking}
         onPress={handleSubmit}
       />
     </>

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCanSubmit } from './useCanSubmit';
+import { canSubmitDocument } from '../documentStatus';
 
 /** Returns the Button props of the document's main action, or null when it has none. */
 export function useDocumentAction(document) {
   const { t } = useTranslation('documents');
   const navigation = useNavigation();
-  const canSubmit = useCanSubmit(document);
   const { id: documentId, status, inspection } = document;
 
   if (inspection) {
@@ -20,7 +19,7 @@ export function useDocumentAction(document) {
     const onPress = () => navigation.navigate('Sign', { documentId });
     return { label: t('action.sign'), icon: 'draw-pen', onPress };
   }
-  if (canSubmit) {
+  if (canSubmitDocument(document)) {
     const onPress = () => navigation.navigate('SubmitDocument', { documentId });
     if (status === 'requested') {
       return { label: t('action.upload'), icon: 'tray-arrow-up', onPress };

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../../config/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { isConflictError } from '../../../services/apiError';
 import { refetchAfterEvent } from '../../../services/queryCache';
 import { confirmSuccess } from '../../../utils/feedback';
@@ -12,7 +12,7 @@ import { useRemarksDraft } from './useRemarksDraft';
 /** Its variables are `{ document, signature, docHash }`. It closes the screen on success. */
 export function useSignMutation(documentId) {
   const { t } = useTranslation('documents');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { documentsApi, inspectionsApi, uploader, fileLibrary, queryClient } = useServices();
   const { remarks, deleteRemarks } = useRemarksDraft(documentId);
 
@@ -33,7 +33,7 @@ export function useSignMutation(documentId) {
     await refetchAfterEvent(queryClient, 'document.updated');
     deleteRemarks();
     confirmSuccess(t('sign.succeeded'));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   async function handleError(error, { document: { fileKey } }) {

@@ -1,8 +1,6 @@
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { useAccount } from '../../../contexts/AccountContext';
-import { useServices } from '../../../contexts/ServicesContext';
+import { uniq } from 'es-toolkit/array';
 import { useAttachments } from '../../../hooks/useAttachments';
+import { useDraftNames } from '../../../hooks/useDraft';
 import { useDraftRequest } from '../../../hooks/useDraftRequest';
 
 export const MAX_PAGE_COUNT = 20;
@@ -21,19 +19,8 @@ export function useSubmissionDraft(documentId) {
   return { draftName, pages, deleteDraft };
 }
 
-function listDraftDocumentIds(drafts, userId) {
-  const keyPattern = new RegExp(`^${userId}:submission:(.+):attachments$`);
-  return Object.keys(drafts)
-    .map((draftKey) => keyPattern.exec(draftKey)?.[1])
-    .filter(Boolean);
-}
-
 /** The ids of the account's documents that have a submission draft. */
 export function useDraftDocumentIds() {
-  const { draftStore } = useServices();
-  const { id: userId } = useAccount();
-  return useStore(
-    draftStore,
-    useShallow((drafts) => listDraftDocumentIds(drafts, userId)),
-  );
+  const draftNames = useDraftNames().filter((name) => name.startsWith('submission:'));
+  return uniq(draftNames.map((name) => name.split(':')[1]));
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
 import { isConflictError } from '../../../services/apiError';
@@ -9,9 +9,9 @@ import { confirmSuccess } from '../../../utils/feedback';
 import { useSubmissionDraft } from './useSubmissionDraft';
 
 /** The draft `pages` of a requested document, and their sending, which closes the screen. */
-export function useSubmissionForm(documentId) {
+export function useSubmissionForm({ id: documentId, rejectedAt }) {
   const { t } = useTranslation('documents');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { documentsApi, queryClient } = useServices();
   const { showErrorToast } = useErrorMessages();
   const { draftName, pages } = useSubmissionDraft(documentId);
@@ -22,13 +22,15 @@ export function useSubmissionForm(documentId) {
     buildBody: (fileKeys) => ({ fileKeys }),
     // A submission replaces the previous one, so changed pages are never a duplicate.
     isEdit: () => false,
-    async sendRequest(request) {
-      await documentsApi.submitDocument(documentId, request);
+    async sendRequest({ body, idempotencyKey: draftKey }) {
+      // After a rejection, the draft's key alone would replay the success of the rejected pages.
+      const idempotencyKey = rejectedAt ? `${draftKey}:${rejectedAt}` : draftKey;
+      await documentsApi.submitDocument(documentId, { body, idempotencyKey });
       await refetchAfterEvent(queryClient, 'document.updated');
     },
     onSuccess() {
       confirmSuccess(t('submit.succeeded'));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
     async onError(error) {
       if (isConflictError(error)) await refetchAfterEvent(queryClient, 'document.updated');

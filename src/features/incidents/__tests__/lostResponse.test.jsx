@@ -117,6 +117,20 @@ describe('after a lost response', () => {
     ]);
   });
 
+  it('does not repeat the photo of a reply that arrived', async () => {
+    const { tenant, phone } = await openFormAfterLostResponse();
+    const [incident] = await listIncidents(tenant);
+    await addPhotos(phone, [createPhotoFile({ name: 'floor.jpg' })]);
+    await sendAndLoseResponse(`POST /incidents/${incident.id}/messages`);
+    await restartOnForm(phone);
+    await fillField(TEXT_LABEL, 'The floor is wet too');
+
+    await sendEditedReport();
+
+    const [report] = await listReportsWithReplies(tenant);
+    expect(report.replies.map((reply) => reply.attachmentKeys.length)).toEqual([0, 1]);
+  });
+
   it('creates another report once the text and every photo are replaced', async () => {
     const { tenant, phone } = await openFormAfterLostResponse();
     await pressButton('Remove tap.jpg');

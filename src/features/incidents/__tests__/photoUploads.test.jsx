@@ -28,10 +28,21 @@ it('shows the reason and keeps the draft when a text file is renamed to .jpg', a
   await pressButton('Send report');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    'notes.jpg: Only JPEG, PNG, HEIC and PDF files can be sent.',
+    'notes.jpg: This isn’t a valid JPEG, PNG, HEIC or PDF file.',
   );
   expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('The tap leaks');
   expect(screen.getByText('1 of 5')).toBeOnTheScreen();
+});
+
+it('reports a refused photo after the form was closed', async () => {
+  await openFilledForm({ files: [createPhotoFile({ content: Buffer.from('Buy milk') })] });
+  const releaseRequests = network.delayRequests('POST /files');
+  await pressButton('Send report');
+  await pressButton('Close');
+
+  releaseRequests();
+
+  expect(await screen.findByText(/^This isn’t a valid JPEG/)).toBeOnTheScreen();
 });
 
 it('marks a file over 15 MB as soon as it is picked', async () => {

@@ -10,18 +10,18 @@ export function useIncidentsQuery(options) {
   const { incidentsApi } = useServices();
   const { id: leaseId } = useLease();
 
-  async function fetchPage({ status, cursor }) {
+  async function fetchIncidentPage({ status, cursor }) {
     const { items, nextCursor } = await incidentsApi.listIncidents({ leaseId, status, cursor });
     if (nextCursor) return { items, nextCursor: { status, cursor: nextCursor } };
     if (status === 'resolved') return { items, nextCursor: null };
 
-    const resolvedPage = await fetchPage({ status: 'resolved' });
+    const resolvedPage = await fetchIncidentPage({ status: 'resolved' });
     return { ...resolvedPage, items: [...items, ...resolvedPage.items] };
   }
 
   return usePagedQuery({
     queryKey: queryKeys.incidents(leaseId),
-    fetchPage: (cursor) => fetchPage(cursor ?? { status: 'open' }),
+    fetchPage: (cursor) => fetchIncidentPage(cursor ?? { status: 'open' }),
     ...options,
   });
 }

@@ -1,5 +1,5 @@
+import { difference } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { isFileRefused } from '../../../components/attachments/uploadErrors';
 import { useLease } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAttachments } from '../../../hooks/useAttachments';
@@ -8,6 +8,7 @@ import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
 import { refetchAfterEvent } from '../../../services/queryCache';
 import { confirmSuccess } from '../../../utils/feedback';
+import { listUnsentAttachmentKeys } from '../../messages/unsentAttachments';
 import { INCIDENT_LIMITS, validateIncident } from '../incidentRules';
 import { buildEditReply, isReportEdit } from '../reportEdit';
 
@@ -31,6 +32,22 @@ export function useIncidentForm() {
   const { draft, updateDraft, deleteDraft } = useDraft(draftName, EMPTY_DRAFT);
   const photos = useAttachments({ draftName, maxCount: INCIDENT_LIMITS.maxPhotoCount });
 
+  async function sendEdit({ body: report, idempotencyKey: clientId }, storedRequest) {
+    const { body: storedReport, record: incident, earlierEdits } = storedRequest;
+    const thread = { type: 'incident', id: incident.id };
+    const attachmentKeys = await listUnsentAttachmentKeys(messagesApi, {
+      thread,
+      clientId,
+      attachmentKeys: difference(report.photoKeys, storedReport.photoKeys),
+    });
+    const reply = buildEditReply({ report, storedReport, earlierEdits, attachmentKeys }, t);
+    if (!reply) return 'alreadySent';
+
+    await messagesApi.sendMessage({ ...reply, thread, clientId });
+    refetchAfterEvent(queryClient, 'message.created');
+    return 'editSent';
+  }
+
   const { isSending, sendDraft } = useSendDraftMutation({
     draftName,
     files: photos,
@@ -41,23 +58,12 @@ export function useIncidentForm() {
       await refetchAfterEvent(queryClient, 'incident.updated');
       return incident;
     },
-    async sendEdit({ body, idempotencyKey }, { body: storedReport, record, earlierEdits }) {
-      const reply = buildEditReply({ report: body, storedReport, earlierEdits }, t);
-      if (!reply) return 'alreadySent';
-
-      const thread = { type: 'incident', id: record.id };
-      await messagesApi.sendMessage({ ...reply, thread, clientId: idempotencyKey });
-      refetchAfterEvent(queryClient, 'message.created');
-      return 'editSent';
-    },
+    sendEdit,
     onSuccess(outcome) {
       deleteDraft();
       confirmSuccess(t(`form.${outcome}`));
     },
-    onError(error) {
-      // A refused photo has its reason under the field.
-      if (!isFileRefused(error.code)) showErrorToast(error);
-    },
+    onError: showErrorToast,
   });
 
   return {

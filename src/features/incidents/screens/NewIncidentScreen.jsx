@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { PermissionSheet } from '../../../components/attachments/PermissionSheet';
 import { PhotosField } from '../../../components/attachments/PhotosField';
 import { Button } from '../../../components/Button';
@@ -9,6 +10,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { ChoiceField } from '../components/ChoiceField';
 import { EmergencyContacts } from '../components/EmergencyContacts';
 import { VisitFields } from '../components/VisitFields';
@@ -17,8 +19,9 @@ import { useIncidentLabels } from '../hooks/useIncidentLabels';
 import { CATEGORY_ICONS, ROOMS } from '../incidentOptions';
 import { INCIDENT_LIMITS } from '../incidentRules';
 
-export function NewIncidentScreen({ navigation }) {
+export function NewIncidentScreen() {
   const { t } = useTranslation('incidents');
+  const closeScreen = useCloseScreen();
   const { getCategoryLabel, getRoomLabel } = useIncidentLabels();
   const { draft, updateDraft, photos, errors, isSending, sendReport } = useIncidentForm();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
@@ -57,8 +60,7 @@ export function NewIncidentScreen({ navigation }) {
     handleChange({ isUrgent });
     if (!isUrgent) return;
     // The contacts appear under the switch, which the keyboard or the footer would hide.
-    Keyboard.dismiss();
-    requestAnimationFrame(scrollToText);
+    KeyboardController.dismiss().then(() => requestAnimationFrame(scrollToText));
   }
 
   function handleSubmit() {
@@ -71,9 +73,8 @@ export function NewIncidentScreen({ navigation }) {
       return;
     }
     // The photos, at the top, show either their error or the progress of their uploads.
-    Keyboard.dismiss();
-    scrollViewRef.current.scrollTo({ y: 0 });
-    if (isValid) sendReport({ onSuccess: () => navigation.goBack() });
+    KeyboardController.dismiss().then(() => scrollViewRef.current?.scrollTo({ y: 0 }));
+    if (isValid) sendReport({ onSuccess: closeScreen });
   }
 
   return (

@@ -4,19 +4,21 @@ import { FormLayout } from '../../../components/FormLayout';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { RatingCard } from '../components/RatingCard';
 import { useRatingForm } from '../hooks/useRatingForm';
 import { RATING_LIMITS } from '../incidentRules';
 
-export function RateRepairScreen({ navigation, route }) {
+export function RateRepairScreen({ route }) {
   const { t } = useTranslation('incidents', { keyPrefix: 'rating' });
+  const closeScreen = useCloseScreen();
   const form = useRatingForm(route.params);
   const sendButton = (
     <Button
       label={t('send')}
       isBusy={form.isSending}
       disabled={form.commentError !== null}
-      onPress={() => form.sendRating({ onSuccess: () => navigation.goBack() })}
+      onPress={() => form.sendRating({ onSuccess: closeScreen })}
     />
   );
 

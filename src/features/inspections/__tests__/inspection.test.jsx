@@ -90,7 +90,7 @@ it("shows a co-tenant's remarks apart from the user's own", async () => {
   expect(screen.getByLabelText('Your remarks')).toHaveDisplayValue('');
 });
 
-describe('remarks edited after a signature whose response was lost', () => {
+describe('draft remarks, after signing on another phone', () => {
   async function signWithDraft(draftRemarks) {
     const { tenant, inspection } = await openInspection();
     await fillField('Your remarks', draftRemarks);
@@ -98,9 +98,14 @@ describe('remarks edited after a signature whose response was lost', () => {
     await screen.findByText(/^Signed on/);
   }
 
-  it('stay on screen until they are discarded', async () => {
+  it('stay on screen', async () => {
     await signWithDraft('The door rubs and squeaks.');
+
     expect(screen.getByText('The door rubs and squeaks.')).toBeOnTheScreen();
+  });
+
+  it('can be discarded', async () => {
+    await signWithDraft('The door rubs and squeaks.');
 
     await pressButton('Discard these remarks');
 

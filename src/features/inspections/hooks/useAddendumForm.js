@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { isFileRefused } from '../../../components/attachments/uploadErrors';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
@@ -38,7 +37,7 @@ export function useAddendumForm(inspectionId) {
       if (isConflictError(error)) await refetchAfterEvent(queryClient, 'document.updated');
       // An addendum cannot be edited or withdrawn, so the user decides whether to add another.
       if (isKeyReusedError(error)) updateDraft({ isFirstVersionStored: true });
-      else if (!isFileRefused(error.code)) showErrorToast(error);
+      else showErrorToast(error);
     },
   });
 

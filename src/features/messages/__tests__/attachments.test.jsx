@@ -18,12 +18,16 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 
-async function openWithAttachment(file = createPhotoFile()) {
-  const conversation = await openEmptyConversation();
-  conversation.phone.mediaPicker.queueFiles(file);
+async function attachFile(phone, file) {
+  phone.mediaPicker.queueFiles(file);
   await pressButton('Add a photo or a file');
   await pressButton('Choose a file');
   await screen.findByRole('button', { name: `Remove ${file.name}` });
+}
+
+async function openWithAttachment(file = createPhotoFile()) {
+  const conversation = await openEmptyConversation();
+  await attachFile(conversation.phone, file);
   return conversation;
 }
 
@@ -57,7 +61,7 @@ describe('an attachment', () => {
 
     await sendMessage('Here it is');
 
-    expect(await screen.findByText(/^leak.png: Only JPEG/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^leak.png: This isn’t a valid JPEG/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('Here it is');
   });
 
@@ -84,6 +88,37 @@ describe('an attachment', () => {
         { text: 'Here it is', attachmentKeys: [expect.any(String)] },
       ],
     });
+  });
+
+  it('is sent once when it was added between two lost responses', async () => {
+    const { tenant, phone } = await openWithAttachment();
+    await sendAndLoseResponse(phone, 'Here it is');
+    await attachFile(phone, createPhotoFile({ name: 'meter.jpg' }));
+    network.intercept('POST /messages', async (sendRequest) => {
+      const response = await sendRequest();
+      const storedTexts = await listStoredTexts(tenant);
+      return storedTexts.length === 1 ? response : new Response(null, { status: 502 });
+    });
+    await pressButton('Send');
+    await screen.findByText('Something went wrong. Please try again.');
+    network.restore('POST /messages');
+    await restartOnMessages(phone);
+
+    await sendMessage('Here is the meter');
+
+    await waitFor(() => expect(notificationAsync).toHaveBeenCalled());
+    const { items } = await tenant.api.get('/messages');
+    expect(items.map((message) => message.attachmentKeys.length)).toEqual([0, 1, 1]);
+  });
+
+  it('cannot be sent while another is being picked', async () => {
+    const { phone } = await openWithAttachment();
+    phone.mediaPicker.holdFilePicker();
+
+    await pressButton('Add a photo or a file');
+    await pressButton('Choose a file');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled());
   });
 
   it('does not repeat the text when it is removed after a lost response', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { RADII, SCREEN_PADDING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { FIXED_LAYOUT_MAX_FONT_SCALE, TEXT_VARIANTS } from '../../../styles/typography';
 import { MAX_CHARACTER_COUNT, useComposer } from '../hooks/useComposer';
@@ -16,6 +17,7 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
   const { t } = useTranslation('messages');
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactLayout();
   const acceptsPdf = thread.type === 'direct';
   const composer = useComposer({ thread, acceptsPdf, ...composerOptions });
   const { files, canSubmit, isSending } = composer;
@@ -43,12 +45,11 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
           placeholder={inputLabel}
           value={composer.text}
           onChangeText={composer.setText}
-          readOnly={isSending}
           multiline
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.brandText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          style={styles.input}
+          style={[styles.input, composer.text === '' && !isCompact && styles.emptyInput]}
         />
         <IconButton
           icon="send"
@@ -96,6 +97,8 @@ const createStyles = ({ colors }) =>
       backgroundColor: colors.neutralFill,
       color: colors.primaryText,
     },
+    // iOS measures a cleared input with its previous text. A compact layout can need two lines.
+    emptyInput: { maxHeight: TOUCH_TARGET_SIZE },
     sendButton: {
       borderWidth: 1,
       borderColor: colors.brandBorder,

@@ -16,7 +16,7 @@ import { TimelineRow } from './TimelineRow';
 const INITIAL_ROW_COUNT = 15;
 const MOUNTED_VIEWPORT_COUNT = 7;
 const SCROLLED_BACK_OFFSET = 120;
-const SCROLL_ANCHOR = { minIndexForVisible: 0 };
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: SCROLLED_BACK_OFFSET };
 
 /** The user's message keeps its row when the stored copy replaces the pending one. */
 function getEntryKey(entry, userId) {
@@ -32,12 +32,20 @@ export function MessageList({ ref, thread, query, outbox, events, header, footer
   const styles = useStyles(createStyles);
   const { id: userId } = useAccount();
   const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [isAnchored, setIsAnchored] = useState(false);
   const { history, loadOlderPage, olderPageError } = useMessageHistory(thread, query.data);
   useReadReceipt({ thread, messages: query.data.items, eventCount: events.length });
 
   const entries = outbox.pendingMessages.concat(insertEvents(history, events));
   const readUntil = findReadUntil(history);
   if (entries.length === 0) return <EmptyConversation query={query} />;
+
+  function handleScroll({ nativeEvent }) {
+    const isPastOffset = nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET;
+    setIsScrolledBack(isPastOffset);
+    // The anchor stays on, because iOS jumps to its stale position when it is turned on again.
+    if (isPastOffset) setIsAnchored(true);
+  }
 
   function renderItem({ item, index }) {
     return (
@@ -72,11 +80,9 @@ export function MessageList({ ref, thread, query, outbox, events, header, footer
         }
         ListFooterComponent={history.nextCursor ? olderMessagesLoader : header}
         onEndReached={olderPageError ? undefined : loadOlderPage}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET)
-        }
+        onScroll={handleScroll}
         // An arrival must not move the older messages that the user is reading.
-        maintainVisibleContentPosition={isScrolledBack ? SCROLL_ANCHOR : undefined}
+        maintainVisibleContentPosition={isAnchored ? SCROLL_ANCHOR : undefined}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={MOUNTED_VIEWPORT_COUNT}
         // On Android, text cannot be selected in a list that clips its rows.

@@ -7,7 +7,7 @@ import { ThreadSkeleton } from './ThreadSkeleton';
 /** Keeps `header` and `footer` readable while the messages of `query` load, and when they cannot. */
 export function ThreadPlaceholder({ query, header, footer }) {
   return (
-    <ScrollContent tabIndex={0}>
+    <ScrollContent>
       {header}
       {query.isError ? (
         <View style={styles.error}>

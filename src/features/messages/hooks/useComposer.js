@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit/array';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../contexts/ServicesContext';
 import { useAttachments } from '../../../hooks/useAttachments';
 import { useDraft } from '../../../hooks/useDraft';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
@@ -8,6 +9,7 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useSendDraftMutation } from '../../../hooks/useSendDraftMutation';
 import { playSuccessHaptic, showToast } from '../../../utils/feedback';
 import { countCharacters } from '../../../utils/text';
+import { listUnsentAttachmentKeys } from '../unsentAttachments';
 import { useMessageSender } from './useMessageSender';
 
 export const MAX_CHARACTER_COUNT = 4000;
@@ -20,6 +22,7 @@ const EMPTY_DRAFT = { text: '' };
  */
 export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, onSent }) {
   const { t } = useTranslation('messages');
+  const { messagesApi } = useServices();
   const draftName = `message:${thread.id}`;
   const isOffline = useIsOffline();
   const { showErrorToast } = useErrorMessages();
@@ -27,12 +30,16 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
   const { draft, updateDraft, deleteDraft } = useDraft(draftName, EMPTY_DRAFT);
   const files = useAttachments({ draftName, maxCount: MAX_ATTACHMENT_COUNT, acceptsPdf });
 
-  async function sendEdit({ body, idempotencyKey }, { body: storedBody }) {
+  async function sendEdit({ body, idempotencyKey: clientId }, { body: storedBody }) {
     const text = body.text === storedBody.text ? '' : body.text;
-    const attachmentKeys = difference(body.attachmentKeys, storedBody.attachmentKeys);
+    const attachmentKeys = await listUnsentAttachmentKeys(messagesApi, {
+      thread,
+      clientId,
+      attachmentKeys: difference(body.attachmentKeys, storedBody.attachmentKeys),
+    });
     if (!text && attachmentKeys.length === 0) return 'alreadySent';
 
-    await sendMessage({ text, attachmentKeys, clientId: idempotencyKey });
+    await sendMessage({ text, attachmentKeys, clientId });
     return 'editSent';
   }
 
@@ -75,11 +82,14 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
 
   return {
     text: draft.text,
-    setText: (text) => updateDraft({ text }),
+    // A read-only input would close the keyboard.
+    setText(text) {
+      if (!isSending) updateDraft({ text });
+    },
     characterCount,
     files,
     // An unloaded thread could not show the message. Offline, Send stays on to give its reason.
-    canSubmit: isValid && (isThreadLoaded || isOffline),
+    canSubmit: isValid && !files.isPicking && (isThreadLoaded || isOffline),
     isSending,
     submitDraft,
   };

@@ -16,8 +16,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen title={t('title')} exit="back">
-      {/* The lists have no control, so a hardware keyboard scrolls them by focusing this. */}
-      <ScrollContent tabIndex={0}>
+      <ScrollContent>
         {deletionRequest ? (
           <PendingDeletionNotice deletionRequest={deletionRequest} />
         ) : (

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FormLayout } from '../../../components/FormLayout';
@@ -8,22 +8,27 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
 import { useAccount } from '../../../contexts/AccountContext';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { showToast } from '../../../utils/feedback';
 import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
 import { useProfileForm } from '../hooks/useProfileForm';
 
-export function ProfileScreen({ navigation }) {
+export function ProfileScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'profile' });
   const { email } = useAccount();
   const { getFieldProps, saveProfile, hasEdits, isSaving, isSaved } = useProfileForm();
   const phoneInputRef = useRef(null);
+  const closeScreen = useCloseScreen();
+
+  const handleSaved = useEffectEvent(() => {
+    showToast('success', t('saved'));
+    closeScreen();
+  });
 
   // An effect runs after the render that turns the guard off, so leaving asks no question.
   useEffect(() => {
-    if (!isSaved) return;
-    showToast('success', t('saved'));
-    navigation.goBack();
-  }, [isSaved, navigation, t]);
+    if (isSaved) handleSaved();
+  }, [isSaved]);
 
   return (
     <Screen title={t('title')} exit="back">

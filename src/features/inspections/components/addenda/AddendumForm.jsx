@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { PermissionSheet } from '../../../../components/attachments/PermissionSheet';
 import { PhotosField } from '../../../../components/attachments/PhotosField';
 import { Button } from '../../../../components/Button';
@@ -35,8 +36,7 @@ export function AddendumForm({ inspection: { id, addendumDeadline, canAddAddendu
       return;
     }
     // The photos, at the end, show the progress of their uploads.
-    Keyboard.dismiss();
-    scrollViewRef.current.scrollToEnd();
+    KeyboardController.dismiss().then(() => scrollViewRef.current?.scrollToEnd());
     sendAddendum({ onSuccess: onSent });
   }
 
