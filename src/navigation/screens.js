@@ -1,3 +1,4 @@
+import { TenantApplicationScreen } from '../features/application/screens/TenantApplicationScreen';
 import { AccountLoadingScreen } from '../features/auth/screens/AccountLoadingScreen';
 import { CodeScreen } from '../features/auth/screens/CodeScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
@@ -76,6 +77,7 @@ export const TENANT_SCREENS = [
   { name: 'Inspection', component: InspectionScreen },
   { name: 'NewAddendum', component: NewAddendumScreen, options: FORM_OPTIONS },
   { name: 'Residence', component: ResidenceScreen },
+  { name: 'TenantApplication', component: TenantApplicationScreen },
   { name: 'Settings', component: SettingsScreen },
   ...SHARED_SCREENS,
 ];

@@ -27,6 +27,7 @@ const AMOUNT_FORMATS = {
  */
 export function createFormatters({ language, t }) {
   const { locale, dayToken } = DATE_CONVENTIONS[language];
+  const dayPrefix = dayToken + NO_BREAK_SPACE;
 
   function formatPattern(isoText, pattern) {
     return format(parseISO(isoText), pattern, { locale });
@@ -45,7 +46,7 @@ export function createFormatters({ language, t }) {
   /** "6 Jan", with the year when it is not the current one. */
   function formatShortDate(isoText) {
     const yearToken = isThisYear(parseISO(isoText)) ? '' : ' yyyy';
-    return formatPattern(isoText, `${dayToken} MMM${yearToken}`);
+    return formatPattern(isoText, `${dayPrefix}MMM${yearToken}`);
   }
 
   /** "Today", "Yesterday" or the short date. */
@@ -67,9 +68,9 @@ export function createFormatters({ language, t }) {
     formatMoney,
     formatShortDate,
     formatRelativeDate,
-    formatLongDate: (isoText) => formatPattern(isoText, `${dayToken} MMMM yyyy`),
-    formatDayAndMonth: (isoText) => formatPattern(isoText, `${dayToken} MMMM`),
-    formatDayAndShortMonth: (isoText) => formatPattern(isoText, `${dayToken} MMM`),
+    formatLongDate: (isoText) => formatPattern(isoText, `${dayPrefix}MMMM yyyy`),
+    formatDayAndMonth: (isoText) => formatPattern(isoText, `${dayPrefix}MMMM`),
+    formatDayAndShortMonth: (isoText) => formatPattern(isoText, `${dayPrefix}MMM`),
     formatMonth: (isoText) => formatPattern(isoText, 'MMMM yyyy'),
   };
 }

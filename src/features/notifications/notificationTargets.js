@@ -9,20 +9,19 @@ export function getTargetRoute({ targetType, targetId }) {
     incident: { name: 'Incident', params: { incidentId: targetId } },
     document: { name: 'Document', params: { documentId: targetId } },
     inspection: { name: 'Inspection', params: { inspectionId: targetId } },
-    announcement: { name: 'Residence' },
-    event: { name: 'Residence' },
+    announcement: { name: 'Residence', params: { targetId } },
+    event: { name: 'Residence', params: { targetId } },
   };
   return routesByTargetType[targetType];
 }
 
 export function navigateToTarget(navigation, { notification, isTenant }) {
   const { name, params, isTab } = getTargetRoute(notification);
-  if (!isTab) {
+  if (name === 'Application' && isTenant) {
+    navigation.dispatch(StackActions.push('TenantApplication'));
+  } else if (isTab) {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: name }));
+  } else {
     navigation.dispatch(StackActions.push(name, params));
-    return;
   }
-
-  // An applicant who has become a tenant finds the application's pieces in Documents.
-  const screen = name === 'Application' && isTenant ? 'Documents' : name;
-  navigation.dispatch(StackActions.popTo('Tabs', { screen }));
 }

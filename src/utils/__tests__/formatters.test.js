@@ -15,9 +15,9 @@ describe('formatMoney', () => {
 
 describe('on a phone in Martinique', () => {
   it.each([
-    ['en', '2027-01-01', '1 January 2027'],
-    ['fr', '2027-01-01', '1er janvier 2027'],
-    ['fr', '2027-01-10', '10 janvier 2027'],
+    ['en', '2027-01-01', '1\u00a0January 2027'],
+    ['fr', '2027-01-01', '1er\u00a0janvier 2027'],
+    ['fr', '2027-01-10', '10\u00a0janvier 2027'],
   ])('in %s writes the calendar date %s as %s', (language, date, expectedText) => {
     expect(createFormatters({ language }).formatLongDate(date)).toBe(expectedText);
   });

@@ -3,7 +3,11 @@ import { loadDisplayedPdf } from '../../../../test/app/pdfViewer';
 import { openApp, pressButton } from '../../../../test/app/renderApp';
 import { createPhotoFile } from '../../../../test/app/sampleFiles';
 import { createApplicant } from '../../../../test/server/backOffice';
-import { createApplication, submitDocument } from '../../../../test/server/documents';
+import {
+  createApplication,
+  requestDocument,
+  submitDocument,
+} from '../../../../test/server/documents';
 
 /** The identity card is sent and the tax notice is missing. */
 async function openApplication() {
@@ -30,8 +34,8 @@ it('dates the steps that have happened', async () => {
   await openApplication();
 
   expect(screen.getAllByRole('listitem').map((step) => step.props['aria-label'])).toEqual([
-    expect.stringMatching(/^Submitted · \d+ \w+ \d{4} · done$/),
-    expect.stringMatching(/^Documents missing · \d+ \w+ \d{4} · 1 still to send · current step$/),
+    expect.stringMatching(/^Submitted · \d+\s\w+ \d{4} · done$/),
+    expect.stringMatching(/^Documents missing · \d+\s\w+ \d{4} · 1 still to send · current step$/),
     'Under review · to come',
     'Decision · to come',
   ]);
@@ -99,4 +103,33 @@ it('offers no replacement of a piece once declined', async () => {
 
   await screen.findByRole('button', { name: 'Share' });
   expect(screen.queryByRole('button', { name: 'Replace' })).not.toBeOnTheScreen();
+});
+
+it('closes an open upload form when the application is declined', async () => {
+  const { setStatus } = await openApplication();
+  await pressButton('Upload Tax notice');
+  await screen.findByText('Photograph each page');
+
+  await setStatus('declined');
+
+  expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
+});
+
+it('promises no review of a piece once declined', async () => {
+  const { setStatus } = await openApplication();
+  await pressButton('Identity card');
+
+  await setStatus('declined');
+
+  expect(await screen.findByText('Your landlord no longer needs this document.')).toBeOnTheScreen();
+});
+
+it('lists a requested document that is not a piece', async () => {
+  const applicant = await createApplicant();
+  await requestDocument(applicant, { title: 'Guarantor’s letter' });
+  await openApp(applicant);
+
+  await pressButton('Guarantor’s letter');
+
+  expect(await screen.findByText('Photograph each page')).toBeOnTheScreen();
 });

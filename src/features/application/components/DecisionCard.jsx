@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { StateMessage } from '../../../components/StateMessage';
-import { useAccount } from '../../../contexts/AccountContext';
+import { useAccount, useLease } from '../../../contexts/AccountContext';
 import { MessageLandlordButton } from './MessageLandlordButton';
 
 const DECISION_STYLES = {
@@ -14,6 +14,7 @@ const DECISION_STYLES = {
 export function DecisionCard({ status }) {
   const { t } = useTranslation('application');
   const { landlord } = useAccount();
+  const context = useLease() ? 'tenant' : undefined;
   if (!DECISION_STYLES[status]) return null;
 
   return (
@@ -21,7 +22,7 @@ export function DecisionCard({ status }) {
       <StateMessage
         {...DECISION_STYLES[status]}
         title={t(`${status}.title`)}
-        message={t(`${status}.message`, { landlordName: landlord.name })}
+        message={t(`${status}.message`, { landlordName: landlord.name, context })}
       >
         <MessageLandlordButton />
       </StateMessage>

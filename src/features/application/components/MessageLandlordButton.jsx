@@ -10,7 +10,7 @@ export function MessageLandlordButton() {
       label={t('messageLandlord')}
       icon="message-text-outline"
       variant="tonal"
-      onPress={() => navigation.navigate('Messages')}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Messages' })}
     />
   );
 }

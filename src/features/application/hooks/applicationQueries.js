@@ -3,11 +3,10 @@ import { queryKeys } from '../../../config/queryKeys';
 import { useServices } from '../../../contexts/ServicesContext';
 
 /** `data` is the user's newest application, or null when they have none. */
-export function useApplicationQuery(options) {
+export function useApplicationQuery() {
   const { applicationApi } = useServices();
   return useQuery({
     queryKey: queryKeys.application(),
     queryFn: applicationApi.findApplication,
-    ...options,
   });
 }

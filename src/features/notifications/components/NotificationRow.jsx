@@ -37,7 +37,9 @@ function useNotificationText({ kind, targetType, details }) {
     status: `status.${targetType}.${details.status}`,
   };
   const title = t(titleKeys[kind]);
-  if (targetType === 'incident') return { title, subject: getCategoryLabel(details.category) };
+  if (targetType === 'incident' && details.category !== 'other') {
+    return { title, subject: getCategoryLabel(details.category) };
+  }
   return { title, subject: details.title ?? landlord.name };
 }
 

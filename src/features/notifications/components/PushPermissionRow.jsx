@@ -1,14 +1,15 @@
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
+import { useOpenSystemSettings } from '../../../hooks/useOpenSystemSettings';
 import { usePushPermission } from '../hooks/usePushPermission';
 
 /** Offers to turn the phone's notification permission on. Absent once it is granted. */
 export function PushPermissionRow() {
   const { t } = useTranslation('notifications');
   const { permission, requestPermission } = usePushPermission();
+  const openSystemSettings = useOpenSystemSettings();
   if (permission === null || permission === 'granted') return null;
 
   return (
@@ -18,7 +19,7 @@ export function PushPermissionRow() {
         title={t('prompt.accept')}
         subtitle={t('permissionOff')}
         hasChevron
-        onPress={() => (permission === 'denied' ? openSettings() : requestPermission())}
+        onPress={() => (permission === 'denied' ? openSystemSettings() : requestPermission())}
       />
     </RowGroup>
   );

@@ -10,7 +10,7 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 const MAX_UNCOLLAPSED_CHARACTER_COUNT = 400;
 const COLLAPSED_LINE_COUNT = 5;
 
-export function AnnouncementCard({ announcement }) {
+export function AnnouncementCard({ announcement, ref }) {
   const { t } = useTranslation('residence');
   const { formatRelativeDate } = useFormatters();
   const isCompact = useIsCompactLayout();
@@ -18,7 +18,7 @@ export function AnnouncementCard({ announcement }) {
   const isCollapsed = !isExpanded && announcement.body.length > MAX_UNCOLLAPSED_CHARACTER_COUNT;
 
   return (
-    <Card style={styles.card}>
+    <Card ref={ref} style={styles.card}>
       <View style={!isCompact && styles.heading}>
         <AppText role="heading" variant="button" style={styles.title}>
           {announcement.title}

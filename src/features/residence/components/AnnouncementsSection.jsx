@@ -14,9 +14,13 @@ import { EmptySection } from './EmptySection';
 // Keeps the contacts below within a short scroll.
 const INITIAL_ANNOUNCEMENT_COUNT = 3;
 
-function AnnouncementCards({ announcements }) {
+function AnnouncementCards({ announcements, targetId, targetRef }) {
   return announcements.map((announcement) => (
-    <AnnouncementCard key={announcement.id} announcement={announcement} />
+    <AnnouncementCard
+      key={announcement.id}
+      ref={announcement.id === targetId ? targetRef : null}
+      announcement={announcement}
+    />
   ));
 }
 
@@ -40,9 +44,11 @@ function OlderAnnouncements({ firstCursor }) {
   );
 }
 
-export function AnnouncementsSection({ announcements, nextCursor }) {
+export function AnnouncementsSection({ announcements, nextCursor, targetId, targetRef }) {
   const { t } = useTranslation('residence');
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpansionRequested, setIsExpansionRequested] = useState(false);
+  const targetIndex = announcements.findIndex((announcement) => announcement.id === targetId);
+  const isExpanded = isExpansionRequested || targetIndex >= INITIAL_ANNOUNCEMENT_COUNT;
   const visibleCount = isExpanded ? announcements.length : INITIAL_ANNOUNCEMENT_COUNT;
 
   return (
@@ -50,13 +56,17 @@ export function AnnouncementsSection({ announcements, nextCursor }) {
       {announcements.length === 0 && (
         <EmptySection sectionName="announcements" icon="bullhorn-outline" />
       )}
-      <AnnouncementCards announcements={announcements.slice(0, visibleCount)} />
+      <AnnouncementCards
+        announcements={announcements.slice(0, visibleCount)}
+        targetId={targetId}
+        targetRef={targetRef}
+      />
       {announcements.length > visibleCount && (
         <Button
           label={t('announcements.showOlder')}
           variant="text"
           isSmall
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setIsExpansionRequested(true)}
         />
       )}
       {isExpanded && nextCursor && <OlderAnnouncements firstCursor={nextCursor} />}

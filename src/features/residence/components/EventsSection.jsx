@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
@@ -9,9 +10,11 @@ import { EventRow } from './EventRow';
 const INITIAL_EVENT_COUNT = 5;
 const EVENT_COUNT_INCREMENT = 20;
 
-export function EventsSection({ events }) {
+export function EventsSection({ events, targetId, targetRef }) {
   const { t } = useTranslation('residence');
-  const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
+  const [requestedCount, setRequestedCount] = useState(INITIAL_EVENT_COUNT);
+  const targetIndex = events.findIndex((event) => event.id === targetId);
+  const visibleCount = Math.max(requestedCount, targetIndex + 1);
 
   return (
     <Section title={t('events.title')}>
@@ -20,7 +23,9 @@ export function EventsSection({ events }) {
       ) : (
         <RowGroup>
           {events.slice(0, visibleCount).map((event) => (
-            <EventRow key={event.id} event={event} />
+            <View key={event.id} ref={event.id === targetId ? targetRef : null}>
+              <EventRow event={event} />
+            </View>
           ))}
         </RowGroup>
       )}
@@ -29,7 +34,7 @@ export function EventsSection({ events }) {
           label={t('events.showLater')}
           variant="text"
           isSmall
-          onPress={() => setVisibleCount(visibleCount + EVENT_COUNT_INCREMENT)}
+          onPress={() => setRequestedCount(visibleCount + EVENT_COUNT_INCREMENT)}
         />
       )}
     </Section>

@@ -11,6 +11,7 @@ import { ContactsSection } from '../components/ContactsSection';
 import { EventsSection } from '../components/EventsSection';
 import { InformationSection } from '../components/InformationSection';
 import { useResidenceQuery } from '../hooks/residenceQueries';
+import { useScrollTarget } from '../hooks/useScrollTarget';
 
 function ResidenceSkeleton() {
   return (
@@ -24,21 +25,25 @@ function ResidenceSkeleton() {
   );
 }
 
-export function ResidenceScreen() {
+/** The `targetId` parameter names the event or announcement that a notification opens. */
+export function ResidenceScreen({ route }) {
   const lease = useLease();
   const residenceQuery = useResidenceQuery();
   const refreshControl = useRefreshControl(residenceQuery);
+  const { targetRef, scrollViewProps } = useScrollTarget();
+  const targetProps = { targetId: route.params?.targetId, targetRef };
 
   return (
     <Screen title={lease.residenceName} exit="back">
       <QueryContent query={residenceQuery} skeleton={<ResidenceSkeleton />}>
         {(residence) => (
-          <ScrollContent refreshControl={refreshControl}>
+          <ScrollContent refreshControl={refreshControl} {...scrollViewProps}>
             <AsOfTag query={residenceQuery} />
-            <EventsSection events={residence.events} />
+            <EventsSection events={residence.events} {...targetProps} />
             <AnnouncementsSection
               announcements={residence.announcements}
               nextCursor={residence.nextAnnouncementCursor}
+              {...targetProps}
             />
             <ContactsSection contacts={residence.contacts} />
             <InformationSection residence={residence} />

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { network } from '../../../../test/app/network';
-import { pressControl, waitForOpenSocket } from '../../../../test/app/renderApp';
+import { openApp, pressControl, pressTab, waitForOpenSocket } from '../../../../test/app/renderApp';
 import { openSettings } from '../../../../test/app/settings';
+import { createApplicant } from '../../../../test/server/backOffice';
 
 function findSwitch(name, checked) {
   return screen.findByRole('switch', { name, checked });
@@ -74,4 +75,13 @@ it('follows a change made on another phone', async () => {
   await tenant.api.patch('/me', { notificationPreferences: { reply: false } });
 
   expect(await findSwitch('Replies', false)).toBeOnTheScreen();
+});
+
+it('offers an applicant no toggle for rent or announcements', async () => {
+  await openApp(await createApplicant());
+
+  await pressTab('Settings');
+
+  await findSwitch('Replies', true);
+  expect(screen.queryByText(/^(Rent due soon|Announcements)$/)).not.toBeOnTheScreen();
 });

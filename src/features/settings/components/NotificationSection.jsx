@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { LabeledRowGroup } from '../../../components/LabeledRowGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useLease } from '../../../contexts/AccountContext';
 import { useNotificationPreferences } from '../hooks/useNotificationPreferences';
 
-const NOTIFICATION_KINDS = ['due_soon', 'reply', 'document', 'status', 'announcement'];
+const APPLICANT_KINDS = ['reply', 'document', 'status'];
+const TENANT_KINDS = ['due_soon', ...APPLICANT_KINDS, 'announcement'];
 
 export function NotificationSection() {
   const { t } = useTranslation('settings');
   const { preferences, setPreference } = useNotificationPreferences();
+  const kinds = useLease() ? TENANT_KINDS : APPLICANT_KINDS;
 
   return (
     <LabeledRowGroup label={t('notifications.title')}>
-      {NOTIFICATION_KINDS.map((kind) => (
+      {kinds.map((kind) => (
         <SwitchRow
           key={kind}
           title={t(`notifications.${kind}`)}
