@@ -200,3 +200,27 @@ test('certificates that expire', async ({ app, captureScreen }) => {
   await chip.click();
   await captureScreen('document-expires-soon', app.getText(t('files.pagePosition')));
 });
+
+test('a signature that is awaited, and a final refusal', async ({ app, captureScreen }) => {
+  const { t } = app;
+  const { admin } = await getSeededUser('tilleul', 'camille');
+  const tenant = await createTenant({ admin });
+  await inviteTenant({ admin, lease: tenant.lease, fullName: LOGINS.lukasz.fullName });
+  const amendment = await sendDocument(tenant);
+  await signRecord(tenant, `/documents/${amendment.id}`);
+  const insurance = await requestDocument(tenant);
+  await submitDocument(tenant, insurance.id);
+  const rejection = { note: 'This policy covers another address.', isFinal: true };
+  await admin.post(`/admin/documents/${insurance.id}/rejection`, rejection);
+
+  await app.signIn(tenant.email);
+  await app.pressTab(t('common.tabs.Documents'));
+  await app.pressButton(/^Parking amendment/);
+  await app.getText(t('documents.banner.awaitingSigners')).waitFor();
+  await captureScreen('document-awaiting-signer', app.getText(t('files.pagePosition')));
+
+  await app.goBack();
+  await app.pressButton(/^Home insurance/);
+  await app.getText(t('documents.banner.rejected')).waitFor();
+  await captureScreen('document-refused', app.getText(t('files.pagePosition')));
+});

@@ -57,6 +57,7 @@ test('statement and history', async ({ app, page, captureScreen, captureQuerySta
   await captureScreen('history', app.getText(t('payments.status.reversed')));
 
   await page.context().setOffline(true);
+  await app.getText(t('common.asOfTime')).last().scrollIntoViewIfNeeded();
   await captureScreen('history-offline', app.getText(t('common.asOfTime')));
   await page.context().setOffline(false);
 
@@ -74,6 +75,9 @@ test('statement and history', async ({ app, page, captureScreen, captureQuerySta
   await getCheckoutButton(page, 'Leave pending').click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen('pay-pending', app.getText(t('payments.result.pending.title')));
+  await app.pressButton(t('payments.result.check'));
+  await captureScreen('pay-still-pending', app.getText(t('payments.result.stillPending')));
+  await app.waitForToastToHide();
 
   await app.pressButton(t('common.done'));
   await app.getText(t('payments.status.pending')).click();
@@ -101,6 +105,24 @@ test('a payment that cannot start', async ({ app, page, captureScreen }) => {
 
   await app.pressButton(t('common.done'));
   await captureScreen('home-credit', app.getText(t('payments.credit')));
+});
+
+test('a balance that changes before the payment', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const tenant = await getSeededUser('tilleul', 'camille');
+  await page.route('**/auth/realtime-token', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(tenant.email);
+  await app.pressButton(t('payments.pay.withAmount'));
+  await app.getText(t('payments.pay.exactBalance')).waitFor();
+  await recordPayment(tenant, { amountCents: 20_000 });
+  await app.pressButton(t('payments.pay.confirm'));
+  await captureScreen('pay-amount-changed', app.getText(t('errors.amount_changed')));
+
+  await app.pressButton(t('common.close'));
+  await app.pressTab(t('common.tabs.Payments'));
+  await app.pressTab(t('payments.history.title'));
+  await app.getText(t('payments.paymentTitle.cash')).first().click();
+  await captureScreen('payment-in-part', app.getText(t('payments.receipt.view')));
 });
 
 test('a payment with an unknown outcome', async ({ app, page, captureScreen }) => {

@@ -1,4 +1,6 @@
 import { addDays } from 'date-fns/addDays';
+import { range } from 'es-toolkit/math';
+import { CALENDAR_RESULT_KEY } from '../../dev/browser/openCalendarForm';
 import { LOGINS } from '../../server/dev/seed/logins';
 import { inviteTenant } from '../../test/server/backOffice';
 import { postAnnouncement, postEvent } from '../../test/server/residence';
@@ -34,4 +36,33 @@ test('an empty residence', async ({ app, captureScreen }) => {
   await app.signIn(email);
   await app.getText(t('home.building.summary')).click();
   await captureScreen('residence-empty', app.getText(t('residence.events.empty.title')));
+});
+
+test('a notified announcement below many events', async ({ app, captureScreen }) => {
+  const { t } = app;
+  const tenant = await getSeededUser('tilleul', 'camille');
+  for (const dayCount of range(20, 23)) {
+    await postEvent(tenant, { startAt: addDays(new Date(), dayCount) });
+  }
+  await app.signIn(tenant.email);
+  await app.pressButton(t('common.notifications'));
+  await app.pressButton(/^New bike room/);
+  await captureScreen('residence-notified', app.getText(/^The bike room behind/));
+});
+
+test('adding an event to the calendar', async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  async function addToCalendar(result) {
+    await page.evaluate((entry) => localStorage.setItem(...entry), [CALENDAR_RESULT_KEY, result]);
+    await app.pressButton(t('residence.calendar.add'));
+  }
+  await app.signIn(LOGINS.camille.email);
+  await app.getText('Plumber’s visit').click();
+
+  await addToCalendar('denied');
+  await captureScreen('calendar-denied', app.getText(t('residence.calendar.denied.title')));
+  await app.pressButton(t('common.cancel'));
+
+  await addToCalendar('saved');
+  await captureScreen('calendar-saved', app.getText(t('residence.calendar.saved')));
 });
