@@ -107,7 +107,7 @@ function drawSummary(pdf, { t, date, dwelling, tenantNames }) {
   drawField(pdf, { label: t('dwelling'), value: dwellingLines.join('\n') });
   drawField(pdf, {
     label: t('tenants', { count: tenantNames.length }),
-    value: tenantNames.join(', '),
+    value: tenantNames.join('\n'),
   });
 }
 

@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
-import { createLandlord, createLease, createResidence, createTenant } from '../support/accounts.js';
-import { downloadFile, readPdfPages } from '../support/files.js';
+import {
+  createCoTenant,
+  createLandlord,
+  createLease,
+  createResidence,
+  createTenant,
+} from '../support/accounts.js';
+import { downloadPdfPages } from '../support/files.js';
 import { createInspection } from '../support/inspections.js';
 
 it.each([
@@ -15,6 +21,16 @@ it.each([
 
   const { fileKey } = await createInspection(tenant);
 
-  const [page] = await readPdfPages(await downloadFile(tenant, fileKey));
+  const [page] = await downloadPdfPages(tenant, fileKey);
   expect(page.replace(/\s+/g, ' ')).toContain(expectedText);
+});
+
+it('prints each tenant on a line, so that names of opposite directions do not mix', async () => {
+  const tenant = await createTenant({ fullName: 'Camille Martin' });
+  await createCoTenant(tenant, { fullName: 'Inès Benali' });
+
+  const { fileKey } = await createInspection(tenant);
+
+  const [page] = await downloadPdfPages(tenant, fileKey);
+  expect(page.split('\n')).toEqual(expect.arrayContaining(['Camille Martin', 'Inès Benali']));
 });
