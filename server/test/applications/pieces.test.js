@@ -140,6 +140,20 @@ describe('a decided application', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'application_declined' });
   });
 
+  it.each([
+    ['accepted', false],
+    ['declined', true],
+  ])(
+    'once %s, gives its pieces isApplicationDeclined %s',
+    async (status, isApplicationDeclined) => {
+      const { applicant, application, pieces } = await createApplication();
+
+      await setApplicationStatus(applicant, application, status);
+
+      expect(await getDocument(applicant, pieces[0])).toMatchObject({ isApplicationDeclined });
+    },
+  );
+
   it('no longer needs its missing pieces once declined', async () => {
     const { applicant, application, pieces } = await createApplication();
 

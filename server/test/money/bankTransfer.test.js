@@ -129,6 +129,29 @@ describe('transfer details', () => {
   });
 });
 
+describe("Home's acceptsBankTransfer", () => {
+  async function getAcceptsBankTransfer(tenant) {
+    const home = await getBody(tenant.api, '/home');
+    return home.acceptsBankTransfer;
+  }
+
+  it('is true when the landlord has a bank account', async () => {
+    expect(await getAcceptsBankTransfer(await createTransferTenant())).toBe(true);
+  });
+
+  it('is false without a bank account', async () => {
+    expect(await getAcceptsBankTransfer(await createTenant())).toBe(false);
+  });
+
+  it('is false once the lease has ended', async () => {
+    const tenant = await createTransferTenant();
+
+    await updateLease(tenant, { status: 'ended' });
+
+    expect(await getAcceptsBankTransfer(tenant)).toBe(false);
+  });
+});
+
 describe('the IBAN change notice', () => {
   const CHANGE_TIME = expect.stringMatching(/^2027-01-08T/);
 
