@@ -10,7 +10,7 @@ import { runCommand } from '../src/cli/runCommand.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { buildWorkerOptions } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
-import { createLandlord } from '../src/modules/landlords/landlords.service.js';
+import { createLandlord } from '../src/modules/landlords/credentials.service.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevServer } from './devServer.js';
 

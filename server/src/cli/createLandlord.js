@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { labelSchema } from '../http/fieldSchemas.js';
 import { parseInput } from '../http/validation.js';
-import { createLandlord } from '../modules/landlords/landlords.service.js';
+import { createLandlord } from '../modules/landlords/credentials.service.js';
 import { runOperatorCommand } from './runOperatorCommand.js';
 
 const optionsSchema = z.object({ name: labelSchema, 'payment-profile-id': labelSchema.optional() });

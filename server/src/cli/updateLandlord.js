@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { idSchema, labelSchema } from '../http/fieldSchemas.js';
 import { parseInput } from '../http/validation.js';
-import { updateLandlordCredentials } from '../modules/landlords/landlords.service.js';
+import { updateLandlordCredentials } from '../modules/landlords/credentials.service.js';
 import { runOperatorCommand } from './runOperatorCommand.js';
 
 const optionsSchema = z.object({

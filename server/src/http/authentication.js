@@ -1,5 +1,5 @@
 import { ForbiddenError, NotFoundError, UnauthorizedError } from '../errors.js';
-import { authenticateApiKey } from '../modules/landlords/landlords.service.js';
+import { authenticateApiKey } from '../modules/landlords/credentials.service.js';
 import { authenticateSession } from '../modules/sessions/sessions.service.js';
 import { leaseQuerySchema } from './fieldSchemas.js';
 import { parseInput } from './validation.js';

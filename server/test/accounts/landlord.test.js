@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import * as landlordsService from '../../src/modules/landlords/landlords.service.js';
+import * as credentialsService from '../../src/modules/landlords/credentials.service.js';
 import { createLandlord, createNeighbor, createTenant, inviteTenant } from '../support/accounts.js';
 import { anonymousApi, createClient, listInvalidFields } from '../support/client.js';
 import { deleteAccount } from '../support/deletion.js';
@@ -58,7 +58,7 @@ describe('PATCH /admin/landlord', () => {
   );
 
   it('refuses online payment without a payment profile', async () => {
-    const { apiKey } = await landlordsService.createLandlord(server.dependencies, {
+    const { apiKey } = await credentialsService.createLandlord(server.dependencies, {
       name: 'Quai Nord',
     });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import * as landlordsService from '../../src/modules/landlords/landlords.service.js';
+import * as credentialsService from '../../src/modules/landlords/credentials.service.js';
 import { anonymousApi, createClient, createRecord } from './client.js';
 import { server } from './testServer.js';
 
@@ -9,7 +9,7 @@ export function generateEmail() {
 
 /** Returns `{ id, apiKey, api }`, where `api` calls the admin routes. */
 export async function createLandlord(changes) {
-  const { landlordId, apiKey } = await landlordsService.createLandlord(server.dependencies, {
+  const { landlordId, apiKey } = await credentialsService.createLandlord(server.dependencies, {
     name: 'Tilleul Gestion',
     paymentProfileId: 'pro_test',
   });

@@ -1,25 +1,17 @@
-import { computeSha256, generateToken } from '../../crypto.js';
 import { runInTransaction } from '../../db/transaction.js';
-import { ConflictError, requireRecord, UnauthorizedError, ValidationError } from '../../errors.js';
+import { ConflictError, ValidationError } from '../../errors.js';
 import { recordActivity } from '../activity/activity.service.js';
 import { IMAGE_CONTENT_TYPES } from '../files/contentTypes.js';
 import { deleteUnreferencedFiles } from '../files/fileDeletion.js';
 import { attachFiles } from '../files/files.service.js';
 import { publishAccountUpdate } from '../users/accountEvents.js';
 import {
-  findApiKeyOwner,
   findLandlord,
   findTimeZone,
-  insertLandlord,
   lockLandlord,
   saveLandlord,
-  saveLandlordCredentials,
   selectSignedInUserIds,
 } from './landlords.repository.js';
-
-function generateApiKey() {
-  return `palier_${generateToken()}`;
-}
 
 /** Converts a stored landlord to the API's Landlord. */
 export function presentLandlord({ config }, landlord) {
@@ -41,33 +33,6 @@ export function presentLandlord({ config }, landlord) {
 function presentAdminLandlord(dependencies, landlord) {
   const { bankAccount, ibanChangedAt } = landlord;
   return { ...presentLandlord(dependencies, landlord), bankAccount, ibanChangedAt };
-}
-
-export async function authenticateApiKey({ db }, { apiKey }) {
-  const caller = await findApiKeyOwner(db, { apiKeyHash: computeSha256(apiKey) });
-  if (!caller) throw new UnauthorizedError('API key is unknown');
-  return caller;
-}
-
-export async function createLandlord({ db, clock }, { name, paymentProfileId }) {
-  const apiKey = generateApiKey();
-  const landlord = await insertLandlord(db, {
-    name,
-    paymentProfileId,
-    apiKeyHash: computeSha256(apiKey),
-    createdAt: clock.getCurrentTime(),
-  });
-  return { landlordId: landlord.id, apiKey };
-}
-
-export async function updateLandlordCredentials(
-  { db },
-  { landlordId, paymentProfileId, shouldRotateApiKey },
-) {
-  const apiKey = shouldRotateApiKey ? generateApiKey() : undefined;
-  const apiKeyHash = apiKey && computeSha256(apiKey);
-  const landlord = await saveLandlordCredentials(db, { landlordId, paymentProfileId, apiKeyHash });
-  return { ...requireRecord(landlord, 'landlord'), apiKey };
 }
 
 export async function getLandlord(dependencies, { landlordId }) {
