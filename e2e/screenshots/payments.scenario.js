@@ -57,7 +57,7 @@ test('statement and history', async ({ app, page, captureScreen, captureQuerySta
   await captureScreen('history', app.getText(t('payments.status.reversed')));
 
   await page.context().setOffline(true);
-  await app.getText(t('common.asOfTime')).last().scrollIntoViewIfNeeded();
+  await app.getText(t('common.asOfTime')).first().scrollIntoViewIfNeeded();
   await captureScreen('history-offline', app.getText(t('common.asOfTime')));
   await page.context().setOffline(false);
 

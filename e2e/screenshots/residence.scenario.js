@@ -44,10 +44,11 @@ test('a notified announcement below many events', async ({ app, captureScreen })
   for (const dayCount of range(20, 23)) {
     await postEvent(tenant, { startAt: addDays(new Date(), dayCount) });
   }
+  await postAnnouncement(tenant, { title: 'New parcel lockers', body: 'They are in the hall.' });
   await app.signIn(tenant.email);
   await app.pressButton(t('common.notifications'));
-  await app.pressButton(/^New bike room/);
-  await captureScreen('residence-notified', app.getText(/^The bike room behind/));
+  await app.pressButton(/^New parcel lockers/);
+  await captureScreen('residence-notified', app.getText('They are in the hall.'));
 });
 
 test('adding an event to the calendar', async ({ app, page, captureScreen }) => {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { StateMessage } from '../../../components/StateMessage';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import { SCREEN_PADDING } from '../../../styles/metrics';
 import { showToast } from '../../../utils/feedback';
 import { CODE_LENGTH, CodeInput } from '../components/CodeInput';
 import { ResendButton } from '../components/ResendButton';
@@ -23,6 +24,7 @@ export function CodeScreen({ route }) {
   const { t } = useTranslation('auth');
   const { sessionManager } = useServices();
   const { getErrorMessage } = useErrorMessages();
+  const scrollViewRef = useRef(null);
   const [code, setCode] = useState('');
   const [countdown, setCountdown] = useState({ id: 0, delaySeconds: RESEND_DELAY_SECONDS });
 
@@ -55,6 +57,11 @@ export function CodeScreen({ route }) {
     if (enteredCode.length === CODE_LENGTH) signInMutation.mutate(enteredCode);
   }
 
+  // An error makes the field taller, and with large text it would end below the screen.
+  function handleFieldLayout({ nativeEvent }) {
+    if (error) scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SCREEN_PADDING });
+  }
+
   const instructions = (
     <>
       {t('code.sentTo')}{' '}
@@ -69,12 +76,15 @@ export function CodeScreen({ route }) {
   return (
     <Screen exit="back" background="plainBackground">
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         <StateMessage icon="email-fast-outline" title={t('code.title')} message={instructions} />
-        <CodeInput value={code} error={error && getErrorMessage(error)} onChange={handleChange} />
+        <View onLayout={handleFieldLayout}>
+          <CodeInput value={code} error={error && getErrorMessage(error)} onChange={handleChange} />
+        </View>
         <Button
           label={t('code.submit')}
           disabled={code.length < CODE_LENGTH}
