@@ -18,30 +18,30 @@ export function useAccountQuery() {
   });
 }
 
-function selectLease(account, leaseId) {
+function selectLease(account, { leaseId, firstLeaseId }) {
   const leases = account?.leases ?? [];
-  return leases.find((lease) => lease.id === leaseId) ?? leases[0] ?? null;
+  const selectedLease = leases.find((lease) => lease.id === leaseId);
+  const firstLease = leases.find(({ id, status }) => id === firstLeaseId && status === 'active');
+  return selectedLease ?? firstLease ?? leases[0] ?? null;
 }
 
 export function AccountProvider({ children }) {
   const { brandingStore, sessionStore } = useServices();
   const leaseId = useStore(sessionStore, (state) => state.leaseId);
+  const firstLeaseId = useStore(sessionStore, (state) => state.firstLeaseId);
   const { data: account = null } = useAccountQuery();
 
   // A layout effect applies the branding before the first signed-in screen is painted.
   useLayoutEffect(() => {
     if (!account) return;
     brandingStore.setState({ branding: pick(account.landlord, ['primaryColor', 'accentColor']) });
-    if (listAccountChoices(account).length > 1) return;
-
-    // The only lease stays open when a second one is added, unless it has ended.
-    const activeLease = account.leases.find((lease) => lease.status === 'active');
-    sessionStore.setState({ isChoicePending: false, leaseId: activeLease?.id ?? null });
+    if (listAccountChoices(account).length === 1) sessionStore.setState({ isChoicePending: false });
+    if (account.leases.length === 1) sessionStore.setState({ firstLeaseId: account.leases[0].id });
   }, [account, brandingStore, sessionStore]);
 
   const value = useMemo(
-    () => ({ account, lease: selectLease(account, leaseId) }),
-    [account, leaseId],
+    () => ({ account, lease: selectLease(account, { leaseId, firstLeaseId }) }),
+    [account, leaseId, firstLeaseId],
   );
   return <AccountContext value={value}>{children}</AccountContext>;
 }

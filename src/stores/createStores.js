@@ -10,8 +10,10 @@ export function createStores(storage) {
       initialState: {
         token: null,
         userId: null,
-        // Null selects the account's default lease.
+        // The lease that the user selected, if any.
         leaseId: null,
+        // The account's only lease. After another is added, it stays open for as long as it is active.
+        firstLeaseId: null,
         isChoicePending: false,
         // The language that this phone last saved as the account's `locale`.
         syncedLanguage: null,
