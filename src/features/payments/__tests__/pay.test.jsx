@@ -92,6 +92,15 @@ it('withdraws the offline warning when the connection returns', async () => {
   await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
 });
 
+it('warns when the start of the payment gets no answer', async () => {
+  await openPayScreen();
+  network.loseResponse('POST /payments');
+
+  await pressButton('Confirm and pay 750.00 €');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('You’re offline');
+});
+
 it('tells a co-tenant that a payment is under way', async () => {
   const { admin, lease } = await openPayScreen();
   const coTenant = await createTenant({ admin, lease });

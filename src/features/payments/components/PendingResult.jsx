@@ -7,24 +7,14 @@ import { PayResult } from './PayResult';
 export function PendingResult({ pendingPayment, checkout }) {
   const { t } = useTranslation('payments');
   const { showErrorToast } = useErrorMessages();
-  const { id: paymentId, isOwn, amountCents } = pendingPayment;
+  const { isOwn, amountCents } = pendingPayment;
   if (!isOwn) return <PayResult result="coTenantPending" amountCents={amountCents} />;
 
   // Resuming reopens the sheet when the bank still awaits the user's 3-D Secure approval.
-  function resumeCheckout() {
-    checkout.startCheckout(amountCents, {
+  function handleCheck() {
+    checkout.resumeCheckout(pendingPayment, {
       onSuccess({ checkoutUrl }) {
         if (!checkoutUrl) showToast('info', t('result.stillPending'));
-      },
-      onError: showErrorToast,
-    });
-  }
-
-  // Resuming a payment that the bank has declined would start another, so its status comes first.
-  function handleCheck() {
-    checkout.reconcilePayment(paymentId, {
-      onSuccess({ status }) {
-        if (status === 'pending') resumeCheckout();
       },
       onError: showErrorToast,
     });

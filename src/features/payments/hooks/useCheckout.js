@@ -4,7 +4,7 @@ import { queryKeys } from '../../../config/queryKeys';
 import { useLease } from '../../../contexts/AccountContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { ApiError, isOfflineError } from '../../../services/apiError';
+import { ApiError } from '../../../services/apiError';
 import { refetchAfterEvent } from '../../../services/queryCache';
 import { useTrackedPayment } from './useTrackedPayment';
 
@@ -13,7 +13,7 @@ import { useTrackedPayment } from './useTrackedPayment';
  * @param {import('../../../services/apiTypes').PendingPayment | null} [pendingPayment]
  */
 export function useCheckout(pendingPayment) {
-  const { paymentsApi, queryClient } = useServices();
+  const { paymentsApi, queryClient, connectivityStore } = useServices();
   const { id: leaseId } = useLease();
   const isOffline = useIsOffline();
   const [openCheckout, setOpenCheckout] = useState(null);
@@ -28,6 +28,7 @@ export function useCheckout(pendingPayment) {
       }
       return checkout;
     },
+    onMutate: () => ({ wasOffline: connectivityStore.getState().isOffline }),
     onSuccess(checkout) {
       trackPayment(checkout.id);
       if (checkout.checkoutUrl) setOpenCheckout(checkout);
@@ -45,23 +46,39 @@ export function useCheckout(pendingPayment) {
     },
   });
 
-  const isBackOnline = isOfflineError(startMutation.error) && !isOffline;
+  function startCheckout(displayedCents, callbacks) {
+    reconcileMutation.reset();
+    startMutation.mutate(displayedCents, callbacks);
+  }
+
+  // Resuming a payment that the bank has declined would start another, so its status comes first.
+  function resumeCheckout({ id: paymentId, amountCents }, callbacks) {
+    reconcileMutation.mutate(paymentId, {
+      onSuccess() {
+        const { status } = queryClient.getQueryData(queryKeys.payment(paymentId));
+        if (status === 'pending') startCheckout(amountCents, callbacks);
+      },
+      onError: callbacks.onError,
+    });
+  }
+
+  const isBackOnline = startMutation.context?.wasOffline && !isOffline;
 
   return {
     payment,
-    dismissPayment,
     openCheckout,
     startError: isBackOnline ? null : startMutation.error,
     isOutcomeUnknown: reconcileMutation.isError,
     isBusy: startMutation.isPending || reconcileMutation.isPending,
-    reconcilePayment: reconcileMutation.mutate,
-    startCheckout(displayedCents, callbacks) {
-      reconcileMutation.reset();
-      startMutation.mutate(displayedCents, callbacks);
-    },
+    startCheckout,
+    resumeCheckout,
     closeSheet() {
       setOpenCheckout(null);
       reconcileMutation.mutate(openCheckout.id);
+    },
+    dismissFailure() {
+      reconcileMutation.reset();
+      dismissPayment();
     },
   };
 }

@@ -24,7 +24,7 @@ function PayContent({ home, checkout }) {
   if (payment?.status === 'failed' && payment.failureReason !== 'cancelled') {
     return (
       <PayResult result="failed">
-        <Button label={t('result.retry')} onPress={checkout.dismissPayment} />
+        <Button label={t('result.retry')} onPress={checkout.dismissFailure} />
       </PayResult>
     );
   }
