@@ -1,3 +1,4 @@
+import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
@@ -16,18 +17,23 @@ export function useSubmissionForm({ id: documentId, rejectedAt }) {
   const { showErrorToast } = useErrorMessages();
   const { draftName, pages } = useSubmissionDraft(documentId);
 
+  async function sendRequest(request) {
+    const { submittedAt } = await documentsApi.submitDocument(documentId, request);
+    // A retry gets the first result, even when the landlord has since rejected that submission.
+    if (rejectedAt && isBefore(submittedAt, rejectedAt)) {
+      const idempotencyKey = `${request.idempotencyKey}:${rejectedAt}`;
+      await documentsApi.submitDocument(documentId, { ...request, idempotencyKey });
+    }
+    await refetchAfterEvent(queryClient, 'document.updated');
+  }
+
   const { isSending, sendDraft } = useSendDraftMutation({
     draftName,
     files: pages,
     buildBody: (fileKeys) => ({ fileKeys }),
     // A submission replaces the previous one, so changed pages are never a duplicate.
     isEdit: () => false,
-    async sendRequest({ body, idempotencyKey: draftKey }) {
-      // After a rejection, the draft's key alone would replay the success of the rejected pages.
-      const idempotencyKey = rejectedAt ? `${draftKey}:${rejectedAt}` : draftKey;
-      await documentsApi.submitDocument(documentId, { body, idempotencyKey });
-      await refetchAfterEvent(queryClient, 'document.updated');
-    },
+    sendRequest,
     onSuccess() {
       confirmSuccess(t('submit.succeeded'));
       closeScreen();
