@@ -11,7 +11,9 @@ const MUTATION_RETENTION_MS = 500;
 /** Copies a fetched list's items over their cached details, so that both agree offline. */
 function updateCachedDetails(queryClient, { queryKey: [resource, kind], state }) {
   if (kind !== 'list') return;
-  for (const item of state.data.pages.flatMap((page) => page.items)) {
+  // Fetching a next page leaves the earlier ones as old as they were.
+  const fetchedPages = state.fetchMeta?.fetchMore ? state.data.pages.slice(-1) : state.data.pages;
+  for (const item of fetchedPages.flatMap((page) => page.items)) {
     // An updater that returns undefined creates no query.
     queryClient.setQueryData([resource, 'detail', item.id], (detail) => detail && item);
   }

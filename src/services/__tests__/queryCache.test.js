@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { queryKeys } from '../../config/queryKeys';
 import { createQueryClient, refetchAfterEvent } from '../queryCache';
@@ -58,19 +58,29 @@ describe('refetchAfterEvent', () => {
 });
 
 describe('a fetched list', () => {
-  function fetchList(queryClient) {
-    return queryClient.fetchInfiniteQuery({
-      queryKey: queryKeys.incidents('lease-1'),
-      queryFn: () => ({ items: [{ id: 'incident-1', status: 'resolved' }] }),
-      initialPageParam: null,
-    });
-  }
+  const PAGES = [{ items: [{ id: 'incident-1', status: 'in_progress' }] }, { items: [] }];
+  const LIST_OPTIONS = {
+    queryKey: queryKeys.incidents('lease-1'),
+    queryFn: ({ pageParam }) => PAGES[pageParam],
+    initialPageParam: 0,
+    getNextPageParam: () => 1,
+  };
 
   it('updates the cached detail of an item', async () => {
     const queryClient = createQueryClient();
     queryClient.setQueryData(QUERY_KEY, { id: 'incident-1', status: 'received' });
 
-    await fetchList(queryClient);
+    await queryClient.fetchInfiniteQuery(LIST_OPTIONS);
+
+    expect(queryClient.getQueryData(QUERY_KEY).status).toBe('in_progress');
+  });
+
+  it('leaves the details of its earlier pages when it gains a page', async () => {
+    const queryClient = createQueryClient();
+    await queryClient.fetchInfiniteQuery(LIST_OPTIONS);
+    queryClient.setQueryData(QUERY_KEY, { id: 'incident-1', status: 'resolved' });
+
+    await new InfiniteQueryObserver(queryClient, LIST_OPTIONS).fetchNextPage();
 
     expect(queryClient.getQueryData(QUERY_KEY).status).toBe('resolved');
   });
@@ -78,7 +88,7 @@ describe('a fetched list', () => {
   it('caches no detail of an item that was never opened', async () => {
     const queryClient = createQueryClient();
 
-    await fetchList(queryClient);
+    await queryClient.fetchInfiniteQuery(LIST_OPTIONS);
 
     expect(queryClient.getQueryState(QUERY_KEY)).toBeUndefined();
   });
