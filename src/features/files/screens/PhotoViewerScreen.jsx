@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,7 @@ export function PhotoViewerScreen({ navigation, route }) {
       onAccessibilityEscape={() => navigation.goBack()}
     >
       <StatusBar style="light" />
+      <NavigationBar style="light" />
       <Gallery
         ref={galleryRef}
         data={files}

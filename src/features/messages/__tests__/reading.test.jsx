@@ -66,7 +66,10 @@ describe("the landlord's messages", () => {
     await openMessages(tenant);
 
     const separators = await screen.findAllByText(/Mar 2024$/);
-    expect(separators.map((text) => text.props.children)).toEqual(['2 Mar 2024', '1 Mar 2024']);
+    expect(separators.map((text) => text.props.children)).toEqual([
+      '2\u00a0Mar 2024',
+      '1\u00a0Mar 2024',
+    ]);
   });
 });
 

@@ -45,6 +45,7 @@ export function Composer({ thread, notice, bottomInset, ...composerOptions }) {
           placeholder={inputLabel}
           value={composer.text}
           onChangeText={composer.setText}
+          readOnly={isSending}
           multiline
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.brandText}

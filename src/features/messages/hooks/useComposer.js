@@ -82,10 +82,7 @@ export function useComposer({ thread, acceptsPdf, isThreadLoaded, onSendText, on
 
   return {
     text: draft.text,
-    // A read-only input would close the keyboard.
-    setText(text) {
-      if (!isSending) updateDraft({ text });
-    },
+    setText: (text) => updateDraft({ text }),
     characterCount,
     files,
     // An unloaded thread could not show the message. Offline, Send stays on to give its reason.
